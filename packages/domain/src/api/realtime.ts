@@ -1,0 +1,53 @@
+import type { ChatMessage } from '../chat/chat-message.ts';
+import type { Offer } from '../drivers/offer.ts';
+import { type LocationFix, locationReportSchema } from '../geo/location-fix.ts';
+import type { OrderState } from '../orders/order-state.ts';
+import type { Order } from '../orders/order.ts';
+
+/** A client connects to this path with the subprotocols `[REALTIME_PROTOCOL, sessionToken]`. */
+export const REALTIME_PATH = '/realtime';
+export const REALTIME_PROTOCOL = 'bearer';
+export const HEARTBEAT_INTERVAL_MS = 25_000;
+export const SESSION_ENDED_CLOSE_CODE = 4401;
+
+/** Every HTTP response carries the server's ISO 8601 time in this header. */
+export const SERVER_TIME_HEADER = 'X-Server-Time';
+export const IDEMPOTENCY_KEY_HEADER = 'Idempotency-Key';
+
+export interface UserNotification {
+  title: string;
+  body: string;
+  data: { kind: 'order' | 'offer' | 'message' | 'account'; orderId?: string; state?: OrderState };
+}
+
+export interface DriverPosition {
+  orderId: string;
+  position: LocationFix;
+}
+
+export type ServerEvent =
+  | { type: 'heartbeat'; serverTime: string }
+  | { type: 'order'; order: Order }
+  | { type: 'offer'; offer: Offer }
+  | { type: 'offerWithdrawn'; orderId: string; reason: 'taken' | 'ended' }
+  | ({ type: 'driverPosition' } & DriverPosition)
+  | { type: 'message'; message: ChatMessage }
+  | { type: 'notification'; notification: UserNotification }
+  | { type: 'resourceChanged'; resource: 'wallet' | 'driver' | 'earnings' }
+  | { type: 'ack'; requestId: number }
+  | { type: 'error'; requestId?: number; code: string; message: string };
+
+/** With `requestId`, the server answers `ack` after it has stored the fixes. */
+export const clientMessageSchema = locationReportSchema.merge({
+  type: "'locations'",
+  'requestId?': 'number.integer',
+});
+export type ClientMessage = typeof clientMessageSchema.infer;
+
+/** `GET /sync`: the state that events keep current, for reconnection and for polling. */
+export interface SyncState {
+  /** Open orders of the caller as customer, and the active order of the caller as driver. */
+  orders: Order[];
+  offers: Offer[];
+  driverPositions: DriverPosition[];
+}

@@ -1,0 +1,81 @@
+import { clamp, minBy, sumBy } from 'es-toolkit';
+import {
+  calculateDisplacement,
+  calculateDistanceMeters,
+  type Coordinates,
+  interpolateCoordinates,
+} from './coordinates.ts';
+import { type Congestion, mergeRouteSegments, type Route } from './route.ts';
+
+/** A vehicle farther than this from its route needs a new route. */
+export const OFF_ROUTE_METERS = 150;
+
+export interface RouteProgress {
+  /** The part of the route after the position. Its totals include the way back to the route. */
+  remainingRoute: Route;
+  /** In [0, 1]. */
+  completedFraction: number;
+  offRouteMeters: number;
+}
+
+interface Edge {
+  from: Coordinates;
+  to: Coordinates;
+  congestion: Congestion;
+}
+
+function listEdges(route: Route): Edge[] {
+  return route.segments.flatMap(({ points, congestion }) =>
+    points.slice(1).map((to, index) => ({ from: points[index] ?? to, to, congestion })),
+  );
+}
+
+function sumEdgeMeters(edges: Edge[]): number {
+  return sumBy(edges, ({ from, to }) => calculateDistanceMeters(from, to));
+}
+
+function projectOntoEdge(position: Coordinates, { from, to }: Edge): Coordinates {
+  const edge = calculateDisplacement(from, to);
+  const target = calculateDisplacement(from, position);
+  const squaredLength = edge.eastMeters ** 2 + edge.northMeters ** 2;
+  if (squaredLength === 0) {
+    return from;
+  }
+  const dotProduct = edge.eastMeters * target.eastMeters + edge.northMeters * target.northMeters;
+  return interpolateCoordinates(from, to, clamp(dotProduct / squaredLength, 0, 1));
+}
+
+/** Projects `position` onto `route` and prorates the route's distance and duration. */
+export function calculateRouteProgress(route: Route, position: Coordinates): RouteProgress {
+  const edges = listEdges(route);
+  const projections = edges.map((edge, index) => {
+    const point = projectOntoEdge(position, edge);
+    return { edge, index, point, offRouteMeters: calculateDistanceMeters(position, point) };
+  });
+  const nearest = minBy(projections, (projection) => projection.offRouteMeters);
+  const totalMeters = sumEdgeMeters(edges);
+  if (!nearest || totalMeters === 0) {
+    return {
+      remainingRoute: route,
+      completedFraction: 1,
+      offRouteMeters: nearest?.offRouteMeters ?? 0,
+    };
+  }
+
+  const remainingEdges = [
+    { ...nearest.edge, from: nearest.point },
+    ...edges.slice(nearest.index + 1),
+  ];
+  const remainingFraction = (sumEdgeMeters(remainingEdges) + nearest.offRouteMeters) / totalMeters;
+  return {
+    remainingRoute: {
+      distanceMeters: route.distanceMeters * remainingFraction,
+      durationSeconds: route.durationSeconds * remainingFraction,
+      segments: mergeRouteSegments(
+        remainingEdges.map(({ from, to, congestion }) => ({ congestion, points: [from, to] })),
+      ),
+    },
+    completedFraction: clamp(1 - remainingFraction, 0, 1),
+    offRouteMeters: nearest.offRouteMeters,
+  };
+}

@@ -1,0 +1,46 @@
+import type { Coordinates } from './coordinates.ts';
+
+const HIGH_CONGESTION_BELOW_KMH = 11;
+const MEDIUM_CONGESTION_BELOW_KMH = 18;
+
+export type Congestion = 'low' | 'medium' | 'high';
+
+/** A polyline with one congestion level. It starts at the last point of the previous segment. */
+export interface RouteSegment {
+  congestion: Congestion;
+  points: Coordinates[];
+}
+
+export interface TravelTime {
+  distanceMeters: number;
+  durationSeconds: number;
+}
+
+export interface Route extends TravelTime {
+  segments: RouteSegment[];
+}
+
+export function getCongestion(speedKmh: number): Congestion {
+  if (speedKmh < HIGH_CONGESTION_BELOW_KMH) {
+    return 'high';
+  }
+  return speedKmh < MEDIUM_CONGESTION_BELOW_KMH ? 'medium' : 'low';
+}
+
+/** Joins consecutive segments that have the same congestion level. */
+export function mergeRouteSegments(segments: readonly RouteSegment[]): RouteSegment[] {
+  const mergedSegments: RouteSegment[] = [];
+  for (const { congestion, points } of segments) {
+    const previousSegment = mergedSegments.at(-1);
+    if (previousSegment?.congestion === congestion) {
+      previousSegment.points.push(...points.slice(1));
+    } else {
+      mergedSegments.push({ congestion, points: [...points] });
+    }
+  }
+  return mergedSegments;
+}
+
+export function getRoutePoints(route: Pick<Route, 'segments'>): Coordinates[] {
+  return route.segments.flatMap(({ points }, index) => (index === 0 ? points : points.slice(1)));
+}

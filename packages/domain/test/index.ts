@@ -1,0 +1,4 @@
+export * from './addresses.ts';
+export * from './order-builders.ts';
+export * from './pricing-builders.ts';
+export * from './user-builders.ts';

@@ -1,0 +1,5 @@
+/** Metro resolves an imported asset file to its numeric id in the asset registry. */
+declare module '*.svg' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,48 @@
+import { type Frame, getPixelsPerMeter } from '@mobility/dev-city-map';
+import type { BBox } from 'rbush';
+import { getBounds } from '../geometry/planar.ts';
+import { ShapeIndex } from '../geometry/spatial-index.ts';
+import type { CitySource, Landmark, Shape } from '../sources/city-source.ts';
+import { joinNamedShapes, type NamedShape } from '../sources/join-named-shapes.ts';
+import { readLandmarks, STARTER_PLACES_FILE } from '../sources/read-landmarks.ts';
+import { readTowns } from '../sources/read-schematic.ts';
+
+export interface MapData {
+  shapeIndex: ShapeIndex<Shape>;
+  namedShapeIndex: ShapeIndex<NamedShape>;
+  /** In descending label priority. */
+  labelledPoints: Landmark[];
+  attribution: string | null;
+}
+
+function createMountainLandmark({ name, points }: NamedShape): Landmark {
+  const { minX, minY, maxX, maxY } = getBounds(points);
+  return { category: 'mountain', name, point: { x: (minX + maxX) / 2, y: (minY + maxY) / 2 } };
+}
+
+/** Labels come from the starter catalog for every source, because it is ranked and bilingual. */
+export async function createMapData(source: CitySource, surroundings: Shape[]): Promise<MapData> {
+  const shapes = [...surroundings, ...source.terrain, ...source.roads];
+  const namedShapes = joinNamedShapes(shapes);
+  const mountains = namedShapes
+    .filter(({ layer }) => layer === 'forest')
+    .map(createMountainLandmark);
+  const [towns, landmarks] = await Promise.all([readTowns(), readLandmarks(STARTER_PLACES_FILE)]);
+  return {
+    shapeIndex: new ShapeIndex(shapes),
+    namedShapeIndex: new ShapeIndex(namedShapes),
+    labelledPoints: [...towns, ...mountains, ...landmarks],
+    attribution: source.attribution,
+  };
+}
+
+/** Returns the area that `frame` covers, in projected metres. */
+export function getFrameBounds({ zoom, left, top, width, height }: Frame): BBox {
+  const scale = getPixelsPerMeter(zoom);
+  return {
+    minX: left / scale,
+    minY: top / scale,
+    maxX: (left + width) / scale,
+    maxY: (top + height) / scale,
+  };
+}

@@ -1,0 +1,7 @@
+import type { Translation } from '../translation.ts';
+
+const en = {} as const;
+
+const mn: Translation<typeof en> = {};
+
+export const services = { en, mn };

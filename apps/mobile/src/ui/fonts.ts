@@ -1,13 +1,15 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 
 /** The argument of expo-font's `useFonts`. */
-export const FONT_ASSETS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
+export const FONT_ASSETS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
 
 /** Each weight is a family of its own, so styles set `fontFamily` and never `fontWeight`. */
 export const FONT_FAMILIES = {
   regular: 'Inter_400Regular',
+  medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
 } satisfies Record<string, keyof typeof FONT_ASSETS>;

@@ -7,24 +7,25 @@ export type IllustrationName = keyof typeof ILLUSTRATION_ASSETS;
 const DEFAULT_ASPECT_RATIO = 2;
 const ASPECT_RATIOS: Partial<Record<IllustrationName, number>> = {
   cityHero: 390 / 340,
+  meander: 440 / 20,
   vehicleMarker: 32 / 56,
 };
 
 interface IllustrationProps {
   name: IllustrationName;
-  width: number;
+  width: number | '100%';
 }
 
 /** Decorative artwork, hidden from screen readers. The height follows from `width`. */
 export function Illustration({ name, width }: IllustrationProps): ReactElement {
-  const height = width / (ASPECT_RATIOS[name] ?? DEFAULT_ASPECT_RATIO);
+  const aspectRatio = ASPECT_RATIOS[name] ?? DEFAULT_ASPECT_RATIO;
   return (
     <Image
       source={ILLUSTRATION_ASSETS[name]}
       contentFit="contain"
       accessible={false}
       alt=""
-      style={{ width, height }}
+      style={{ width, aspectRatio }}
     />
   );
 }

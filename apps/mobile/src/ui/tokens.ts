@@ -15,6 +15,7 @@ const LIGHT_COLORS = {
   accent: '#1F55E6',
   accentSurface: '#EAF0FF',
   primary: '#1F55E6',
+  primaryDark: '#142F85',
   onPrimary: '#FFFFFF',
   inverse: '#10141C',
   onInverse: '#FFFFFF',
@@ -97,6 +98,7 @@ export const MAX_FONT_SCALE = 1.3;
 
 export const TYPOGRAPHY = {
   display: { fontFamily: FONT_FAMILIES.bold, fontSize: 44, lineHeight: 54, letterSpacing: -1.2 },
+  displaySmall: { fontFamily: FONT_FAMILIES.bold, fontSize: 32, lineHeight: 40, letterSpacing: -1 },
   title: { fontFamily: FONT_FAMILIES.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   heading: { fontFamily: FONT_FAMILIES.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
   section: {
@@ -106,8 +108,10 @@ export const TYPOGRAPHY = {
     letterSpacing: -0.2,
   },
   label: { fontFamily: FONT_FAMILIES.semibold, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },
+  value: { fontFamily: FONT_FAMILIES.medium, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },
   body: { fontFamily: FONT_FAMILIES.regular, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },
   labelSmall: { fontFamily: FONT_FAMILIES.semibold, fontSize: 14, lineHeight: 20 },
+  bodySmall: { fontFamily: FONT_FAMILIES.regular, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: FONT_FAMILIES.semibold, fontSize: 13, lineHeight: 18 },
 };

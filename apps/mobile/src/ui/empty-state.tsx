@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from './button.tsx';
+import { Column } from './column.tsx';
+import { Heading } from './heading.tsx';
+import { Illustration, type IllustrationName } from './illustration.tsx';
+import { SPACING } from './tokens.ts';
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress: () => void; isLoading?: boolean };
+  /** For a sheet or a section. Otherwise the state fills its parent. */
+  isCompact?: boolean;
+}
+
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+  isCompact = false,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={isCompact ? styles.compact : styles.full}>
+      <Column align="center">
+        <Illustration name={illustration} width={isCompact ? 168 : 248} />
+      </Column>
+      <Heading title={title} subtitle={message} align="center" />
+      {action && (
+        <View style={styles.action}>
+          <Button variant="secondary" size="small" {...action} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  compact: { gap: SPACING.sm, paddingBottom: SPACING.xs },
+  full: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xxl,
+  },
+  action: { minWidth: 200, maxWidth: '100%', alignSelf: 'center', marginTop: SPACING.xs },
+});

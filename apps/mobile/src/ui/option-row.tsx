@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column } from './column.tsx';
+import { Illustration, type IllustrationName } from './illustration.tsx';
+import { Row } from './row.tsx';
+import { Text } from './text.tsx';
+import { SIZES, SPACING } from './tokens.ts';
+import { Touchable } from './touchable.tsx';
+import { useFrameStyle } from './use-frame-style.ts';
+
+interface OptionRowProps {
+  illustration: IllustrationName;
+  title: string;
+  subtitle: string;
+  /** Follows the subtitle, such as an icon with the seat count. */
+  subtitleAccessory?: ReactNode;
+  value: string;
+  isSelected: boolean;
+  onPress: () => void;
+  isDisabled?: boolean;
+  'aria-label'?: string;
+}
+
+/** An illustrated radio button with a price, which moves below the title when they do not fit. */
+export function OptionRow({
+  illustration,
+  title,
+  subtitle,
+  subtitleAccessory,
+  value,
+  isSelected,
+  ...touchableProps
+}: OptionRowProps): ReactElement {
+  const frameStyle = useFrameStyle(isSelected ? 'selected' : 'plain');
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      style={[styles.row, frameStyle]}
+      {...touchableProps}
+    >
+      <Illustration name={illustration} width={80} />
+      <Row flex={1} gap="none" justify="space-between" canWrap>
+        <Column style={styles.description}>
+          <Text variant="label">{title}</Text>
+          <Row gap="xs" canWrap>
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+            {subtitleAccessory}
+          </Row>
+        </Column>
+        <Text variant="label">{value}</Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginHorizontal: -SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  description: { flexShrink: 1, marginRight: SPACING.xs },
+});

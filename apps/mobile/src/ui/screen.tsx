@@ -1,0 +1,98 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Heading } from './heading.tsx';
+import { ScreenFooter } from './screen-footer.tsx';
+import { ScreenHeader } from './screen-header.tsx';
+import { ScreenScrollBody } from './screen-scroll-body.tsx';
+import { useTheme } from './theme.tsx';
+import { SPACING, type SpacingToken } from './tokens.ts';
+import { useBottomPadding } from './use-bottom-padding.ts';
+
+interface ScreenProps {
+  title?: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** Displayed between the back button and `headerAction`. */
+  headerContent?: ReactNode;
+  headerAction?: ReactNode;
+  /** Replaces the header, and extends under the status bar. */
+  hero?: ReactNode;
+  /** `scroll` pads and scrolls `children`. With `list`, they pad and scroll themselves. */
+  body?: 'scroll' | 'list';
+  /** The space between the children of a `scroll` body. */
+  gap?: SpacingToken;
+  /** Enables pull to refresh in a `scroll` body. */
+  onRefresh?: () => void;
+  isRefreshing?: boolean;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  hasFooterDivider?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  subtitle,
+  onBack,
+  headerContent,
+  headerAction,
+  hero,
+  body = 'scroll',
+  gap = 'md',
+  onRefresh,
+  isRefreshing,
+  footer,
+  hasFooterDivider = true,
+  children,
+}: ScreenProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { keyboardOverlap } = useBottomPadding();
+
+  const heading = title !== undefined && (
+    <View style={styles.heading}>
+      <Heading variant="title" title={title} subtitle={subtitle} />
+    </View>
+  );
+  const screenFooter = footer ? (
+    <ScreenFooter hasDivider={hasFooterDivider}>{footer}</ScreenFooter>
+  ) : null;
+
+  return (
+    <View
+      style={[
+        styles.fill,
+        { paddingTop: hero ? 0 : insets.top, backgroundColor: colors.background },
+      ]}
+    >
+      {!hero && <ScreenHeader onBack={onBack} content={headerContent} action={headerAction} />}
+      {body === 'scroll' ? (
+        <ScreenScrollBody footer={screenFooter} onRefresh={onRefresh} isRefreshing={isRefreshing}>
+          {hero}
+          {heading}
+          <View style={[styles.content, { gap: SPACING[gap] }]}>{children}</View>
+        </ScreenScrollBody>
+      ) : (
+        <KeyboardAvoidingView
+          behavior="padding"
+          automaticOffset
+          keyboardVerticalOffset={-keyboardOverlap}
+          style={styles.fill}
+        >
+          {hero}
+          {heading}
+          <View style={styles.fill}>{children}</View>
+          {screenFooter}
+        </KeyboardAvoidingView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  heading: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,70 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column } from './column.tsx';
+import { FieldError } from './field-error.tsx';
+import { Icon } from './icon.tsx';
+import { Text } from './text.tsx';
+import { SIZES, SPACING } from './tokens.ts';
+import { Touchable } from './touchable.tsx';
+import { useFrameStyle } from './use-frame-style.ts';
+
+interface SelectFieldProps {
+  label: string;
+  value: string | null | undefined;
+  placeholder?: string;
+  onPress: () => void;
+  error?: string | null;
+  /** Marks the field when its error is displayed elsewhere, such as below a row of fields. */
+  isInvalid?: boolean;
+  isDisabled?: boolean;
+  hasChevron?: boolean;
+  flex?: number;
+}
+
+/** A field that opens a picker. Its accessible name is `label, value`. */
+export function SelectField({
+  label,
+  value,
+  placeholder,
+  onPress,
+  error,
+  isInvalid = Boolean(error),
+  isDisabled,
+  hasChevron = false,
+  flex,
+}: SelectFieldProps): ReactElement {
+  const frameStyle = useFrameStyle('idle', isInvalid);
+  return (
+    <Column gap="sm" flex={flex}>
+      <Touchable
+        aria-label={value ? `${label}, ${value}` : label}
+        onPress={onPress}
+        isDisabled={isDisabled}
+        style={[styles.frame, frameStyle]}
+      >
+        <Column flex={1}>
+          <Text variant="caption" color="textSecondary">
+            {label}
+          </Text>
+          <Text variant="value" color={value ? 'textPrimary' : 'textSecondary'}>
+            {value ?? placeholder}
+          </Text>
+        </Column>
+        {hasChevron && <Icon icon={ChevronDown} color="textSecondary" />}
+      </Touchable>
+      <FieldError message={error} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    minHeight: SIZES.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.sm,
+  },
+});

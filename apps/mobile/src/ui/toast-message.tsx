@@ -1,0 +1,50 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Card } from './card.tsx';
+import { Icon } from './icon.tsx';
+import { Row } from './row.tsx';
+import { Text } from './text.tsx';
+import { SPACING } from './tokens.ts';
+import { useSlideInStyle } from './use-slide-in-style.ts';
+
+const SLIDE_IN_OFFSET = -120;
+
+const TONE_ICONS = { info: Info, success: CircleCheck, danger: CircleAlert };
+
+export interface Toast {
+  message: string;
+  tone: keyof typeof TONE_ICONS;
+}
+
+/** Appears at the top, where it covers neither the primary button nor the keyboard. */
+export function ToastMessage({ message, tone }: Toast): ReactElement {
+  const insets = useSafeAreaInsets();
+  const slideInStyle = useSlideInStyle(SLIDE_IN_OFFSET);
+  return (
+    <Animated.View style={[styles.toast, { top: insets.top + SPACING.sm }, slideInStyle]}>
+      <Card tone="inverse" paddingY="lg" isFloating>
+        <Row accessible role="alert" gap="md">
+          <Icon icon={TONE_ICONS[tone]} color="onInverse" />
+          <Text variant="labelSmall" color="onInverse" flex={1}>
+            {message}
+          </Text>
+        </Row>
+      </Card>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    zIndex: 1,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,55 @@
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
+import { AccessibilityInfo } from 'react-native';
+import type { Toast } from './toast-message.tsx';
+import { ToastOutlet, ToastOutletProvider } from './toast-outlet.tsx';
+
+const TOAST_DURATION_MS = 4000;
+
+interface ToastApi {
+  /** Replaces the current toast. The function's identity is stable. */
+  showToast: (message: string, tone?: Toast['tone']) => void;
+}
+
+const ToastContext = createContext<ToastApi | null>(null);
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<Toast | null>(null);
+  const api = useMemo<ToastApi>(
+    () => ({ showToast: (message, tone = 'info') => setToast({ message, tone }) }),
+    [],
+  );
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  return (
+    <ToastContext value={api}>
+      <ToastOutletProvider toast={toast}>
+        <ToastOutlet />
+        {children}
+      </ToastOutletProvider>
+    </ToastContext>
+  );
+}
+
+export function useToast(): ToastApi {
+  const api = use(ToastContext);
+  if (!api) {
+    throw new Error('useToast requires a ToastProvider ancestor');
+  }
+  return api;
+}

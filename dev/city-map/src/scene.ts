@@ -48,7 +48,10 @@ export interface Scene {
 }
 
 /** `GET /city/traffic`, with a frame as the query. */
-export type TrafficPaths = Record<Congestion, string>;
+export interface Traffic {
+  frame: Frame;
+  paths: Record<Congestion, string>;
+}
 
 export function toFramePixels(point: Point, frame: Frame): Point {
   const scale = getPixelsPerMeter(frame.zoom);

@@ -1,4 +1,4 @@
-import { formatPathData, type Frame, type Point, type TrafficPaths } from '@mobility/dev-city-map';
+import { formatPathData, type Frame, type Point, type Traffic } from '@mobility/dev-city-map';
 import { type Congestion, getCongestion } from '@mobility/domain';
 import { listSegments } from '../geometry/planar.ts';
 import { getMeanSpeedKmh, getSegmentSpeedKmh } from '../routing/traffic-model.ts';
@@ -26,7 +26,7 @@ function splitByCongestion(road: Shape, meanSpeedKmh: number): CongestionRun[] {
   return runs;
 }
 
-export function renderTraffic(mapData: MapData, frame: Frame, instant: Date): TrafficPaths {
+export function renderTraffic(mapData: MapData, frame: Frame, instant: Date): Traffic {
   const meanSpeedKmh = getMeanSpeedKmh(instant);
   const hasCollectors = frame.zoom >= MIN_COLLECTOR_ZOOM;
   const runs = mapData.shapeIndex
@@ -38,5 +38,5 @@ export function renderTraffic(mapData: MapData, frame: Frame, instant: Date): Tr
   for (const { congestion, points } of runs) {
     paths[congestion] += formatPathData(points, frame);
   }
-  return paths;
+  return { frame, paths };
 }

@@ -1,0 +1,61 @@
+import { useEffect, useState } from 'react';
+import type { MapResource } from './map-client.ts';
+
+/** A reload requests only data that has expired or has failed to load. */
+const RELOAD_INTERVAL_MS = 10_000;
+
+interface ResourceState<Data> {
+  /** The last query that has loaded or failed. */
+  settledQuery: string | null;
+  /** The latest loaded data, which stays while the next query loads. */
+  data: Data | undefined;
+  previousData: Data | undefined;
+}
+
+interface ResourceResult<Data> extends Omit<ResourceState<Data>, 'settledQuery'> {
+  isLoading: boolean;
+}
+
+function settleQuery<Data>(
+  state: ResourceState<Data>,
+  query: string,
+  data = state.data,
+): ResourceState<Data> {
+  if (data !== state.data) {
+    return { settledQuery: query, data, previousData: state.data };
+  }
+  return query === state.settledQuery ? state : { ...state, settledQuery: query };
+}
+
+/** Loads `query` unless it is null. After a failure, `isLoading` is false and `data` unchanged. */
+export function useMapResource<Data>(
+  resource: MapResource<Data>,
+  query: string | null,
+): ResourceResult<Data> {
+  const [state, setState] = useState<ResourceState<Data>>(() => {
+    const data = query === null ? undefined : resource.getCached(query);
+    return { settledQuery: data ? query : null, data, previousData: undefined };
+  });
+
+  useEffect(() => {
+    if (query === null) {
+      return undefined;
+    }
+    const controller = new AbortController();
+    const loadData = async (): Promise<void> => {
+      const data = await resource.load(query, controller.signal).catch(() => undefined);
+      if (!controller.signal.aborted) {
+        setState((current) => settleQuery(current, query, data));
+      }
+    };
+    void loadData();
+    const reloadTimer = setInterval(() => void loadData(), RELOAD_INTERVAL_MS);
+    return () => {
+      controller.abort();
+      clearInterval(reloadTimer);
+    };
+  }, [resource, query]);
+
+  const { settledQuery, data, previousData } = state;
+  return { data, previousData, isLoading: query !== null && query !== settledQuery };
+}

@@ -1,0 +1,104 @@
+import { hash } from 'node:crypto';
+import { IDEMPOTENCY_KEY_HEADER } from '@mobility/domain';
+import { addHours } from 'date-fns';
+import type { Context } from 'koa';
+import { ApiError } from '../api-error.ts';
+import type { ServerContext } from '../server-context.ts';
+import { runInTransaction, type UnitOfWork } from '../unit-of-work.ts';
+
+const KEY_TTL_HOURS = 24;
+const MAX_KEY_LENGTH = 255;
+const OPERATOR_CALLER_ID = 'operator';
+
+type WriteRequest = Pick<Context, 'get' | 'method' | 'url' | 'request'> & {
+  state: { userId?: string };
+};
+
+/** Resolves to the response body. Without one, Koa answers 204. */
+type Write = (unit: UnitOfWork) => Promise<object | null> | Promise<void>;
+
+interface ScopedKey {
+  callerId: string;
+  key: string;
+}
+
+function hashRequest({ method, url, request }: WriteRequest): string {
+  const body = Buffer.isBuffer(request.body) ? request.body : JSON.stringify(request.body ?? null);
+  return hash('sha256', `${method} ${url} ${hash('sha256', body)}`);
+}
+
+/** A concurrent request with the same key blocks here until the first commits or rolls back. */
+async function claimKey(
+  { db, now }: UnitOfWork,
+  scopedKey: ScopedKey,
+  requestHash: string,
+): Promise<boolean> {
+  const values = { requestHash, response: null, expiresAt: addHours(now, KEY_TTL_HOURS) };
+  const claimedKey = await db
+    .insertInto('idempotencyKeys')
+    .values({ ...scopedKey, ...values })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['callerId', 'key'])
+        .doUpdateSet(values)
+        .where('idempotencyKeys.expiresAt', '<=', now),
+    )
+    .returning('key')
+    .executeTakeFirst();
+  return claimedKey !== undefined;
+}
+
+async function getStoredResponse(
+  { db }: UnitOfWork,
+  scopedKey: ScopedKey,
+  requestHash: string,
+): Promise<object | null> {
+  const storedKey = await db
+    .selectFrom('idempotencyKeys')
+    .select(['requestHash', 'response'])
+    .where((eb) => eb.and(scopedKey))
+    .executeTakeFirstOrThrow();
+  if (storedKey.requestHash !== requestHash) {
+    throw new ApiError(
+      'idempotency_key_reused',
+      `${IDEMPOTENCY_KEY_HEADER}=${scopedKey.key} was used for a different request`,
+    );
+  }
+  return storedKey.response;
+}
+
+/**
+ * Runs `write` in a transaction that also stores the request's idempotency key. A repeated request
+ * returns the first response. A failed write stores nothing, so it can be retried.
+ */
+export async function runIdempotentWrite(
+  context: ServerContext,
+  ctx: WriteRequest,
+  write: Write,
+): Promise<object | null> {
+  const key = ctx.get(IDEMPOTENCY_KEY_HEADER);
+  if (key === '') {
+    return runInTransaction(context, async (unit) => (await write(unit)) ?? null);
+  }
+  if (key.length > MAX_KEY_LENGTH) {
+    throw new ApiError(
+      'validation_failed',
+      `${IDEMPOTENCY_KEY_HEADER} must have at most ${MAX_KEY_LENGTH} characters (was ${key.length})`,
+    );
+  }
+
+  const scopedKey = { callerId: ctx.state.userId ?? OPERATOR_CALLER_ID, key };
+  const requestHash = hashRequest(ctx);
+  return runInTransaction(context, async (unit) => {
+    if (!(await claimKey(unit, scopedKey, requestHash))) {
+      return getStoredResponse(unit, scopedKey, requestHash);
+    }
+    const response = (await write(unit)) ?? null;
+    await unit.db
+      .updateTable('idempotencyKeys')
+      .set({ response })
+      .where((eb) => eb.and(scopedKey))
+      .execute();
+    return response;
+  });
+}

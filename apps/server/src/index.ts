@@ -1,0 +1,13 @@
+export { type Clock, systemClock } from './adapters/clock.ts';
+export type {
+  GeocodingProvider,
+  SuggestionRequest,
+} from './adapters/geocoding/geocoding-provider.ts';
+export type { RouteRequest, RoutingProvider } from './adapters/routing/routing-provider.ts';
+export type { CodeMessage } from './adapters/sms/code-sender.ts';
+export { ApiError } from './api-error.ts';
+export { createServer, type Server } from './create-server.ts';
+export { DatabaseConnectionError } from './database/database-errors.ts';
+export { migrateDatabase } from './database/migrate-database.ts';
+export { parseBody, parseValue } from './http/validation.ts';
+export type { ServerConfig, ServerDependencies } from './server-context.ts';

@@ -1,0 +1,79 @@
+import { randomBytes } from 'node:crypto';
+import { addDays } from 'date-fns';
+import { difference } from 'es-toolkit';
+import { sql } from 'kysely';
+import type { ServerContext } from '../../server-context.ts';
+import type { UnitOfWork } from '../../unit-of-work.ts';
+import { hashToken } from './hashing.ts';
+
+const TOKEN_BYTES = 32;
+const SESSION_TTL_DAYS = 90;
+
+export interface Session {
+  id: string;
+  userId: string;
+}
+
+/** Returns the token. Only its hash is stored. */
+export async function createSession({ db, now }: UnitOfWork, userId: string): Promise<string> {
+  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  await db
+    .insertInto('sessions')
+    .values({ tokenHash: hashToken(token), userId, expiresAt: addDays(now, SESSION_TTL_DAYS) })
+    .execute();
+  return token;
+}
+
+/** Extends the session at most once a day, so that it expires only after a period without use. */
+export async function findSession(
+  { db, clock }: ServerContext,
+  token: string,
+): Promise<Session | undefined> {
+  const now = clock.getTime();
+  const session = await db
+    .selectFrom('sessions')
+    .select(['id', 'userId', 'expiresAt'])
+    .where('tokenHash', '=', hashToken(token))
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+
+  if (session && session.expiresAt < addDays(now, SESSION_TTL_DAYS - 1)) {
+    await db
+      .updateTable('sessions')
+      .set({ expiresAt: addDays(now, SESSION_TTL_DAYS) })
+      .where('id', '=', session.id)
+      .execute();
+  }
+  return session;
+}
+
+export async function listEndedSessionIds(
+  { db, clock }: ServerContext,
+  sessionIds: string[],
+): Promise<string[]> {
+  const validSessions = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sql<string>`ANY(${sessionIds}::uuid[])`)
+    .where('expiresAt', '>', clock.getTime())
+    .execute();
+  return difference(
+    sessionIds,
+    validSessions.map((session) => session.id),
+  );
+}
+
+/** Deletes the matching sessions with their push tokens, and closes their sockets. */
+export async function endSessions(
+  unit: UnitOfWork,
+  filter: { id: string } | { userId: string },
+): Promise<void> {
+  const sessions = await unit.db
+    .deleteFrom('sessions')
+    .where((eb) => eb.and(filter))
+    .returning(['id', 'userId'])
+    .execute();
+  for (const { id, userId } of sessions) {
+    unit.publish({ kind: 'sessionEnded', userId, sessionId: id });
+  }
+}

@@ -1,0 +1,91 @@
+import { addMilliseconds } from 'date-fns';
+import type { OrderRow } from '../../database/tables/order-tables.ts';
+import type { ServerContext } from '../../server-context.ts';
+import { runInTransaction, type UnitOfWork } from '../../unit-of-work.ts';
+import { notifyCustomer } from '../notifications/order-notifications.ts';
+import { lockOrder, updateOrder } from '../orders/order-rows.ts';
+import { releaseOutstandingFees } from '../wallet/outstanding-fees.ts';
+import { deleteOrderOffers } from './close-offers.ts';
+import { offerOrder } from './offer-order.ts';
+import { activateScheduledOrder } from './scheduled-jobs.ts';
+import { DISPATCH_LEASE_MS } from './search-fields.ts';
+
+const BATCH_SIZE = 50;
+
+/** Takes a lease on due orders. SKIP LOCKED gives each order to one instance. */
+function claimDueOrders({ db, clock }: ServerContext): Promise<OrderRow[]> {
+  const now = clock.getTime();
+  return db
+    .with(
+      (cte) => cte('dueOrders').materialized(),
+      (query) =>
+        query
+          .selectFrom('orders')
+          .select('id')
+          .where('nextDispatchAt', '<=', now)
+          .orderBy('nextDispatchAt')
+          .limit(BATCH_SIZE)
+          .forNoKeyUpdate()
+          .skipLocked(),
+    )
+    .updateTable('orders')
+    .set({ nextDispatchAt: addMilliseconds(now, DISPATCH_LEASE_MS) })
+    .where('id', 'in', (eb) => eb.selectFrom('dueOrders').select('dueOrders.id'))
+    .returningAll()
+    .execute();
+}
+
+async function expireOrder(unit: UnitOfWork, order: OrderRow): Promise<void> {
+  await deleteOrderOffers(unit, order.id, 'ended');
+  await releaseOutstandingFees(unit.db, order.id);
+  const expiredOrder = await updateOrder(unit, order, {
+    state: 'expired',
+    outstandingFeeAmount: 0,
+    nextDispatchAt: null,
+    endedAt: unit.now,
+  });
+  notifyCustomer(unit, expiredOrder, 'expired');
+}
+
+function isSearchExpired(order: OrderRow, now: Date): boolean {
+  return (
+    order.state === 'searching' && order.searchExpiresAt !== null && order.searchExpiresAt <= now
+  );
+}
+
+async function dispatchOrder(context: ServerContext, dueOrder: OrderRow): Promise<void> {
+  const now = context.clock.getTime();
+  if (dueOrder.state === 'searching' && !isSearchExpired(dueOrder, now)) {
+    // Committed before the next offer, so that two orders that exchange drivers cannot deadlock.
+    await context.db
+      .updateTable('offers')
+      .set({ status: 'expired' })
+      .where('orderId', '=', dueOrder.id)
+      .where('status', '=', 'pending')
+      .where('isSequential', '=', true)
+      .where('expiresAt', '<=', now)
+      .execute();
+    await offerOrder(context, dueOrder);
+    return;
+  }
+
+  await runInTransaction(context, async (unit) => {
+    const order = await lockOrder(unit.db, dueOrder.id);
+    if (order.state === 'scheduled') {
+      await activateScheduledOrder(unit, order);
+    } else if (isSearchExpired(order, unit.now)) {
+      await expireOrder(unit, order);
+    }
+  });
+}
+
+/** Runs the next step of every order whose `nextDispatchAt` has passed. */
+export async function dispatchDueOrders(context: ServerContext): Promise<void> {
+  const reportError = (error: unknown): void =>
+    context.errorReporter.reportError(error, { operation: 'dispatchOrder' });
+  let dueOrders: OrderRow[];
+  do {
+    dueOrders = await claimDueOrders(context);
+    await Promise.all(dueOrders.map((order) => dispatchOrder(context, order).catch(reportError)));
+  } while (dueOrders.length === BATCH_SIZE);
+}

@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import { type CreateOrderRequest, type Order, SCHEDULE_LEAD_MS } from '@mobility/domain';
+import { subMilliseconds } from 'date-fns';
+import { pick } from 'es-toolkit';
+import type { Insertable } from 'kysely';
+import { match } from 'ts-pattern';
+import { ApiError } from '../../api-error.ts';
+import { getViolatedConstraint } from '../../database/database-errors.ts';
+import type { Database } from '../../database/database.ts';
+import type {
+  EstimateRow,
+  OrderRow,
+  OrderTables,
+  PricedOption,
+} from '../../database/tables/order-tables.ts';
+import type { UnitOfWork } from '../../unit-of-work.ts';
+import { getRequiredCapability } from '../dispatch/capabilities.ts';
+import { offerOrder } from '../dispatch/offer-order.ts';
+import { createSearchFields } from '../dispatch/search-fields.ts';
+import { getUnexpiredEstimate } from '../pricing/estimates.ts';
+import { assertProfileComplete, lockCaller } from '../users/user-queries.ts';
+import { attachOutstandingFees } from '../wallet/outstanding-fees.ts';
+import { publishOrder } from './order-rows.ts';
+import { parseBookingDetails } from './parse-booking-details.ts';
+import { presentOrder } from './present-order.ts';
+
+function selectOption(
+  estimate: EstimateRow,
+  { rideClass = null }: CreateOrderRequest,
+): PricedOption {
+  const selectedOption = estimate.options.find((option) => option.rideClass === rideClass);
+  if (!selectedOption) {
+    const message = `rideClass=${String(rideClass)} is not an option of estimateId=${estimate.id}`;
+    throw new ApiError('validation_failed', message, { field: 'rideClass' });
+  }
+  return selectedOption;
+}
+
+async function insertOrder(
+  db: Database,
+  order: Insertable<OrderTables['orders']>,
+): Promise<OrderRow> {
+  try {
+    return await db.insertInto('orders').values(order).returningAll().executeTakeFirstOrThrow();
+  } catch (error) {
+    throw match(getViolatedConstraint(error))
+      .with(
+        'orders_one_per_estimate',
+        () => new ApiError('estimate_used', `estimateId=${order.estimateId} already has an order`),
+      )
+      .with(
+        'orders_one_immediate_taxi_per_customer',
+        () =>
+          new ApiError(
+            'active_order_exists',
+            `customerId=${order.customerId} has an open immediate taxi order`,
+          ),
+      )
+      .otherwise(() => error);
+  }
+}
+
+/** Books an estimate. Every priced value comes from the estimate, and none from the request. */
+export async function createOrder(
+  unit: UnitOfWork,
+  customerId: string,
+  request: CreateOrderRequest,
+): Promise<Order> {
+  const { db, now } = unit;
+  const customer = await lockCaller(db, customerId);
+  assertProfileComplete(customer);
+  const estimate = await getUnexpiredEstimate(unit, {
+    id: request.estimateId,
+    customerId,
+    orderId: null,
+  });
+  const option = selectOption(estimate, request);
+  const bookingDetails = parseBookingDetails(
+    estimate.selection.service,
+    option.rideClass,
+    request.details,
+  );
+  const dispatchFields = estimate.scheduledAt
+    ? ({
+        state: 'scheduled',
+        nextDispatchAt: subMilliseconds(estimate.scheduledAt, SCHEDULE_LEAD_MS),
+      } as const)
+    : createSearchFields(now, null);
+
+  const orderId = randomUUID();
+  const order = await insertOrder(db, {
+    id: orderId,
+    customerId,
+    estimateId: estimate.id,
+    ...pick(estimate, [
+      'selection',
+      'pickup',
+      'dropoff',
+      'scheduledAt',
+      'distanceKm',
+      'durationMin',
+    ]),
+    ...option,
+    bookingDetails,
+    requiredCapability: getRequiredCapability(estimate.selection, option.rideClass, bookingDetails),
+    note: request.note ?? '',
+    payment: request.payment,
+    outstandingFeeAmount: await attachOutstandingFees(db, customer.phoneHash, orderId),
+    createdAt: now,
+    ...dispatchFields,
+  });
+  await db.insertInto('orderRoutes').values({ orderId, tripRoute: estimate.route }).execute();
+
+  publishOrder(unit, order);
+  if (order.state === 'searching') {
+    unit.afterCommit((context) => offerOrder(context, order));
+  }
+  return presentOrder({ ...order, customer, driver: null }, customerId);
+}

@@ -1,0 +1,86 @@
+import type { Order, OrderFilter, Page } from '@mobility/domain';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import type { Database, Tables } from '../../database/database.ts';
+import { createPage, type PageRequest } from '../../database/pagination.ts';
+import { IS_ORDER_ACTIVE } from '../drivers/driver-queries.ts';
+import { createOrderNotFoundError } from './order-rows.ts';
+import { type OrderWithParties, presentOrder } from './present-order.ts';
+
+const CUSTOMER_COLUMN = sql<OrderWithParties['customer']>`(
+  SELECT json_build_object('name', name, 'phone', phone, 'bonusBalance', bonus_balance)
+  FROM users
+  WHERE users.id = orders.customer_id AND deleted_at IS NULL
+)`.as('customer');
+
+const DRIVER_COLUMN = sql<OrderWithParties['driver']>`(
+  SELECT json_build_object(
+    'name', name, 'phone', phone, 'portraitPhotoId', portrait_photo_id, 'vehicle', vehicle,
+    'ratingSum', rating_sum, 'ratingCount', rating_count
+  )
+  FROM drivers JOIN users ON users.id = drivers.user_id
+  WHERE drivers.user_id = orders.driver_id
+)`.as('driver');
+
+export function selectOrdersWithParties(
+  db: Database,
+): SelectQueryBuilder<Tables, 'orders', OrderWithParties> {
+  return db.selectFrom('orders').selectAll('orders').select([CUSTOMER_COLUMN, DRIVER_COLUMN]);
+}
+
+/** Returns null unless `userId` is the order's customer or driver. */
+export async function findOrder(
+  db: Database,
+  userId: string,
+  orderId: string,
+): Promise<Order | null> {
+  const order = await selectOrdersWithParties(db).where('id', '=', orderId).executeTakeFirst();
+  const isParty = order?.customerId === userId || order?.driverId === userId;
+  return isParty ? presentOrder(order, userId) : null;
+}
+
+export async function getOrder(db: Database, userId: string, orderId: string): Promise<Order> {
+  const order = await findOrder(db, userId, orderId);
+  if (!order) {
+    throw createOrderNotFoundError(orderId);
+  }
+  return order;
+}
+
+export async function listOrders(
+  db: Database,
+  userId: string,
+  { role, status, service }: OrderFilter,
+  page: PageRequest,
+): Promise<Page<Order>> {
+  let query = selectOrdersWithParties(db);
+  if (role) {
+    query = query.where(role === 'customer' ? 'customerId' : 'driverId', '=', userId);
+  } else {
+    query = query.where((eb) => eb.or({ customerId: userId, driverId: userId }));
+  }
+  if (status) {
+    query = query.where('endedAt', status === 'open' ? 'is' : 'is not', null);
+  }
+  if (service) {
+    query = query.where('service', '=', service);
+  }
+  const orders = await query
+    .where('sequence', '<', page.cursor)
+    .orderBy('sequence', 'desc')
+    .limit(page.limit + 1)
+    .execute();
+  return createPage(orders, page, (order) => presentOrder(order, userId));
+}
+
+/** Returns the user's open orders as a customer and active order as a driver. */
+export async function listCurrentOrders(db: Database, userId: string): Promise<Order[]> {
+  const orders = await selectOrdersWithParties(db)
+    .where((eb) =>
+      eb.or([
+        eb('customerId', '=', userId).and('endedAt', 'is', null),
+        eb('driverId', '=', userId).and(IS_ORDER_ACTIVE),
+      ]),
+    )
+    .execute();
+  return orders.map((order) => presentOrder(order, userId));
+}

@@ -1,0 +1,131 @@
+import {
+  type Address,
+  type BookingDetails,
+  calculateFareCap,
+  isActiveState,
+  type Order,
+  type OrderDriver,
+  type OrderParty,
+  type OrderPreview,
+  type ServiceSelection,
+} from '@mobility/domain';
+import { omit, pick } from 'es-toolkit';
+import type { DriverRow } from '../../database/tables/account-tables.ts';
+import type { OrderRow } from '../../database/tables/order-tables.ts';
+import { calculateRating } from '../drivers/driver-queries.ts';
+import { getOpenOrderPickup } from './order-rows.ts';
+
+/** The parties are null once their account is deleted. */
+export interface OrderWithParties extends OrderRow {
+  customer: (OrderParty & { bonusBalance: number }) | null;
+  driver:
+    | (OrderParty & Pick<DriverRow, 'portraitPhotoId' | 'vehicle' | 'ratingSum' | 'ratingCount'>)
+    | null;
+}
+
+function formatTime(time: Date | null): string | null {
+  return time?.toISOString() ?? null;
+}
+
+function addBookingDetails<Selection extends ServiceSelection>(
+  selection: Selection,
+  bookingDetails: BookingDetails,
+): Selection & { details: BookingDetails } {
+  return { ...selection, details: { ...selection.details, ...bookingDetails } };
+}
+
+function removeEntranceNote(address: Address | null): Address | null {
+  return address && omit(address, ['entranceNote']);
+}
+
+/** Removes what only the customer and the driver of an active order may see. */
+function removePrivateFields(order: OrderRow): OrderRow {
+  return {
+    ...order,
+    pickup: removeEntranceNote(order.pickup),
+    dropoff: removeEntranceNote(order.dropoff),
+    bookingDetails: pick(order.bookingDetails, ['transmission', 'cargoDescription']),
+    note: '',
+  };
+}
+
+function presentParty({ name, phone }: OrderParty, order: OrderRow): OrderParty {
+  return { name, phone: isActiveState(order.state) ? phone : null };
+}
+
+function presentOrderDriver({ driver, ...order }: OrderWithParties): OrderDriver | null {
+  return (
+    driver && {
+      ...presentParty(driver, order),
+      portraitPhotoId: driver.portraitPhotoId,
+      rating: calculateRating(driver.ratingSum, driver.ratingCount),
+      vehicle: omit(driver.vehicle, ['photoId']),
+    }
+  );
+}
+
+/** Bounded by the fare cap, so that the driver does not learn a larger balance. */
+function calculateAvailableBonus(order: OrderWithParties): number {
+  if (order.payment !== 'bonus' || !isActiveState(order.state)) {
+    return 0;
+  }
+  return Math.min(order.customer?.bonusBalance ?? 0, calculateFareCap(order.estimateMax));
+}
+
+function presentSearch({ state, searchStartedAt, searchExpiresAt }: OrderRow): Order['search'] {
+  if (state !== 'searching' || !searchStartedAt || !searchExpiresAt) {
+    return null;
+  }
+  return { startedAt: searchStartedAt.toISOString(), expiresAt: searchExpiresAt.toISOString() };
+}
+
+export function presentOrder(order: OrderWithParties, viewerId: string): Order {
+  const isCustomer = viewerId === order.customerId;
+  const { pickup, dropoff, bookingDetails, note } =
+    isCustomer || isActiveState(order.state) ? order : removePrivateFields(order);
+  return {
+    ...pick(order, ['id', 'version', 'state', 'customerId', 'driverId', 'rideClass']),
+    ...addBookingDetails(order.selection, bookingDetails),
+    customer: order.customer && presentParty(order.customer, order),
+    driver: presentOrderDriver(order),
+    pickup,
+    dropoff,
+    note,
+    ...pick(order, [
+      'distanceKm',
+      'durationMin',
+      'tariff',
+      'payment',
+      'estimateMin',
+      'estimateMax',
+    ]),
+    ...pick(order, ['deposit', 'outstandingFeeAmount', 'finalFare', 'fareLines', 'bonusUsed']),
+    ...pick(order, ['cashToCollect', 'rewardAmount', 'cancelFee', 'cancelCause', 'waiting']),
+    availableBonus: calculateAvailableBonus(order),
+    createdAt: order.createdAt.toISOString(),
+    scheduledAt: formatTime(order.scheduledAt),
+    search: presentSearch(order),
+    acceptedAt: formatTime(order.acceptedAt),
+    arrivedAt: formatTime(order.arrivedAt),
+    startedAt: formatTime(order.startedAt),
+    endedAt: formatTime(order.endedAt),
+    driverCancelCount: order.driverCancellations.length,
+    isVoided: order.voidedAt !== null,
+    rating:
+      isCustomer && order.ratingStars
+        ? { stars: order.ratingStars, comment: order.ratingComment }
+        : null,
+  };
+}
+
+export function presentOrderPreview(openOrder: OrderRow): OrderPreview {
+  const order = removePrivateFields(openOrder);
+  return {
+    orderId: order.id,
+    ...addBookingDetails(order.selection, order.bookingDetails),
+    pickup: getOpenOrderPickup(order),
+    ...pick(order, ['dropoff', 'rideClass', 'distanceKm', 'durationMin']),
+    ...pick(order, ['estimateMin', 'estimateMax', 'payment', 'deposit']),
+    scheduledAt: formatTime(order.scheduledAt),
+  };
+}

@@ -1,0 +1,25 @@
+import { MAX_PHOTO_BYTES } from '@mobility/domain';
+import type { UserRouter } from '../../http/authentication.ts';
+import { runIdempotentWrite } from '../../http/idempotency.ts';
+import { readRawBody } from '../../http/read-raw-body.ts';
+import { parseId } from '../../http/validation.ts';
+import { consumeRateLimit, RATE_LIMITS } from '../../rate-limits.ts';
+import type { ServerContext } from '../../server-context.ts';
+import { encodePhoto } from './encode-photo.ts';
+import { getPhoto, savePhoto } from './photo-queries.ts';
+
+export function registerPhotoRoutes(router: UserRouter, context: ServerContext): void {
+  router.post('/photos', async (ctx) => {
+    await consumeRateLimit(context, RATE_LIMITS.photos, ctx.state.userId);
+    const jpeg = await encodePhoto(await readRawBody(ctx, MAX_PHOTO_BYTES));
+    ctx.body = await runIdempotentWrite(context, ctx, (unit) =>
+      savePhoto(unit, ctx.state.userId, jpeg),
+    );
+  });
+
+  router.get('/photos/:id', async (ctx) => {
+    ctx.body = await getPhoto(context.db, ctx.state.userId, parseId(ctx));
+    ctx.type = 'image/jpeg';
+    ctx.set({ 'Cache-Control': 'private, max-age=86400, immutable', Vary: 'Authorization' });
+  });
+}

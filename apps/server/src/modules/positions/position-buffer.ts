@@ -1,0 +1,64 @@
+import type { LocationFix } from '@mobility/domain';
+import { ApiError } from '../../api-error.ts';
+import type { ServerContext } from '../../server-context.ts';
+import { type DriverFix, savePositions } from './save-positions.ts';
+
+const FLUSH_INTERVAL_MS = 250;
+const MAX_PENDING_FIX_COUNT = 50_000;
+
+/** Collects the fixes of all drivers and writes them in batches, one batch at a time. */
+export class PositionBuffer {
+  readonly #context: ServerContext;
+  readonly #flushTimer: NodeJS.Timeout;
+  readonly #pendingFixes: DriverFix[] = [];
+  /** Resolves when every scheduled write has ended, successfully or not. */
+  #allWrites: Promise<void> = Promise.resolve();
+  /** The scheduled write that will contain `#pendingFixes`. */
+  #nextWrite: Promise<void> | undefined;
+
+  constructor(context: ServerContext) {
+    this.#context = context;
+    this.#flushTimer = setInterval(() => void this.#scheduleWrite(), FLUSH_INTERVAL_MS);
+  }
+
+  /** The fixes are written within the flush interval, or lost if that write fails. */
+  addFixes(driverId: string, fixes: LocationFix[]): void {
+    if (this.#pendingFixes.length >= MAX_PENDING_FIX_COUNT) {
+      throw new ApiError('server_unavailable', 'The position buffer is full', {
+        retryAfterSeconds: 1,
+      });
+    }
+    for (const fix of fixes) {
+      this.#pendingFixes.push({ driverId, fix });
+    }
+  }
+
+  /** Resolves when the fixes are committed. */
+  storeFixes(driverId: string, fixes: LocationFix[]): Promise<void> {
+    this.addFixes(driverId, fixes);
+    return this.#scheduleWrite();
+  }
+
+  async close(): Promise<void> {
+    clearInterval(this.#flushTimer);
+    void this.#scheduleWrite();
+    await this.#allWrites;
+  }
+
+  #scheduleWrite(): Promise<void> {
+    if (!this.#nextWrite) {
+      this.#nextWrite = this.#allWrites.then(() => this.#writePendingFixes());
+      this.#allWrites = this.#nextWrite.catch((error: unknown) => {
+        this.#context.errorReporter.reportError(error, { operation: 'savePositions' });
+      });
+    }
+    return this.#nextWrite;
+  }
+
+  async #writePendingFixes(): Promise<void> {
+    this.#nextWrite = undefined;
+    if (this.#pendingFixes.length > 0) {
+      await savePositions(this.#context, this.#pendingFixes.splice(0));
+    }
+  }
+}

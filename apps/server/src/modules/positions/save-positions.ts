@@ -1,0 +1,70 @@
+import { isPositionVisible, type LocationFix } from '@mobility/domain';
+import { sql } from 'kysely';
+import type { OrderRow } from '../../database/tables/order-tables.ts';
+import type { ServerContext } from '../../server-context.ts';
+import { IS_ORDER_ACTIVE } from '../drivers/driver-queries.ts';
+import { CAN_REPORT_POSITIONS, type PositionRow, presentPosition } from './driver-positions.ts';
+import { getGridCell } from './grid-cells.ts';
+
+export interface DriverFix {
+  driverId: string;
+  fix: LocationFix;
+}
+
+type MovedOrderRow = PositionRow & Pick<OrderRow, 'id' | 'customerId' | 'state' | 'selection'>;
+
+/**
+ * In one statement, updates each driver's current position and extends the traces of active
+ * orders. Then sends each new position to the order's customer.
+ *
+ * Positions are written in id order, so that instances cannot deadlock. Only a newer fix
+ * overwrites, and a time in the future counts as now so that it cannot block later fixes.
+ */
+export async function savePositions(
+  { db, clock, eventBus }: ServerContext,
+  driverFixes: DriverFix[],
+): Promise<void> {
+  const { rows } = await sql<MovedOrderRow>`
+    WITH fixes AS (
+      SELECT * FROM unnest(
+        ${driverFixes.map(({ driverId }) => driverId)}::uuid[],
+        ${driverFixes.map(({ fix }) => getGridCell(fix))}::bigint[],
+        ${driverFixes.map(({ fix }) => fix.lat)}::float8[],
+        ${driverFixes.map(({ fix }) => fix.lng)}::float8[],
+        ${driverFixes.map(({ fix }) => fix.heading)}::float8[],
+        ${driverFixes.map(({ fix }) => Date.parse(fix.recordedAt) / 1000)}::float8[]
+      ) AS fix (driver_id, grid_cell, lat, lng, heading, epoch_seconds)
+    ), traces AS (
+      INSERT INTO trip_fixes (order_id, recorded_at, lat, lng)
+      SELECT orders.id, to_timestamp(epoch_seconds), lat, lng
+      FROM fixes JOIN orders USING (driver_id)
+      WHERE ${IS_ORDER_ACTIVE} AND service <> 'rental' AND to_timestamp(epoch_seconds) >= accepted_at
+      ORDER BY orders.id, epoch_seconds
+      ON CONFLICT DO NOTHING
+    ), positions AS (
+      INSERT INTO driver_positions (driver_id, grid_cell, lat, lng, heading, recorded_at)
+      SELECT DISTINCT ON (driver_id)
+        driver_id, grid_cell, lat, lng, round(heading), least(to_timestamp(epoch_seconds), ${clock.getTime()})
+      FROM fixes JOIN drivers ON drivers.user_id = driver_id
+      WHERE ${CAN_REPORT_POSITIONS}
+      ORDER BY driver_id, epoch_seconds DESC
+      ON CONFLICT (driver_id) DO UPDATE
+      SET (grid_cell, lat, lng, heading, recorded_at) =
+        (excluded.grid_cell, excluded.lat, excluded.lng, excluded.heading, excluded.recorded_at)
+      WHERE excluded.recorded_at >= driver_positions.recorded_at
+      RETURNING *
+    )
+    SELECT orders.id, customer_id, state, selection, lat, lng, heading, recorded_at
+    FROM positions JOIN orders USING (driver_id)
+    WHERE ${IS_ORDER_ACTIVE}
+  `.execute(db);
+
+  const visibleRows = rows.filter((row) => isPositionVisible(row.state, row.selection));
+  eventBus.publish(
+    visibleRows.map((row) => ({
+      kind: 'event',
+      userId: row.customerId,
+      event: { type: 'driverPosition', orderId: row.id, position: presentPosition(row) },
+    })),
+  );
+}

@@ -1,0 +1,36 @@
+import {
+  calculateDistanceMeters,
+  type City,
+  type Coordinates,
+  getCongestion,
+  type Route,
+} from '@mobility/domain';
+
+const ROAD_TO_STRAIGHT_LINE_RATIO = 1.3;
+const INTERCITY_SPEED_KMH = 55;
+
+function createStraightRoute(
+  endpoints: Coordinates[],
+  distanceMeters: number,
+  speedKmh: number,
+): Route {
+  const points = endpoints.map(({ lat, lng }) => ({ lat, lng }));
+  return {
+    distanceMeters,
+    durationSeconds: (distanceMeters / 1000 / speedKmh) * 3600,
+    segments: [{ congestion: getCongestion(speedKmh), points }],
+  };
+}
+
+export function createApproximateRoute(
+  origin: Coordinates,
+  destination: Coordinates,
+  speedKmh: number,
+): Route {
+  const distanceMeters = calculateDistanceMeters(origin, destination) * ROAD_TO_STRAIGHT_LINE_RATIO;
+  return createStraightRoute([origin, destination], distanceMeters, speedKmh);
+}
+
+export function createIntercityRoute(origin: Coordinates, city: City): Route {
+  return createStraightRoute([origin, city], city.roadDistanceKm * 1000, INTERCITY_SPEED_KMH);
+}

@@ -1,0 +1,103 @@
+import { clientMessageSchema, SESSION_ENDED_CLOSE_CODE, type ServerEvent } from '@mobility/domain';
+import type { WebSocket } from 'ws';
+import { ApiError } from '../api-error.ts';
+import { parseValue } from '../http/validation.ts';
+import type { Session } from '../modules/auth/sessions.ts';
+import { assertCanReportPositions } from '../modules/positions/driver-positions.ts';
+import type { PositionBuffer } from '../modules/positions/position-buffer.ts';
+import type { ServerContext } from '../server-context.ts';
+
+function parseFrame(frame: Buffer): unknown {
+  try {
+    return JSON.parse(frame.toString());
+  } catch {
+    throw new ApiError('malformed_request', 'The frame is not valid JSON');
+  }
+}
+
+/** One authenticated WebSocket. */
+export class ClientConnection {
+  readonly session: Session;
+  readonly #socket: WebSocket;
+  readonly #context: ServerContext;
+  readonly #positionBuffer: PositionBuffer;
+  #hasAnsweredPing = true;
+  #canReportPositions = false;
+
+  constructor(
+    socket: WebSocket,
+    session: Session,
+    context: ServerContext,
+    positionBuffer: PositionBuffer,
+  ) {
+    this.session = session;
+    this.#socket = socket;
+    this.#context = context;
+    this.#positionBuffer = positionBuffer;
+
+    socket.on('message', (frame: Buffer) => void this.#handleFrame(frame));
+    socket.on('pong', () => {
+      this.#hasAnsweredPing = true;
+    });
+    // After a protocol error, such as an oversized frame, ws closes the socket with the cause.
+    socket.on('error', () => context.logger.debug('A WebSocket client violated the protocol'));
+  }
+
+  sendEvent(event: ServerEvent): void {
+    this.#socket.send(JSON.stringify(event));
+  }
+
+  /** Terminates the socket if the client did not answer the previous heartbeat. */
+  sendHeartbeat(): void {
+    if (!this.#hasAnsweredPing) {
+      this.#socket.terminate();
+      return;
+    }
+    this.#hasAnsweredPing = false;
+    this.#socket.ping();
+    this.sendServerTime();
+  }
+
+  sendServerTime(): void {
+    this.sendEvent({ type: 'heartbeat', serverTime: this.#context.clock.getTime().toISOString() });
+  }
+
+  closeEndedSession(): void {
+    this.#socket.close(SESSION_ENDED_CLOSE_CODE, 'Session ended');
+  }
+
+  async #handleFrame(frame: Buffer): Promise<void> {
+    let requestId: number | undefined;
+    try {
+      const message = parseValue(parseFrame(frame), clientMessageSchema);
+      requestId = message.requestId;
+      if (!this.#canReportPositions) {
+        await this.#authorizePositionReports();
+      }
+      if (requestId === undefined) {
+        this.#positionBuffer.addFixes(this.session.userId, message.locations);
+        return;
+      }
+      await this.#positionBuffer.storeFixes(this.session.userId, message.locations);
+      this.sendEvent({ type: 'ack', requestId });
+    } catch (error) {
+      const { code, message } =
+        error instanceof ApiError
+          ? error
+          : new ApiError('server_unavailable', 'The fixes were not stored');
+      this.sendEvent({ type: 'error', requestId, code, message });
+    }
+  }
+
+  /** Checks once per connection. `savePositions` ignores a driver who later loses the permission. */
+  async #authorizePositionReports(): Promise<void> {
+    // Pausing applies backpressure, so that an unauthorized client cannot queue queries.
+    this.#socket.pause();
+    try {
+      await assertCanReportPositions(this.#context.db, this.session.userId);
+      this.#canReportPositions = true;
+    } finally {
+      this.#socket.resume();
+    }
+  }
+}

@@ -1,0 +1,159 @@
+import { type IncomingMessage, STATUS_CODES } from 'node:http';
+import type { Duplex } from 'node:stream';
+import {
+  HEARTBEAT_INTERVAL_MS,
+  REALTIME_PATH,
+  REALTIME_PROTOCOL,
+  type ServerEvent,
+} from '@mobility/domain';
+import { match } from 'ts-pattern';
+import { type WebSocket, WebSocketServer } from 'ws';
+import { findSession, listEndedSessionIds, type Session } from '../modules/auth/sessions.ts';
+import { findOrder } from '../modules/orders/order-queries.ts';
+import type { PositionBuffer } from '../modules/positions/position-buffer.ts';
+import type { ServerContext } from '../server-context.ts';
+import { ClientConnection } from './client-connection.ts';
+import type { BusMessage } from './event-bus.ts';
+
+const MAX_FRAME_BYTES = 100 * 1024;
+const MAX_CONNECTIONS_PER_USER = 10;
+const GOING_AWAY_CLOSE_CODE = 1001;
+
+/** Browsers cannot set headers on a WebSocket, so the token is the second subprotocol. */
+function getSessionToken(request: IncomingMessage): string {
+  const [protocol, token = ''] = request.headers['sec-websocket-protocol']?.split(/,\s*/) ?? [];
+  return protocol === REALTIME_PROTOCOL ? token : '';
+}
+
+function rejectUpgrade(socket: Duplex, status: number): void {
+  socket.end(`HTTP/1.1 ${status} ${STATUS_CODES[status] ?? ''}\r\nConnection: close\r\n\r\n`, () =>
+    socket.destroy(),
+  );
+}
+
+/** Holds this instance's WebSockets and delivers bus messages to them. */
+export class RealtimeGateway {
+  readonly #context: ServerContext;
+  readonly #positionBuffer: PositionBuffer;
+  readonly #server = new WebSocketServer({ noServer: true, maxPayload: MAX_FRAME_BYTES });
+  readonly #connectionsByUserId = new Map<string, ClientConnection[]>();
+  readonly #heartbeatTimer: NodeJS.Timeout;
+
+  constructor(context: ServerContext, positionBuffer: PositionBuffer) {
+    this.#context = context;
+    this.#positionBuffer = positionBuffer;
+    this.#heartbeatTimer = setInterval(() => {
+      context.backgroundTasks.trackTask('checkConnections', this.#checkConnections());
+    }, HEARTBEAT_INTERVAL_MS);
+  }
+
+  getSocketCount(): number {
+    return this.#server.clients.size;
+  }
+
+  handleUpgrade(request: IncomingMessage, socket: Duplex, head: Buffer): void {
+    socket.on('error', () => socket.destroy());
+    if (request.url !== REALTIME_PATH) {
+      rejectUpgrade(socket, 404);
+    } else if (this.#context.isOverloaded()) {
+      rejectUpgrade(socket, 503);
+    } else {
+      this.#authenticateUpgrade(request, socket, head).catch(() => rejectUpgrade(socket, 503));
+    }
+  }
+
+  deliverMessage(message: BusMessage): void {
+    if (!this.#connectionsByUserId.has(message.userId)) {
+      return;
+    }
+    match(message)
+      .with({ kind: 'event' }, ({ userId, event }) => this.#sendEvent(userId, event))
+      .with({ kind: 'orderChanged' }, ({ userId, orderId }) => {
+        this.#context.backgroundTasks.trackTask('sendOrder', this.#sendOrder(userId, orderId));
+      })
+      .with({ kind: 'sessionEnded' }, ({ userId, sessionId }) => {
+        this.#getConnections(userId)
+          .filter((connection) => connection.session.id === sessionId)
+          .forEach((connection) => connection.closeEndedSession());
+      })
+      .exhaustive();
+  }
+
+  close(): void {
+    clearInterval(this.#heartbeatTimer);
+    this.#server.close();
+    for (const socket of this.#server.clients) {
+      socket.close(GOING_AWAY_CLOSE_CODE);
+      // Shutdown does not wait for the closing handshake of an unreachable phone.
+      socket.terminate();
+    }
+  }
+
+  async #authenticateUpgrade(
+    request: IncomingMessage,
+    socket: Duplex,
+    head: Buffer,
+  ): Promise<void> {
+    const session = await findSession(this.#context, getSessionToken(request));
+    if (!session) {
+      rejectUpgrade(socket, 401);
+    } else if (this.#getConnections(session.userId).length >= MAX_CONNECTIONS_PER_USER) {
+      rejectUpgrade(socket, 429);
+    } else {
+      this.#server.handleUpgrade(request, socket, head, (webSocket) =>
+        this.#addConnection(webSocket, session),
+      );
+    }
+  }
+
+  #getConnections(userId: string): ClientConnection[] {
+    return this.#connectionsByUserId.get(userId) ?? [];
+  }
+
+  #addConnection(socket: WebSocket, session: Session): void {
+    const connection = new ClientConnection(socket, session, this.#context, this.#positionBuffer);
+    this.#connectionsByUserId.set(session.userId, [
+      ...this.#getConnections(session.userId),
+      connection,
+    ]);
+    socket.on('close', () => this.#removeConnection(connection));
+    connection.sendServerTime();
+  }
+
+  #removeConnection(closedConnection: ClientConnection): void {
+    const { userId } = closedConnection.session;
+    const connections = this.#getConnections(userId).filter(
+      (connection) => connection !== closedConnection,
+    );
+    if (connections.length === 0) {
+      this.#connectionsByUserId.delete(userId);
+    } else {
+      this.#connectionsByUserId.set(userId, connections);
+    }
+  }
+
+  #sendEvent(userId: string, event: ServerEvent): void {
+    for (const connection of this.#getConnections(userId)) {
+      connection.sendEvent(event);
+    }
+  }
+
+  async #sendOrder(userId: string, orderId: string): Promise<void> {
+    const order = await findOrder(this.#context.db, userId, orderId);
+    if (order) {
+      this.#sendEvent(userId, { type: 'order', order });
+    }
+  }
+
+  /** Also closes sessions that expired, or whose `sessionEnded` message this instance missed. */
+  async #checkConnections(): Promise<void> {
+    const connections = [...this.#connectionsByUserId.values()].flat();
+    connections.forEach((connection) => connection.sendHeartbeat());
+
+    const sessionIds = connections.map((connection) => connection.session.id);
+    const endedSessionIds = new Set(await listEndedSessionIds(this.#context, sessionIds));
+    connections
+      .filter((connection) => endedSessionIds.has(connection.session.id))
+      .forEach((connection) => connection.closeEndedSession());
+  }
+}

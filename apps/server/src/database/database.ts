@@ -2,9 +2,11 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { AccountTables } from './tables/account-tables.ts';
 import type { CatalogTables } from './tables/catalog-tables.ts';
+import type { CommunicationTables } from './tables/communication-tables.ts';
 import type { InfrastructureTables } from './tables/infrastructure-tables.ts';
 import type { LedgerTables } from './tables/ledger-tables.ts';
 import type { OrderTables } from './tables/order-tables.ts';
+import type { PlaceTables } from './tables/place-tables.ts';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5000;
@@ -13,9 +15,11 @@ const IDLE_IN_TRANSACTION_TIMEOUT_MS = 10_000;
 
 export type Tables = AccountTables &
   CatalogTables &
+  CommunicationTables &
   InfrastructureTables &
   LedgerTables &
-  OrderTables;
+  OrderTables &
+  PlaceTables;
 
 /** The connection pool or a transaction. */
 export type Database = Kysely<Tables>;

@@ -20,3 +20,9 @@ export function createSearchKey(text: string): string {
     .replace(/[ovw]/g, 'u')
     .replace(/([a-z])\1+/g, '$1');
 }
+
+/** Returns the search key of each word and each number in `text`. */
+export function createWordKeys(text: string): string[] {
+  const words = text.match(/\d+|[\p{Letter}\p{Mark}'’]+/gu) ?? [];
+  return words.map(createSearchKey).filter((key) => key !== '');
+}

@@ -1,0 +1,52 @@
+import { type Coordinates, createSearchKey, createWordKeys } from '@mobility/domain';
+import { chunk, uniq } from 'es-toolkit';
+import { sql } from 'kysely';
+import type { Database } from '../../database/database.ts';
+
+/** Keeps each statement far below the statement timeout, and lets requests run between batches. */
+const INSERT_BATCH_SIZE = 1000;
+
+/** Missing text is an empty string. */
+export interface CatalogPlace extends Coordinates {
+  id: string;
+  category: string;
+  nameMn: string;
+  nameEn: string;
+  district: string;
+}
+
+/** Includes the key of the name from each word on, so that `ihdelguur` finds `Улсын их дэлгүүр`. */
+function listSearchTerms(wordKeys: string[]): string[] {
+  return wordKeys.flatMap((key, index) => [key, createSearchKey(wordKeys.slice(index).join(''))]);
+}
+
+function createPlaceRecord({ nameMn, nameEn, ...place }: CatalogPlace): object {
+  const mongolianKeys = createWordKeys(nameMn);
+  const englishKeys = createWordKeys(nameEn);
+  return {
+    ...place,
+    name_mn: nameMn,
+    name_en: nameEn,
+    key_mn: mongolianKeys.join(' '),
+    key_en: englishKeys.join(' '),
+    search_terms: uniq([mongolianKeys, englishKeys].flatMap(listSearchTerms)).join(' '),
+  };
+}
+
+/** Replaces the whole catalog. `db` must be a transaction, so that a search never sees a part. */
+export async function replacePlaces(db: Database, places: CatalogPlace[]): Promise<void> {
+  await db.deleteFrom('places').execute();
+  await db.deleteFrom('placeWords').execute();
+  for (const batch of chunk(places, INSERT_BATCH_SIZE)) {
+    const records = JSON.stringify(batch.map(createPlaceRecord));
+    await sql`
+      INSERT INTO places SELECT * FROM json_populate_recordset(NULL::places, ${records})
+    `.execute(db);
+  }
+  await sql`
+    INSERT INTO place_words
+    SELECT DISTINCT word FROM places, string_to_table(key_mn || ' ' || key_en, ' ') AS word
+    WHERE word ~ '^[a-z]'
+  `.execute(db);
+  await sql`ANALYZE places, place_words`.execute(db);
+}

@@ -17,6 +17,7 @@ export * from './input/phone.ts';
 export * from './input/plate.ts';
 export * from './input/text.ts';
 export * from './input/weight.ts';
+export * from './meter/measure-trace.ts';
 export * from './meter/measure-trip.ts';
 export * from './orders/order-requests.ts';
 export * from './orders/order-state.ts';

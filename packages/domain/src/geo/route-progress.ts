@@ -1,7 +1,7 @@
 import { clamp, minBy, sumBy } from 'es-toolkit';
 import {
-  calculateDisplacement,
   calculateDistanceMeters,
+  calculateProjectionFraction,
   type Coordinates,
   interpolateCoordinates,
 } from './coordinates.ts';
@@ -35,14 +35,8 @@ function sumEdgeMeters(edges: Edge[]): number {
 }
 
 function projectOntoEdge(position: Coordinates, { from, to }: Edge): Coordinates {
-  const edge = calculateDisplacement(from, to);
-  const target = calculateDisplacement(from, position);
-  const squaredLength = edge.eastMeters ** 2 + edge.northMeters ** 2;
-  if (squaredLength === 0) {
-    return from;
-  }
-  const dotProduct = edge.eastMeters * target.eastMeters + edge.northMeters * target.northMeters;
-  return interpolateCoordinates(from, to, clamp(dotProduct / squaredLength, 0, 1));
+  const fraction = calculateProjectionFraction(position, from, to);
+  return interpolateCoordinates(from, to, clamp(fraction, 0, 1));
 }
 
 /** Projects `position` onto `route` and prorates the route's distance and duration. */

@@ -1,30 +1,77 @@
-import { sortBy } from 'es-toolkit';
-import { calculateDistanceMeters } from '../geo/coordinates.ts';
+import { sum, sumBy } from 'es-toolkit';
+import { calculateDistanceMeters, type Coordinates } from '../geo/coordinates.ts';
 import type { LocationFix } from '../geo/location-fix.ts';
+import { MINUTE_MS } from '../time/city-time.ts';
+import { fitCorners } from './fit-corners.ts';
+import { removeJumps } from './remove-jumps.ts';
+import { simplifyTrace } from './simplify-trace.ts';
+import { createTracePoints, listSteps, type TracePoint, type TripPeriod } from './trace-point.ts';
 
-const MIN_DISPLACEMENT_METERS = 30;
+const MIN_POINT_COUNT = 3;
+const MIN_VALID_POINT_FRACTION = 2 / 3;
+const MIN_COVERED_PERIOD_FRACTION = 1 / 2;
 
-/** Returns the meters driven during `period`, or null if the trace is unusable. */
+/** A longer gap is still measured as a straight line, but does not cover its part of the period. */
+const MAX_COVERED_GAP_MS = 10 * MINUTE_MS;
+
+/** A trace that starts or ends within this time of the trip's start or end is complete there. */
+const MAX_END_GAP_MS = MINUTE_MS;
+
+/** The noise of the first and last points alone can produce a shorter path. */
+const MIN_DRIVEN_METERS = 50;
+
+export interface TraceMeasurement {
+  /** Between the first and the last valid fix. */
+  distanceMeters: number;
+  /** For a missing start or end of the trace, at the mean speed of the rest. */
+  extrapolatedMeters: number;
+}
+
+export function calculatePathMeters(path: readonly Coordinates[]): number {
+  return sumBy(listSteps(path), ({ from, to }) => calculateDistanceMeters(from, to));
+}
+
+function calculateDrivenMeters(points: readonly TracePoint[]): number {
+  const pathMeters = calculatePathMeters(fitCorners(simplifyTrace(points), points));
+  return pathMeters < MIN_DRIVEN_METERS ? 0 : pathMeters;
+}
+
+function isPeriodCovered(points: readonly TracePoint[], period: TripPeriod): boolean {
+  const gapsMs = listSteps(points).map(({ from, to }) => to.timeMs - from.timeMs);
+  const coveredMs = sum(gapsMs.filter((gapMs) => gapMs <= MAX_COVERED_GAP_MS));
+  const periodMs = period.completedAt.getTime() - period.startedAt.getTime();
+  return coveredMs >= periodMs * MIN_COVERED_PERIOD_FRACTION;
+}
+
+/**
+ * Measures the distance driven during `period`: removes jumps, reduces the trace to its corners and
+ * sums the legs between them. Returns null if the trace has too few fixes, has too many at
+ * impossible speeds or covers too little of `period`.
+ */
 export function measureTrace(
   fixes: readonly LocationFix[],
-  period: { startedAt: Date; completedAt: Date },
-): number | null {
-  const tripFixes = fixes.filter(
-    ({ recordedAt }) =>
-      new Date(recordedAt) >= period.startedAt && new Date(recordedAt) <= period.completedAt,
-  );
-  const [firstFix, ...laterFixes] = sortBy(tripFixes, [(fix) => Date.parse(fix.recordedAt)]);
-  if (!firstFix || laterFixes.length === 0) {
+  period: TripPeriod,
+): TraceMeasurement | null {
+  const recordedPoints = createTracePoints(fixes, period);
+  const points = removeJumps(recordedPoints);
+  const minPointCount = Math.max(MIN_POINT_COUNT, recordedPoints.length * MIN_VALID_POINT_FRACTION);
+  const firstPoint = points.at(0);
+  const lastPoint = points.at(-1);
+  if (!firstPoint || !lastPoint || points.length < minPointCount) {
     return null;
   }
-  let acceptedFix = firstFix;
-  let totalMeters = 0;
-  for (const fix of laterFixes) {
-    const displacementMeters = calculateDistanceMeters(acceptedFix, fix);
-    if (displacementMeters >= MIN_DISPLACEMENT_METERS) {
-      totalMeters += displacementMeters;
-      acceptedFix = fix;
-    }
+  if (!isPeriodCovered(points, period)) {
+    return null;
   }
-  return totalMeters;
+
+  const distanceMeters = calculateDrivenMeters(points);
+  const endGapsMs = [
+    firstPoint.timeMs - period.startedAt.getTime(),
+    period.completedAt.getTime() - lastPoint.timeMs,
+  ];
+  const missingMs = sum(endGapsMs.filter((gapMs) => gapMs > MAX_END_GAP_MS));
+  return {
+    distanceMeters,
+    extrapolatedMeters: (distanceMeters * missingMs) / (lastPoint.timeMs - firstPoint.timeMs),
+  };
 }

@@ -1,6 +1,6 @@
 import type { LocationFix } from '../geo/location-fix.ts';
 import { roundTripMeasurement, type TripMeasurement } from '../pricing/fare.ts';
-import { measureTrace } from './measure-trace.ts';
+import { measureTrace, type TraceMeasurement } from './measure-trace.ts';
 
 interface TripRecord {
   /** In any order. Fixes outside the period are ignored. */
@@ -10,6 +10,15 @@ interface TripRecord {
   estimatedDistanceKm: number;
 }
 
+function calculateBilledMeters(trace: TraceMeasurement | null, estimatedMeters: number): number {
+  if (!trace) {
+    return estimatedMeters;
+  }
+  // Only recorded distance can exceed the estimate that the customer agreed to.
+  const remainingEstimateMeters = Math.max(0, estimatedMeters - trace.distanceMeters);
+  return trace.distanceMeters + Math.min(trace.extrapolatedMeters, remainingEstimateMeters);
+}
+
 /** Returns the billed distance and time. Without a usable trace the estimated distance applies. */
 export function measureTrip({
   fixes,
@@ -17,9 +26,9 @@ export function measureTrip({
   completedAt,
   estimatedDistanceKm,
 }: TripRecord): TripMeasurement {
-  const measuredMeters = measureTrace(fixes, { startedAt, completedAt });
+  const trace = measureTrace(fixes, { startedAt, completedAt });
   return roundTripMeasurement({
-    distanceMeters: measuredMeters ?? estimatedDistanceKm * 1000,
+    distanceMeters: calculateBilledMeters(trace, estimatedDistanceKm * 1000),
     durationSeconds: (completedAt.getTime() - startedAt.getTime()) / 1000,
   });
 }

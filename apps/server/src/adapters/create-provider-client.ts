@@ -23,7 +23,9 @@ interface ProviderClient {
 
 function classifyFailure(error: unknown, { signal }: Options): ProviderFailure {
   if (signal?.aborted) {
-    return { reason: 'aborted' };
+    const isTimeout =
+      signal.reason instanceof DOMException && signal.reason.name === 'TimeoutError';
+    return { reason: isTimeout ? 'timeout' : 'aborted' };
   }
   if (isTimeoutError(error)) {
     return { reason: 'timeout' };

@@ -1,8 +1,14 @@
 import { once } from 'node:events';
-import { createServer, type IncomingHttpHeaders, type IncomingMessage } from 'node:http';
+import {
+  createServer,
+  type IncomingHttpHeaders,
+  type IncomingMessage,
+  type ServerResponse,
+} from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
+import { noop } from 'es-toolkit';
 import { onTestFinished } from 'vitest';
 
 export interface RecordedRequest {
@@ -20,7 +26,8 @@ export type ProviderResponse =
   | 'incomplete_body'
   | 'connection_reset';
 
-export type ResponseSource = ProviderResponse | ((request: RecordedRequest) => ProviderResponse);
+export type ResponseSource =
+  ProviderResponse | ((request: RecordedRequest) => ProviderResponse | Promise<ProviderResponse>);
 
 async function readRequest(request: IncomingMessage): Promise<RecordedRequest> {
   const { method, headers, url = '/' } = request;
@@ -36,25 +43,30 @@ async function readRequest(request: IncomingMessage): Promise<RecordedRequest> {
   };
 }
 
+function writeResponse(serverResponse: ServerResponse, response: ProviderResponse) {
+  if (response === 'connection_reset') {
+    serverResponse.destroy();
+  } else if (response === 'incomplete_body') {
+    serverResponse.write('{');
+  } else if (response !== 'no_response') {
+    const { status = 200, headers, body } = response;
+    serverResponse.writeHead(status, { 'content-type': 'application/json', ...headers });
+    serverResponse.end(typeof body === 'string' ? body : JSON.stringify(body));
+  }
+}
+
 /** Starts a loopback HTTP server that records its requests. It stops when the test finishes. */
 export async function startHttpProvider(responseSource: ResponseSource) {
   const requests: RecordedRequest[] = [];
 
   const server = createServer((incomingMessage, serverResponse) => {
-    void readRequest(incomingMessage).then((request) => {
+    // Reading rejects when the client times out first, and then no response is due.
+    readRequest(incomingMessage).then(async (request) => {
       requests.push(request);
       const response =
-        typeof responseSource === 'function' ? responseSource(request) : responseSource;
-      if (response === 'connection_reset') {
-        serverResponse.destroy();
-      } else if (response === 'incomplete_body') {
-        serverResponse.write('{');
-      } else if (response !== 'no_response') {
-        const { status = 200, headers, body } = response;
-        serverResponse.writeHead(status, { 'content-type': 'application/json', ...headers });
-        serverResponse.end(typeof body === 'string' ? body : JSON.stringify(body));
-      }
-    });
+        typeof responseSource === 'function' ? await responseSource(request) : responseSource;
+      writeResponse(serverResponse, response);
+    }, noop);
   });
 
   await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -152,6 +152,14 @@ describe('findRoute', () => {
     await expectProviderError(result, 'provider=yandex-router reason=aborted');
   });
 
+  it('rejects with reason=timeout when the signal times out', async () => {
+    const { provider } = await startProvider('no_response');
+
+    const result = provider.findRoute({ origin, destination }, AbortSignal.timeout(1));
+
+    await expectProviderError(result, 'provider=yandex-router reason=timeout');
+  });
+
   it('does not retry after status 429', async () => {
     const { provider, requests } = await startProvider({ status: 429, body: {} });
 

@@ -16,14 +16,14 @@ export interface Frame {
 
 export type RoadClass = 'arterial' | 'collector' | 'street' | 'service';
 export type AreaLayer = 'country' | 'forest' | 'park' | 'grass' | 'water' | 'plaza' | 'building';
-export type LineLayer = RoadClass | 'highway' | 'railway' | 'runway' | 'river' | 'stream';
+export type LineLayer = RoadClass | 'highway' | 'path' | 'railway' | 'runway' | 'river' | 'stream';
 export type Layer = AreaLayer | LineLayer;
 
 /** Shared, because the server reserves space for the text that the app draws. */
 export const LABEL_METRICS = {
-  town: { fontSize: 12, lineHeight: 14, letterSpacing: 0 },
+  town: { fontSize: 11, lineHeight: 13, letterSpacing: 0 },
   district: { fontSize: 10.5, lineHeight: 13, letterSpacing: 1.1 },
-  landmark: { fontSize: 10.5, lineHeight: 12, letterSpacing: 0 },
+  landmark: { fontSize: 10, lineHeight: 12, letterSpacing: 0 },
   road: { fontSize: 10, lineHeight: 12, letterSpacing: 0.1 },
   water: { fontSize: 10.5, lineHeight: 12, letterSpacing: 0.6 },
   mountain: { fontSize: 11, lineHeight: 13, letterSpacing: 0.6 },
@@ -31,11 +31,15 @@ export const LABEL_METRICS = {
 export const LANDMARK_ICON_SIZE = 16;
 export type LabelKind = keyof typeof LABEL_METRICS;
 
+export type Box = Record<'minX' | 'minY' | 'maxX' | 'maxY', number>;
+
 /** `x` and `y` are the centre of the text, in the frame's pixels. */
 export interface Label extends Point {
   kind: LabelKind;
   lines: string[];
   rotationDegrees: number;
+  /** Together they cover the text and the icon. */
+  boxes: Box[];
   icon?: Point & { category: string };
 }
 

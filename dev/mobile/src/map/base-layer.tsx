@@ -6,7 +6,7 @@ import { LinePath } from './line-path.tsx';
 import { getLineWidth, type MapPalette } from './map-style.ts';
 
 const BORDER_WIDTH = 1.2;
-const CASING_WIDTH = 1.5;
+const CASING_WIDTH = 2;
 
 const AREA_STYLES: { layer: AreaLayer; color: keyof MapPalette }[] = [
   { layer: 'country', color: 'mapCountry' },
@@ -24,6 +24,7 @@ const LINE_STYLES: { layer: LineLayer; color: keyof MapPalette; extraWidth?: num
   { layer: 'stream', color: 'mapWater' },
   { layer: 'runway', color: 'mapRailway' },
   { layer: 'railway', color: 'mapRailway' },
+  { layer: 'path', color: 'mapMinorRoad' },
   { layer: 'service', color: 'mapMinorRoad' },
   { layer: 'highway', color: 'mapRoadCasing', extraWidth: CASING_WIDTH },
   { layer: 'collector', color: 'mapRoadCasing', extraWidth: CASING_WIDTH },

@@ -4,7 +4,9 @@ import { memo, type ReactElement } from 'react';
 import { G, Svg, Text, type TextProps } from 'react-native-svg';
 import { FrameView } from './frame-view.tsx';
 import { LandmarkIcon } from './landmark-icon.tsx';
+import type { PolylinesById } from './map-context.ts';
 import type { MapPalette } from './map-style.ts';
+import { selectVisibleLabels } from './select-visible-labels.ts';
 
 const HALO_WIDTH = 2.6;
 /** The distance from the middle of a line of Inter to its baseline, per unit of font size. */
@@ -42,17 +44,12 @@ function LabelText({ label, paint }: { label: Label; paint: TextProps }): ReactE
   );
 }
 
-interface LabelLayerProps {
-  scene: Scene;
+interface HaloedLabelProps {
+  label: Label;
   palette: MapPalette;
 }
 
-export const LabelLayer = memo(function LabelLayer({
-  scene,
-  palette,
-}: LabelLayerProps): ReactElement {
-  const { frame, labels } = scene;
-  const icons = labels.flatMap(({ icon }) => icon ?? []);
+const HaloedLabel = memo(function HaloedLabel({ label, palette }: HaloedLabelProps): ReactElement {
   // react-native-svg has no paint-order, so the halo is a stroked copy below the text.
   const haloPaint: TextProps = {
     fill: palette.mapLabelHalo,
@@ -61,17 +58,38 @@ export const LabelLayer = memo(function LabelLayer({
     strokeLinejoin: 'round',
   };
   return (
+    <G>
+      <LabelText label={label} paint={haloPaint} />
+      <LabelText label={label} paint={{ fill: palette[TEXT_STYLES[label.kind].color] }} />
+    </G>
+  );
+});
+
+interface LabelLayerProps {
+  scene: Scene;
+  polylines: PolylinesById;
+  isTrafficVisible: boolean;
+  palette: MapPalette;
+}
+
+export const LabelLayer = memo(function LabelLayer({
+  scene,
+  polylines,
+  isTrafficVisible,
+  palette,
+}: LabelLayerProps): ReactElement {
+  const { frame } = scene;
+  const labels = selectVisibleLabels(scene, Object.values(polylines), isTrafficVisible);
+  const icons = labels.flatMap(({ icon }) => icon ?? []);
+  return (
     <FrameView frame={frame}>
       <Svg width={frame.width} height={frame.height}>
-        {labels.map((label, index) => (
-          <G key={index}>
-            <LabelText label={label} paint={haloPaint} />
-            <LabelText label={label} paint={{ fill: palette[TEXT_STYLES[label.kind].color] }} />
-          </G>
+        {labels.map((label) => (
+          <HaloedLabel key={`${label.x},${label.y}`} label={label} palette={palette} />
         ))}
       </Svg>
-      {icons.map((icon, index) => (
-        <LandmarkIcon key={index} {...icon} glyphColor={palette.background} />
+      {icons.map((icon) => (
+        <LandmarkIcon key={`${icon.x},${icon.y}`} {...icon} palette={palette} />
       ))}
     </FrameView>
   );

@@ -14,7 +14,9 @@ import TreePine from 'lucide-react-native/icons/tree-pine';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { MapPalette } from './map-style.ts';
 
+const TOWN_DOT_SIZE = 6;
 const GLYPH_SIZE = 10;
 const GLYPH_STROKE_WIDTH = 2.6;
 /** Muted, so that the app's markers and routes stay dominant. */
@@ -53,19 +55,29 @@ const STYLES_BY_CATEGORY: Record<string, IconStyle> = {
 
 interface LandmarkIconProps extends Point {
   category: string;
-  glyphColor: string;
+  palette: MapPalette;
 }
 
-export function LandmarkIcon({ x, y, category, glyphColor }: LandmarkIconProps): ReactElement {
+export function LandmarkIcon({ x, y, category, palette }: LandmarkIconProps): ReactElement {
+  if (category === 'town') {
+    return <View style={[styles.dot, { left: x, top: y, backgroundColor: palette.mapLabel }]} />;
+  }
   const { Glyph, tint } = STYLES_BY_CATEGORY[category] ?? DEFAULT_STYLE;
   return (
     <View style={[styles.circle, { left: x, top: y, backgroundColor: tint }]}>
-      <Glyph size={GLYPH_SIZE} strokeWidth={GLYPH_STROKE_WIDTH} color={glyphColor} />
+      <Glyph size={GLYPH_SIZE} strokeWidth={GLYPH_STROKE_WIDTH} color={palette.background} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  dot: {
+    position: 'absolute',
+    width: TOWN_DOT_SIZE,
+    height: TOWN_DOT_SIZE,
+    margin: -TOWN_DOT_SIZE / 2,
+    borderRadius: TOWN_DOT_SIZE / 2,
+  },
   circle: {
     position: 'absolute',
     width: LANDMARK_ICON_SIZE,

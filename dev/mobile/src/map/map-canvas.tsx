@@ -75,7 +75,14 @@ export function MapCanvas({ client, size, children, ...props }: MapCanvasProps):
             {isTrafficVisible && traffic.data && (
               <TrafficLayer traffic={traffic.data} palette={palette} />
             )}
-            {scene.data && <LabelLayer scene={scene.data} palette={palette} />}
+            {scene.data && (
+              <LabelLayer
+                scene={scene.data}
+                polylines={polylines}
+                isTrafficVisible={isTrafficVisible}
+                palette={palette}
+              />
+            )}
             <PolylineLayer polylines={polylines} frame={frame} />
           </View>
           <View style={styles.layers}>{children}</View>

@@ -1,7 +1,7 @@
-import type { Point } from '@mobility/dev-city-map';
+import type { Box, Point } from '@mobility/dev-city-map';
 import { clamp, sumBy } from 'es-toolkit';
-import type { BBox } from 'rbush';
 
+export const RIGHT_ANGLE = Math.PI / 2;
 /** As a fraction of a segment. It lets a segment that ends exactly on another one intersect it. */
 const INTERSECTION_TOLERANCE = 1e-6;
 
@@ -100,7 +100,7 @@ export function isInsidePolygon({ x, y }: Point, edges: Segment[]): boolean {
   return crossedEdges.length % 2 === 1;
 }
 
-export function getBounds(points: Point[], margin = 0): BBox {
+export function getBounds(points: Point[], margin = 0): Box {
   const bounds = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
   for (const { x, y } of points) {
     bounds.minX = Math.min(bounds.minX, x - margin);
@@ -109,4 +109,8 @@ export function getBounds(points: Point[], margin = 0): BBox {
     bounds.maxY = Math.max(bounds.maxY, y + margin);
   }
   return bounds;
+}
+
+export function expandBounds({ minX, minY, maxX, maxY }: Box, margin: number): Box {
+  return { minX: minX - margin, minY: minY - margin, maxX: maxX + margin, maxY: maxY + margin };
 }

@@ -1,6 +1,6 @@
-import type { Point } from '@mobility/dev-city-map';
+import type { Box, Point } from '@mobility/dev-city-map';
 import { minBy } from 'es-toolkit';
-import RBush, { type BBox } from 'rbush';
+import RBush from 'rbush';
 import {
   findIntersection,
   getBounds,
@@ -11,7 +11,7 @@ import {
 
 const INITIAL_SEARCH_RADIUS_METERS = 60;
 
-interface Entry<Item> extends BBox {
+interface Entry<Item> extends Box {
   item: Item;
 }
 
@@ -28,7 +28,7 @@ export class ShapeIndex<Item extends { points: Point[] }> {
     this.#tree.load(items.map((item) => createEntry(item, item.points)));
   }
 
-  search(bounds: BBox): Item[] {
+  search(bounds: Box): Item[] {
     return this.#tree.search(bounds).map(({ item }) => item);
   }
 }

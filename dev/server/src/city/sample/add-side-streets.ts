@@ -1,10 +1,9 @@
 import type { Point } from '@mobility/dev-city-map';
 import { minBy } from 'es-toolkit';
-import { getAngle, isInsidePolygon, movePoint } from '../geometry/planar.ts';
+import { getAngle, isInsidePolygon, movePoint, RIGHT_ANGLE } from '../geometry/planar.ts';
 import { type District, samplePoints, STREET_PATTERNS, type StreetPattern } from './district.ts';
 import type { StreetPlan } from './street-plan.ts';
 
-const RIGHT_ANGLE = Math.PI / 2;
 const MAX_SEED_DISTANCE_METERS = 900;
 /** In steps. A street extends to a road within this distance ahead instead of ending before it. */
 const LOOKAHEAD_STEPS = 1.6;

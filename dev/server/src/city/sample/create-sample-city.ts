@@ -1,18 +1,21 @@
 import type { Point } from '@mobility/dev-city-map';
 import seedrandom from 'seedrandom';
-import { closeRing, listSegments } from '../geometry/planar.ts';
+import { closeRing, getBounds, listSegments } from '../geometry/planar.ts';
 import { roundCorners } from '../geometry/round-corners.ts';
-import type { CitySource, Shape } from '../sources/city-source.ts';
-import { STARTER_PLACES_FILE } from '../sources/read-landmarks.ts';
+import type { CitySource, Landmark, Shape } from '../sources/city-source.ts';
+import { readLandmarks, STARTER_PLACES_FILE } from '../sources/read-landmarks.ts';
 import { readSchematic, readTerrain } from '../sources/read-schematic.ts';
 import { addSideStreets } from './add-side-streets.ts';
-import { createBlocks } from './create-blocks.ts';
 import { DISTRICT_KINDS } from './district.ts';
+import { createBuildingFinder, createLawns } from './fill-blocks.ts';
 import { StreetPlan } from './street-plan.ts';
 
 const RANDOM_SEED = 'ulaanbaatar';
 const AVENUE_CORNER_RADIUS_METERS = 70;
 const SNAP_DISTANCE_METERS = 70;
+const DRIVEWAY_CATEGORIES = ['bus_station', 'hospital', 'mall', 'market', 'railway_station'];
+const MIN_DRIVEWAY_METERS = 40;
+const MAX_DRIVEWAY_METERS = 250;
 
 function snapEndpoints(points: Point[], plan: StreetPlan): Point[] {
   return points.map((point, index) => {
@@ -22,16 +25,26 @@ function snapEndpoints(points: Point[], plan: StreetPlan): Point[] {
   });
 }
 
+/** Lets routes end at the landmark instead of on the nearest avenue. */
+function addDriveway(plan: StreetPlan, { category, point }: Landmark): void {
+  const nearest = plan.roadIndex.findNearest(point, MAX_DRIVEWAY_METERS);
+  if (DRIVEWAY_CATEGORIES.includes(category) && nearest && nearest.distance > MIN_DRIVEWAY_METERS) {
+    plan.addRoad({ layer: 'service', name: null, points: [nearest.point, point], isOneWay: false });
+  }
+}
+
 /** Builds the schematic Ulaanbaatar. The result is the same on every call. */
 export async function createSampleCity(surroundings: Shape[]): Promise<CitySource> {
-  const [avenues, outlines, terrain] = await Promise.all([
+  const [avenues, outlines, terrain, landmarks] = await Promise.all([
     readSchematic('avenues.csv', ['arterial', 'collector']),
     readSchematic('districts.csv', DISTRICT_KINDS),
     readTerrain('terrain.csv'),
+    readLandmarks(STARTER_PLACES_FILE),
   ]);
   const districts = outlines.map(({ kind, points }) => ({
     kind,
     edges: listSegments(closeRing(points)),
+    bounds: getBounds(points),
   }));
   const random = seedrandom.alea(RANDOM_SEED);
   const obstacles = [...terrain, ...surroundings].filter(({ layer }) => layer !== 'country');
@@ -41,12 +54,17 @@ export async function createSampleCity(surroundings: Shape[]): Promise<CitySourc
     const centerLine = roundCorners(snapEndpoints(points, plan), AVENUE_CORNER_RADIUS_METERS);
     plan.addRoad({ layer: kind, name, points: centerLine, isOneWay: false });
   }
+  for (const landmark of landmarks) {
+    addDriveway(plan, landmark);
+  }
   for (const district of districts) {
     addSideStreets(plan, district, random);
   }
+  const lawns = createLawns(plan, districts, random);
   return {
     roads: plan.listRoads(),
-    terrain: [...terrain, ...createBlocks(plan, districts, random)],
+    terrain: [...terrain, ...lawns],
+    findBuildings: createBuildingFinder(plan, districts, lawns),
     placesFile: STARTER_PLACES_FILE,
     attribution: null,
   };

@@ -1,12 +1,14 @@
-import type { Point, RoadClass } from '@mobility/dev-city-map';
-import { getBounds, isInsidePolygon, type Segment } from '../geometry/planar.ts';
+import type { Box, Point, RoadClass } from '@mobility/dev-city-map';
+import { isInsidePolygon, type Segment } from '../geometry/planar.ts';
 
 export const DISTRICT_KINDS = ['centre', 'apartments', 'industrial', 'ger'] as const;
-type DistrictKind = (typeof DISTRICT_KINDS)[number];
+export type DistrictKind = (typeof DISTRICT_KINDS)[number];
 
 export interface District {
   kind: DistrictKind;
   edges: Segment[];
+  /** Limits the area that `samplePoints` covers. */
+  bounds: Box;
 }
 
 /** One pass of street generation. Lengths are in metres. */
@@ -40,8 +42,11 @@ export const STREET_PATTERNS: Record<DistrictKind, StreetPattern[]> = {
 };
 
 /** Returns one random point for each grid cell inside `district`, in random order. */
-export function samplePoints({ edges }: District, cellSize: number, random: () => number): Point[] {
-  const bounds = getBounds(edges.map(({ from }) => from));
+export function samplePoints(
+  { edges, bounds }: District,
+  cellSize: number,
+  random: () => number,
+): Point[] {
   const samples: { point: Point; order: number }[] = [];
   for (let x = bounds.minX; x < bounds.maxX; x += cellSize) {
     for (let y = bounds.minY; y < bounds.maxY; y += cellSize) {

@@ -1,5 +1,6 @@
 import {
   type Frame,
+  type Label,
   type LabelKind,
   type Layer,
   type Point,
@@ -16,11 +17,11 @@ import {
   type Segment,
 } from '../geometry/planar.ts';
 import type { NamedShape } from '../sources/join-named-shapes.ts';
-import { estimateTextWidth, type LabelCandidate } from './label-candidate.ts';
+import { estimateTextWidth } from './estimate-text-width.ts';
 
 const ANCHOR_SPACING_PIXELS = 30;
 const MAX_DEVIATION_PIXELS = 2;
-const BOX_RADIUS_PIXELS = 8;
+const BOX_RADIUS_PIXELS = 6;
 
 const RULES_BY_LAYER: Partial<Record<Layer, { kind: LabelKind; minZoom: number }>> = {
   river: { kind: 'water', minZoom: 10.5 },
@@ -56,13 +57,16 @@ function listBaselines(points: Point[], length: number, frame: Frame): Segment[]
 }
 
 /** Covers the rotated text with a row of small boxes. */
-function createCandidate(text: string, kind: LabelKind, baseline: Segment): LabelCandidate {
+function createLabel(text: string, kind: LabelKind, baseline: Segment): Label {
   const { from, to } = baseline;
   // atan, unlike atan2, stays within ±90°, so the text is never upside down.
   const rotationDegrees = (Math.atan((to.y - from.y) / (to.x - from.x)) * 180) / Math.PI;
-  const intervalCount = Math.ceil(getDistance(from, to) / BOX_RADIUS_PIXELS);
+  const intervalCount = Math.ceil(getDistance(from, to) / (2 * BOX_RADIUS_PIXELS));
   return {
-    label: { kind, lines: [text], ...interpolatePoint(baseline, 0.5), rotationDegrees },
+    kind,
+    lines: [text],
+    ...interpolatePoint(baseline, 0.5),
+    rotationDegrees,
     boxes: range(intervalCount + 1).map((index) =>
       getBounds([interpolatePoint(baseline, index / intervalCount)], BOX_RADIUS_PIXELS),
     ),
@@ -70,11 +74,7 @@ function createCandidate(text: string, kind: LabelKind, baseline: Segment): Labe
 }
 
 /** Returns every possible position of each road and river name, in descending priority. */
-export function listLineLabels(
-  shapes: NamedShape[],
-  frame: Frame,
-  language: Language,
-): LabelCandidate[] {
+export function listLineLabels(shapes: NamedShape[], frame: Frame, language: Language): Label[] {
   const visibleShapes = shapes.flatMap((shape) => {
     const rule = RULES_BY_LAYER[shape.layer];
     return rule && frame.zoom >= rule.minZoom ? [{ ...shape, ...rule }] : [];
@@ -84,6 +84,6 @@ export function listLineLabels(
     const text = name[language];
     const pixels = points.map((point) => toFramePixels(point, frame));
     const baselines = listBaselines(pixels, estimateTextWidth(text, kind), frame);
-    return baselines.map((baseline) => createCandidate(text, kind, baseline));
+    return baselines.map((baseline) => createLabel(text, kind, baseline));
   });
 }

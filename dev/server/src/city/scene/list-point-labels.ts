@@ -1,5 +1,6 @@
 import {
   type Frame,
+  type Label,
   LABEL_METRICS,
   type LabelKind,
   LANDMARK_ICON_SIZE,
@@ -8,13 +9,10 @@ import {
 import type { Language } from '@mobility/domain';
 import { getBounds } from '../geometry/planar.ts';
 import type { Landmark } from '../sources/city-source.ts';
-import { estimateTextWidth, type LabelCandidate } from './label-candidate.ts';
+import { estimateTextWidth } from './estimate-text-width.ts';
 
 const MAX_LINE_LENGTH = 18;
 const ICON_GAP_PIXELS = 3;
-/** The free space around a label, which limits how many the map shows. */
-const MARGIN_PIXELS = 5;
-const LANDMARK_MARGIN_PIXELS = 14;
 
 interface LabelRule {
   kind: LabelKind;
@@ -50,37 +48,31 @@ function wrapText(text: string): string[] {
   return lines;
 }
 
-/** Centres the text on the point, or below the icon of a landmark. */
-function createCandidate(
+/** Centres the text on the point, or below the icon of a landmark or a town. */
+function createLabel(
   { category, name, point }: Landmark,
   kind: LabelKind,
   frame: Frame,
   language: Language,
-): LabelCandidate {
+): Label {
   const anchor = toFramePixels(point, frame);
   const lines = wrapText(kind === 'district' ? name[language].toUpperCase() : name[language]);
   const halfWidth = Math.max(...lines.map((line) => estimateTextWidth(line, kind))) / 2;
   const halfHeight = (lines.length * LABEL_METRICS[kind].lineHeight) / 2;
-  const icon = kind === 'landmark' ? { ...anchor, category } : undefined;
+  const icon = kind === 'landmark' || kind === 'town' ? { ...anchor, category } : undefined;
   const y = icon ? anchor.y + LANDMARK_ICON_SIZE / 2 + ICON_GAP_PIXELS + halfHeight : anchor.y;
   const corners = [
     { x: anchor.x - halfWidth, y: y - halfHeight },
     { x: anchor.x + halfWidth, y: y + halfHeight },
   ];
-  return {
-    label: { kind, lines, x: anchor.x, y, rotationDegrees: 0, icon },
-    boxes: [getBounds([anchor, ...corners], icon ? LANDMARK_MARGIN_PIXELS : MARGIN_PIXELS)],
-  };
+  const boxes = [getBounds(corners), getBounds([anchor], LANDMARK_ICON_SIZE / 2)];
+  return { kind, lines, x: anchor.x, y, rotationDegrees: 0, boxes, icon };
 }
 
-export function listPointLabels(
-  landmarks: Landmark[],
-  frame: Frame,
-  language: Language,
-): LabelCandidate[] {
+export function listPointLabels(landmarks: Landmark[], frame: Frame, language: Language): Label[] {
   return landmarks.flatMap((landmark) => {
     const rule = RULES_BY_CATEGORY[landmark.category] ?? DEFAULT_RULE;
     const isVisible = frame.zoom >= rule.minZoom && frame.zoom < (rule.maxZoom ?? Infinity);
-    return isVisible ? [createCandidate(landmark, rule.kind, frame, language)] : [];
+    return isVisible ? [createLabel(landmark, rule.kind, frame, language)] : [];
   });
 }

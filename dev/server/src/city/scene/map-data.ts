@@ -1,5 +1,4 @@
-import { type Frame, getPixelsPerMeter } from '@mobility/dev-city-map';
-import type { BBox } from 'rbush';
+import { type Box, type Frame, getPixelsPerMeter } from '@mobility/dev-city-map';
 import { getBounds } from '../geometry/planar.ts';
 import { ShapeIndex } from '../geometry/spatial-index.ts';
 import type { CitySource, Landmark, Shape } from '../sources/city-source.ts';
@@ -7,12 +6,11 @@ import { joinNamedShapes, type NamedShape } from '../sources/join-named-shapes.t
 import { readLandmarks, STARTER_PLACES_FILE } from '../sources/read-landmarks.ts';
 import { readTowns } from '../sources/read-schematic.ts';
 
-export interface MapData {
+export interface MapData extends Pick<CitySource, 'attribution' | 'findBuildings'> {
   shapeIndex: ShapeIndex<Shape>;
   namedShapeIndex: ShapeIndex<NamedShape>;
   /** In descending label priority. */
   labelledPoints: Landmark[];
-  attribution: string | null;
 }
 
 function createMountainLandmark({ name, points }: NamedShape): Landmark {
@@ -33,11 +31,12 @@ export async function createMapData(source: CitySource, surroundings: Shape[]): 
     namedShapeIndex: new ShapeIndex(namedShapes),
     labelledPoints: [...towns, ...mountains, ...landmarks],
     attribution: source.attribution,
+    findBuildings: source.findBuildings,
   };
 }
 
 /** Returns the area that `frame` covers, in projected metres. */
-export function getFrameBounds({ zoom, left, top, width, height }: Frame): BBox {
+export function getFrameBounds({ zoom, left, top, width, height }: Frame): Box {
   const scale = getPixelsPerMeter(zoom);
   return {
     minX: left / scale,

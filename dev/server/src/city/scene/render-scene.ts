@@ -19,6 +19,7 @@ const ZOOM_RANGES: Record<Layer, { min?: number; max?: number }> = {
   grass: { min: 12.5 },
   plaza: { min: 12.5 },
   service: { min: 12.8 },
+  path: { min: 13 },
   building: { min: 14.5 },
 };
 
@@ -29,8 +30,10 @@ function isLayerVisible(layer: Layer, zoom: number): boolean {
 
 /** Merges the shapes that are visible in `frame` into one path for each layer. */
 export function renderScene(mapData: MapData, frame: Frame, language: Language): Scene {
+  const bounds = getFrameBounds(frame);
+  const buildings = isLayerVisible('building', frame.zoom) ? mapData.findBuildings(bounds) : [];
   const paths: Scene['paths'] = {};
-  for (const { layer, points } of mapData.shapeIndex.search(getFrameBounds(frame))) {
+  for (const { layer, points } of [...mapData.shapeIndex.search(bounds), ...buildings]) {
     if (isLayerVisible(layer, frame.zoom)) {
       paths[layer] = (paths[layer] ?? '') + formatPathData(points, frame);
     }

@@ -1,4 +1,4 @@
-import type { Layer, Point, RoadClass } from '@mobility/dev-city-map';
+import type { Box, Layer, Point, RoadClass } from '@mobility/dev-city-map';
 import type { LocalizedText } from '@mobility/domain';
 
 /** A polyline, or a closed ring if `layer` is an area layer. */
@@ -25,6 +25,7 @@ export interface Landmark {
 export interface CitySource {
   roads: Road[];
   terrain: Shape[];
+  findBuildings: (bounds: Box) => Shape[];
   placesFile: string;
   attribution: string | null;
 }

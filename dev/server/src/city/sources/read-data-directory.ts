@@ -82,6 +82,7 @@ export async function readDataDirectory(dataDirectory: string): Promise<CitySour
   return {
     roads,
     terrain: features.flatMap((feature) => parseTerrain(feature) ?? []),
+    findBuildings: () => [],
     placesFile: path.join(dataDirectory, 'places.csv'),
     attribution: ATTRIBUTION,
   };

@@ -7,7 +7,7 @@ import { roundCorners } from '../geometry/round-corners.ts';
 import { createName, type Landmark, type Shape } from './city-source.ts';
 
 const AREA_KINDS = ['country', 'forest', 'park', 'plaza', 'water'] as const;
-const LINE_KINDS = ['highway', 'railway', 'river', 'runway', 'stream'] as const;
+const LINE_KINDS = ['highway', 'path', 'railway', 'river', 'runway', 'stream'] as const;
 const CORNER_RADIUS_METERS = {
   country: 8000,
   forest: Infinity,
@@ -15,6 +15,7 @@ const CORNER_RADIUS_METERS = {
   plaza: 4,
   water: Infinity,
   highway: 10_000,
+  path: Infinity,
   railway: 300,
   river: Infinity,
   runway: Infinity,

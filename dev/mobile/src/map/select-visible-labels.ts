@@ -1,0 +1,50 @@
+import {
+  type Box,
+  type Label,
+  type Point,
+  projectCoordinates,
+  type Scene,
+  toFramePixels,
+} from '@mobility/dev-city-map';
+import type { Coordinates } from '@mobility/domain';
+
+const POLYLINE_CLEARANCE_PIXELS = 4;
+
+/** Applies the separating axis test on x, y and the segment's normal. */
+function isSegmentNearBox(from: Point, to: Point, box: Box): boolean {
+  const halfWidth = (box.maxX - box.minX) / 2 + POLYLINE_CLEARANCE_PIXELS;
+  const halfHeight = (box.maxY - box.minY) / 2 + POLYLINE_CLEARANCE_PIXELS;
+  const halfSegment = { x: (to.x - from.x) / 2, y: (to.y - from.y) / 2 };
+  const offsetX = from.x + halfSegment.x - (box.minX + box.maxX) / 2;
+  const offsetY = from.y + halfSegment.y - (box.minY + box.maxY) / 2;
+  return (
+    Math.abs(offsetX) <= halfWidth + Math.abs(halfSegment.x) &&
+    Math.abs(offsetY) <= halfHeight + Math.abs(halfSegment.y) &&
+    Math.abs(offsetX * halfSegment.y - offsetY * halfSegment.x) <=
+      halfWidth * Math.abs(halfSegment.y) + halfHeight * Math.abs(halfSegment.x)
+  );
+}
+
+function isLabelCovered({ boxes }: Label, line: Point[]): boolean {
+  return line.some((from, index) =>
+    boxes.some((box) => isSegmentNearBox(from, line[index + 1] ?? from, box)),
+  );
+}
+
+/** Omits the labels that a polyline or the traffic layer would make illegible. */
+export function selectVisibleLabels(
+  { frame, labels }: Pick<Scene, 'frame' | 'labels'>,
+  polylines: { points: Coordinates[] }[],
+  isTrafficVisible: boolean,
+): Label[] {
+  const lines = polylines.map(({ points }) =>
+    points.map((point) => toFramePixels(projectCoordinates(point), frame)),
+  );
+  return labels.filter((label) => {
+    if (label.kind === 'road' && isTrafficVisible) {
+      return false;
+    }
+    // Towns stay, because they name the ends of an intercity route.
+    return label.kind === 'town' || !lines.some((line) => isLabelCovered(label, line));
+  });
+}

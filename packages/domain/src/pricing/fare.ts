@@ -2,7 +2,7 @@ import type { Tariff } from '../catalog/catalog.ts';
 import { calculateLoadCount } from '../catalog/services.ts';
 import type { TravelTime } from '../geo/route.ts';
 import type { ServiceSelection } from '../orders/service-details.ts';
-import { createRateLine, type FareLine, sumFareLines } from './fare-lines.ts';
+import { createRateLine, type FareLine, multiplyAmount, sumFareLines } from './fare-lines.ts';
 import { createLateReturnLine, createRentalLines } from './rental-lines.ts';
 
 const ROUNDING_UNIT = 100;
@@ -60,7 +60,7 @@ function createTariffLines(
   }
 
   const subtotal = sumFareLines(lines);
-  const surgeAmount = Math.round(subtotal * tariff.surgeFactor) - subtotal;
+  const surgeAmount = multiplyAmount(subtotal, tariff.surgeFactor) - subtotal;
   lines.push({ kind: 'surge', factor: tariff.surgeFactor, amount: surgeAmount });
   lines.push(createMinimumLine(lines, tariff.minimum));
 

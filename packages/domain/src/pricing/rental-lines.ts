@@ -1,7 +1,7 @@
 import type { Tariff } from '../catalog/catalog.ts';
 import { calculateBilledMs } from '../orders/schedule.ts';
 import { HOUR_MS } from '../time/city-time.ts';
-import { createRateLine, type FareLine, sumFareLines } from './fare-lines.ts';
+import { createRateLine, type FareLine, multiplyAmount, sumFareLines } from './fare-lines.ts';
 
 const HOURS_PER_DAY = 24;
 
@@ -55,6 +55,6 @@ export function createLateReturnLine(
   return {
     kind: 'lateReturn',
     hours,
-    amount: Math.round((extendedAmount - bookedAmount) * tariff.surgeFactor),
+    amount: multiplyAmount(extendedAmount - bookedAmount, tariff.surgeFactor),
   };
 }

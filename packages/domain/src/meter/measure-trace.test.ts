@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { type Drive, generateDrive } from '../../test/index.ts';
 import { CITY_CENTER, offsetCoordinates } from '../geo/coordinates.ts';
@@ -51,7 +52,7 @@ function calculateErrorPercent(drive: Drive) {
 }
 
 describe('a noisy trace', () => {
-  it.each(range(1, 21))('of stop-and-go traffic measures within 2%% (seed %i)', (seed) => {
+  it.each(range(1, 21))('of stop-and-go traffic measures within 2 percent (seed %i)', (seed) => {
     expect(calculateErrorPercent(generateDrive({ seed }))).toBeLessThan(2);
   });
 
@@ -60,7 +61,7 @@ describe('a noisy trace', () => {
     ['a constant 10 km/h', { hasStops: false }],
     ['one fix a second', { intervalSeconds: 1 }],
     ['a 30-hour trip', { durationSeconds: 30 * 3600 }],
-  ])('of %s measures within 2%%', (_, options) => {
+  ])('of %s measures within 2 percent', (_, options) => {
     expect(calculateErrorPercent(generateDrive(options))).toBeLessThan(2);
   });
 
@@ -167,6 +168,19 @@ describe('the ends of a trace', () => {
 
     expect(measureMeters({ ...drive, startedAt, completedAt })).toBe(4800);
   });
+});
+
+describe('an arbitrary trace', () => {
+  const positionArbitrary = fc.tuple(fc.nat(300), fc.nat(300));
+  const driveArbitrary = fc
+    .tuple(fc.nat(90), fc.array(positionArbitrary, { minLength: 1, maxLength: 60 }))
+    .map(([intervalSeconds, positions]) => buildDrive(intervalSeconds, positions));
+
+  it('is unusable or has a finite distance', () =>
+    fc.assert(
+      fc.property(driveArbitrary, (drive) => Number.isFinite(measureMeters(drive) ?? 0)),
+      { seed: 976, numRuns: 1000 },
+    ));
 });
 
 describe('a trace is unusable with', () => {

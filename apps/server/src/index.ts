@@ -10,4 +10,5 @@ export { createServer, type Server } from './create-server.ts';
 export { DatabaseConnectionError } from './database/database-errors.ts';
 export { migrateDatabase } from './database/migrate-database.ts';
 export { parseBody, parseValue } from './http/validation.ts';
+export { importStarterDataIfEmpty } from './modules/operator/import-starter-data.ts';
 export type { ServerConfig, ServerDependencies } from './server-context.ts';

@@ -57,6 +57,7 @@ CREATE INDEX ON photos (owner_id);
 
 CREATE TABLE drivers (
   user_id uuid PRIMARY KEY REFERENCES users,
+  sequence bigint GENERATED ALWAYS AS IDENTITY UNIQUE,
   status text NOT NULL,
   reason text,
   licence_no text NOT NULL,

@@ -6,7 +6,7 @@ import type {
   Service,
   Vehicle,
 } from '@mobility/domain';
-import type { Generated, Selectable } from 'kysely';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 
 export interface AccountTables {
   phoneRecords: { phoneHash: string; signupBonusGranted: Generated<boolean> };
@@ -37,6 +37,7 @@ export interface AccountTables {
   photos: { id: Generated<string>; ownerId: string; jpeg: Buffer; createdAt: Date };
   drivers: {
     userId: string;
+    sequence: GeneratedAlways<number>;
     status: DriverStatus;
     reason: string | null;
     licenceNo: string;

@@ -1,0 +1,73 @@
+import { CsvError, parse } from 'csv-parse/sync';
+import { snakeCase, zipObject } from 'es-toolkit';
+import { ApiError } from '../../../api-error.ts';
+import { decodeUtf8 } from './decode-utf8.ts';
+
+export interface CsvRow {
+  /** As a spreadsheet numbers it: from 1, including the header and empty rows. */
+  rowNumber: number;
+  /** By snake_case column name. */
+  values: Record<string, string>;
+}
+
+interface CsvRecord {
+  rowNumber: number;
+  fields: string[];
+}
+
+function parseRecords(text: string): CsvRecord[] {
+  try {
+    const records = parse(text, {
+      // The header decides, because rows with decimal commas contain two candidates.
+      delimiter: /[,;\t]/.exec(text)?.[0],
+      recordDelimiter: ['\r\n', '\n', '\r'],
+      relaxColumnCount: true,
+      trim: true,
+    });
+    return records
+      .map((fields, index) => ({ rowNumber: index + 1, fields }))
+      .filter(({ fields }) => fields.some((field) => field !== ''));
+  } catch (error) {
+    if (error instanceof CsvError) {
+      throw new ApiError('validation_failed', `The file is not valid CSV: ${error.message}`);
+    }
+    throw error;
+  }
+}
+
+function parseHeader({ rowNumber, fields }: CsvRecord, requiredColumns: string[]): string[] {
+  const columns = fields.map((field) => snakeCase(field));
+  const invalidColumns = requiredColumns.filter(
+    (requiredColumn) => columns.filter((column) => column === requiredColumn).length !== 1,
+  );
+  if (invalidColumns.length > 0) {
+    throw new ApiError(
+      'validation_failed',
+      `Row ${rowNumber}: the first row must be a header, separated by commas, semicolons or tabs; missing or repeated columns: ${invalidColumns.join(', ')}`,
+    );
+  }
+  return columns;
+}
+
+function assertFieldCount({ rowNumber, fields }: CsvRecord, columnCount: number): void {
+  const hasExtraValue = fields.slice(columnCount).some((field) => field !== '');
+  if (fields.length < columnCount || hasExtraValue) {
+    throw new ApiError(
+      'validation_failed',
+      `Row ${rowNumber}: expected ${columnCount} fields as in the header (was ${fields.length})`,
+    );
+  }
+}
+
+/** Returns the non-empty rows below the header. */
+export function parseCsv(file: Uint8Array, requiredColumns: string[]): CsvRow[] {
+  const [header, ...records] = parseRecords(decodeUtf8(file));
+  if (!header) {
+    throw new ApiError('validation_failed', 'The file is empty');
+  }
+  const columns = parseHeader(header, requiredColumns);
+  return records.map((record) => {
+    assertFieldCount(record, columns.length);
+    return { rowNumber: record.rowNumber, values: zipObject(columns, record.fields) };
+  });
+}

@@ -16,7 +16,9 @@ export function createSearchKey(text: string): string {
     .replace(/[^a-z\d]/g, '')
     .replace(/kh|x/g, 'h')
     .replace(/ts/g, 'c')
+    .replace(/zh/g, 'j')
     .replace(/y/g, 'i')
+    .replace(/i+e/g, 'e')
     .replace(/[ovw]/g, 'u')
     .replace(/([a-z])\1+/g, '$1');
 }

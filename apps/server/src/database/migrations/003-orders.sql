@@ -3,6 +3,8 @@ CREATE TABLE estimates (
   customer_id uuid NOT NULL REFERENCES users,
   -- Set for a destination change, which cannot book a new order.
   order_id uuid,
+  -- Set when the destination change is confirmed. For a booking, see orders_one_per_estimate.
+  is_applied boolean NOT NULL DEFAULT false,
   selection jsonb NOT NULL,
   pickup jsonb NOT NULL,
   dropoff jsonb,
@@ -82,10 +84,13 @@ CREATE UNIQUE INDEX orders_one_immediate_taxi_per_customer ON orders (customer_i
   WHERE service = 'taxi' AND scheduled_at IS NULL AND ended_at IS NULL;
 CREATE INDEX orders_open_by_customer ON orders (customer_id) WHERE ended_at IS NULL;
 CREATE INDEX ON orders (customer_id, sequence);
+CREATE INDEX orders_with_driver_cancellations ON orders (id) WHERE driver_cancellations <> '{}';
 CREATE INDEX ON orders (driver_id, sequence) WHERE driver_id IS NOT NULL;
 CREATE INDEX ON orders (driver_id, ended_at) WHERE ended_at IS NOT NULL;
 CREATE INDEX ON orders (next_dispatch_at) WHERE next_dispatch_at IS NOT NULL;
 CREATE INDEX ON orders (driver_id, scheduled_at) WHERE state = 'scheduled';
+CREATE INDEX orders_completed_city_trips ON orders (started_at)
+  WHERE state = 'completed' AND service IN ('taxi', 'delivery');
 
 -- Separate from orders, so that reading an order does not load its polylines.
 CREATE TABLE order_routes (

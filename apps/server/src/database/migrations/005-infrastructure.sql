@@ -8,6 +8,8 @@ CREATE TABLE idempotency_keys (
   PRIMARY KEY (caller_id, key)
 );
 CREATE INDEX ON idempotency_keys (expires_at);
+-- Account deletion clears the stored orders of a customer.
+CREATE INDEX ON idempotency_keys ((response ->> 'customerId'));
 
 CREATE UNLOGGED TABLE rate_limits (
   name text NOT NULL,

@@ -13,6 +13,8 @@ CREATE TABLE places (
   key_en text NOT NULL,
   search_terms tsvector NOT NULL
 );
+CREATE INDEX ON places (key_mn);
+CREATE INDEX ON places (key_en);
 -- Without a pending list, which every search would scan after an import.
 CREATE INDEX ON places USING gin (search_terms) WITH (fastupdate = off);
 

@@ -9,9 +9,8 @@ CREATE TABLE chat_messages (
   text text NOT NULL,
   is_read boolean NOT NULL DEFAULT false,
   sent_at timestamptz NOT NULL,
-  PRIMARY KEY (order_id, driver_id, id)
+  PRIMARY KEY (order_id, id)
 );
-CREATE INDEX ON chat_messages (driver_id);
 
 CREATE TABLE share_links (
   token_hash text PRIMARY KEY,

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { addDays } from 'date-fns';
 import { difference } from 'es-toolkit';
 import { sql } from 'kysely';
+import { ApiError } from '../../api-error.ts';
 import type { ServerContext } from '../../server-context.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
 import { hashToken } from './hashing.ts';
@@ -45,6 +46,21 @@ export async function findSession(
       .execute();
   }
   return session;
+}
+
+/**
+ * Keeps the session until the transaction ends. Sign-out and account deletion therefore wait for
+ * the writes in progress, and a write that starts after them is rejected.
+ */
+export async function lockSession({ db }: UnitOfWork, sessionId: string): Promise<void> {
+  await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sessionId)
+    .forKeyShare()
+    .executeTakeFirstOrThrow(
+      () => new ApiError('unauthenticated', 'The session ended during the request'),
+    );
 }
 
 export async function listEndedSessionIds(

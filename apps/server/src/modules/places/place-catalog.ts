@@ -1,10 +1,20 @@
-import { type Coordinates, createSearchKey, createWordKeys } from '@mobility/domain';
+import { type Coordinates, createSearchKey, createWordKeys, type Language } from '@mobility/domain';
 import { chunk, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 
 /** Keeps each statement far below the statement timeout, and lets requests run between batches. */
 const INSERT_BATCH_SIZE = 1000;
+
+export const CATALOG_COLUMNS = [
+  'id',
+  'category',
+  'nameMn',
+  'nameEn',
+  'lat',
+  'lng',
+  'district',
+] as const;
 
 /** Missing text is an empty string. */
 export interface CatalogPlace extends Coordinates {
@@ -13,6 +23,11 @@ export interface CatalogPlace extends Coordinates {
   nameMn: string;
   nameEn: string;
   district: string;
+}
+
+/** Returns the name in `language`, or in the other language if the place has only that. */
+export function getPlaceName({ nameMn, nameEn }: CatalogPlace, language: Language): string {
+  return language === 'mn' ? nameMn || nameEn : nameEn || nameMn;
 }
 
 /** Includes the key of the name from each word on, so that `ihdelguur` finds `Улсын их дэлгүүр`. */

@@ -1,0 +1,18 @@
+import { supportRequestSchema } from '@mobility/domain';
+import type { UserRouter } from '../../http/authentication.ts';
+import { runIdempotentWrite } from '../../http/idempotency.ts';
+import { parseBody, parseId } from '../../http/validation.ts';
+import { consumeRateLimit, RATE_LIMITS } from '../../rate-limits.ts';
+import type { ServerContext } from '../../server-context.ts';
+import { createSupportRequest } from './create-support-request.ts';
+
+export function registerSupportRoutes(router: UserRouter, context: ServerContext): void {
+  router.post('/orders/:id/support', async (ctx) => {
+    const orderId = parseId(ctx);
+    const request = parseBody(ctx, supportRequestSchema);
+    await consumeRateLimit(context, RATE_LIMITS.supportRequests, ctx.state.userId);
+    ctx.body = await runIdempotentWrite(context, ctx, (unit) =>
+      createSupportRequest(unit, ctx.state.userId, orderId, request),
+    );
+  });
+}

@@ -35,6 +35,7 @@ export interface OrderTables {
     id: Generated<string>;
     customerId: string;
     orderId: string | null;
+    isApplied: Generated<boolean>;
     selection: ServiceSelection;
     pickup: Address;
     dropoff: Address | null;

@@ -37,13 +37,26 @@ interface DriverSearch {
   isSequential: boolean;
 }
 
-/** Selects the online, recently located drivers without an active order, nearest first. */
-export function selectAvailableDrivers(
+type DriverQuery = SelectQueryBuilder<Tables, 'driverPositions' | 'drivers', NearbyDriver>;
+
+/** Selects the online, recently located drivers without an active order. */
+export function selectAvailableDrivers(db: Database, now: Date): DriverQuery {
+  return db
+    .selectFrom('driverPositions')
+    .innerJoin('drivers', 'drivers.userId', 'driverPositions.driverId')
+    .select(['driverId', 'lat', 'lng'])
+    .where('recordedAt', '>=', subSeconds(now, MAX_POSITION_AGE_SECONDS))
+    .where('online', '=', true)
+    .where((eb) => eb.not(hasActiveOrder(eb.ref('drivers.userId'))));
+}
+
+/** Selects the available drivers within `radiusMeters` of `center`, nearest first. */
+function selectNearbyDrivers(
   db: Database,
   center: Coordinates,
   radiusMeters: number,
   now: Date,
-): SelectQueryBuilder<Tables, 'driverPositions' | 'drivers', NearbyDriver> {
+): DriverQuery {
   const metersPerLongitudeDegree = calculateDistanceMeters(center, {
     lat: center.lat,
     lng: center.lng + 1,
@@ -51,15 +64,9 @@ export function selectAvailableDrivers(
   const distanceMeters = sql<number>`sqrt(
     ((lat - ${center.lat}) * ${METERS_PER_LATITUDE_DEGREE}) ^ 2 + ((lng - ${center.lng}) * ${metersPerLongitudeDegree}) ^ 2
   )`;
-  return db
-    .selectFrom('driverPositions')
-    .innerJoin('drivers', 'drivers.userId', 'driverPositions.driverId')
-    .select(['driverId', 'lat', 'lng'])
+  return selectAvailableDrivers(db, now)
     .where('gridCell', '=', sql<number>`ANY(${listGridCells(center, radiusMeters)}::bigint[])`)
     .where(distanceMeters, '<=', radiusMeters)
-    .where('recordedAt', '>=', subSeconds(now, MAX_POSITION_AGE_SECONDS))
-    .where('online', '=', true)
-    .where((eb) => eb.not(hasActiveOrder(eb.ref('drivers.userId'))))
     .orderBy(distanceMeters);
 }
 
@@ -81,7 +88,7 @@ export async function findNearestDrivers(
 
   let drivers: NearbyDriver[] = [];
   for (const radiusMeters of [...INNER_RADII_METERS, SEARCH_RADIUS_METERS[order.service]]) {
-    drivers = await selectAvailableDrivers(db, getOpenOrderPickup(order), radiusMeters, search.now)
+    drivers = await selectNearbyDrivers(db, getOpenOrderPickup(order), radiusMeters, search.now)
       .where(sql<boolean>`${order.requiredCapability} = ANY(capabilities)`)
       .where('driverId', '<>', sql<string>`ALL(${excludedUserIds}::uuid[])`)
       .$if(search.isSequential, (query) => query.where(holdsNoSequentialOffer))

@@ -35,12 +35,12 @@ export function presentDriver(driver: DriverRow): Driver {
   };
 }
 
+function findDriver(db: Database, userId: string): Promise<DriverRow | undefined> {
+  return db.selectFrom('drivers').selectAll().where('userId', '=', userId).executeTakeFirst();
+}
+
 export async function getDriver(db: Database, userId: string): Promise<DriverRow> {
-  const driver = await db
-    .selectFrom('drivers')
-    .selectAll()
-    .where('userId', '=', userId)
-    .executeTakeFirst();
+  const driver = await findDriver(db, userId);
   if (!driver) {
     throw new ApiError('not_found', `userId=${userId} has no driver registration`);
   }
@@ -57,8 +57,7 @@ export function lockDriver(db: Database, userId: string): Promise<DriverRow | un
     .executeTakeFirst();
 }
 
-export async function lockApprovedDriver(db: Database, userId: string): Promise<DriverRow> {
-  const driver = await lockDriver(db, userId);
+function requireApproval(userId: string, driver: DriverRow | undefined): DriverRow {
   if (driver?.status !== 'approved') {
     throw new ApiError(
       'driver_not_approved',
@@ -66,4 +65,12 @@ export async function lockApprovedDriver(db: Database, userId: string): Promise<
     );
   }
   return driver;
+}
+
+export async function getApprovedDriver(db: Database, userId: string): Promise<DriverRow> {
+  return requireApproval(userId, await findDriver(db, userId));
+}
+
+export async function lockApprovedDriver(db: Database, userId: string): Promise<DriverRow> {
+  return requireApproval(userId, await lockDriver(db, userId));
 }

@@ -7,33 +7,33 @@ import { match } from 'ts-pattern';
 import { ApiError } from '../../api-error.ts';
 import { getViolatedConstraint } from '../../database/database-errors.ts';
 import type { Database } from '../../database/database.ts';
-import type {
-  EstimateRow,
-  OrderRow,
-  OrderTables,
-  PricedOption,
-} from '../../database/tables/order-tables.ts';
+import type { OrderRow, OrderTables } from '../../database/tables/order-tables.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
 import { getRequiredCapability } from '../dispatch/capabilities.ts';
 import { offerOrder } from '../dispatch/offer-order.ts';
 import { createSearchFields } from '../dispatch/search-fields.ts';
-import { getUnexpiredEstimate } from '../pricing/estimates.ts';
+import { getUnexpiredEstimate, selectOption } from '../pricing/estimates.ts';
 import { assertProfileComplete, lockCaller } from '../users/user-queries.ts';
 import { attachOutstandingFees } from '../wallet/outstanding-fees.ts';
 import { publishOrder } from './order-rows.ts';
 import { parseBookingDetails } from './parse-booking-details.ts';
 import { presentOrder } from './present-order.ts';
 
-function selectOption(
-  estimate: EstimateRow,
-  { rideClass = null }: CreateOrderRequest,
-): PricedOption {
-  const selectedOption = estimate.options.find((option) => option.rideClass === rideClass);
-  if (!selectedOption) {
-    const message = `rideClass=${String(rideClass)} is not an option of estimateId=${estimate.id}`;
-    throw new ApiError('validation_failed', message, { field: 'rideClass' });
+/** Bounds what one account can add to the job list, to dispatch and to its own `GET /sync`. */
+const MAX_OPEN_ORDER_COUNT = 20;
+
+/** The caller has locked the customer, so concurrent bookings cannot exceed the limit. */
+async function assertBelowOpenOrderLimit(db: Database, customerId: string): Promise<void> {
+  const { openOrderCount } = await db
+    .selectFrom('orders')
+    .select((eb) => eb.fn.countAll<number>().as('openOrderCount'))
+    .where('customerId', '=', customerId)
+    .where('endedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  if (openOrderCount >= MAX_OPEN_ORDER_COUNT) {
+    const message = `customerId=${customerId} has reached the limit of ${MAX_OPEN_ORDER_COUNT} open orders`;
+    throw new ApiError('active_order_exists', message);
   }
-  return selectedOption;
 }
 
 async function insertOrder(
@@ -69,12 +69,13 @@ export async function createOrder(
   const { db, now } = unit;
   const customer = await lockCaller(db, customerId);
   assertProfileComplete(customer);
+  await assertBelowOpenOrderLimit(db, customerId);
   const estimate = await getUnexpiredEstimate(unit, {
     id: request.estimateId,
     customerId,
     orderId: null,
   });
-  const option = selectOption(estimate, request);
+  const option = selectOption(estimate, request.rideClass ?? null);
   const bookingDetails = parseBookingDetails(
     estimate.selection.service,
     option.rideClass,

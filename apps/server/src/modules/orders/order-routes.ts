@@ -1,5 +1,7 @@
 import {
+  changeDestinationSchema,
   createOrderSchema,
+  destinationEstimateSchema,
   orderFilterSchema,
   ratingSchema,
   transitionSchema,
@@ -9,7 +11,10 @@ import { pageRequestSchema } from '../../database/pagination.ts';
 import type { UserRouter } from '../../http/authentication.ts';
 import { runIdempotentWrite } from '../../http/idempotency.ts';
 import { parseBody, parseId, parseQuery } from '../../http/validation.ts';
+import { consumeRateLimit, RATE_LIMITS } from '../../rate-limits.ts';
 import type { ServerContext } from '../../server-context.ts';
+import { saveEstimate } from '../pricing/estimates.ts';
+import { changeDestination, estimateDestinationChange } from './change-destination.ts';
 import { createOrder } from './create-order.ts';
 import { getOrder, listOrders } from './order-queries.ts';
 import { rateOrder } from './rate-order.ts';
@@ -48,6 +53,22 @@ export function registerOrderRoutes(router: UserRouter, context: ServerContext):
       }
       throw error;
     }
+  });
+
+  router.post('/orders/:id/destination/estimate', async (ctx) => {
+    const orderId = parseId(ctx);
+    const { dropoff } = parseBody(ctx, destinationEstimateSchema);
+    await consumeRateLimit(context, RATE_LIMITS.estimates, ctx.state.userId);
+    const estimate = await estimateDestinationChange(context, ctx.state.userId, orderId, dropoff);
+    ctx.body = await runIdempotentWrite(context, ctx, (unit) => saveEstimate(unit, estimate));
+  });
+
+  router.put('/orders/:id/destination', async (ctx) => {
+    const orderId = parseId(ctx);
+    const { estimateId } = parseBody(ctx, changeDestinationSchema);
+    ctx.body = await runIdempotentWrite(context, ctx, (unit) =>
+      changeDestination(unit, ctx.state.userId, orderId, estimateId),
+    );
   });
 
   router.post('/orders/:id/rating', async (ctx) => {

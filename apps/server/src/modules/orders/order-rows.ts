@@ -34,6 +34,18 @@ export async function lockCustomerOrder(
   return order;
 }
 
+export function getCustomerOrder(
+  db: Database,
+  customerId: string,
+  orderId: string,
+): Promise<OrderRow> {
+  return db
+    .selectFrom('orders')
+    .selectAll()
+    .where((eb) => eb.and({ id: orderId, customerId }))
+    .executeTakeFirstOrThrow(() => createOrderNotFoundError(orderId));
+}
+
 /** Returns the order if `userId` is its customer or its driver. */
 export function getOrderRow(db: Database, userId: string, orderId: string): Promise<OrderRow> {
   return db

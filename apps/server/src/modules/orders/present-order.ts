@@ -84,7 +84,7 @@ export function presentOrder(order: OrderWithParties, viewerId: string): Order {
   const { pickup, dropoff, bookingDetails, note } =
     isCustomer || isActiveState(order.state) ? order : removePrivateFields(order);
   return {
-    ...pick(order, ['id', 'version', 'state', 'customerId', 'driverId', 'rideClass']),
+    ...pick(order, ['id', 'version', 'state', 'estimateId', 'customerId', 'driverId', 'rideClass']),
     ...addBookingDetails(order.selection, bookingDetails),
     customer: order.customer && presentParty(order.customer, order),
     driver: presentOrderDriver(order),

@@ -2,6 +2,7 @@ import { type FinalFare, splitPayment, type TripMeasurement } from '@mobility/do
 import type { OrderRow } from '../../database/tables/order-tables.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
 import { notifyCustomer } from '../notifications/order-notifications.ts';
+import { enqueueReceipt } from '../receipts/enqueue-receipt.ts';
 import { lockUser } from '../users/user-queries.ts';
 import { addBonusTransaction } from '../wallet/bonus-ledger.ts';
 import { addLedgerEntry } from '../wallet/driver-ledger.ts';
@@ -55,5 +56,6 @@ export async function settleOrder(
     ...payment,
   });
   notifyCustomer(unit, completedOrder, 'completed');
+  await enqueueReceipt(unit, completedOrder, customer);
   return completedOrder;
 }

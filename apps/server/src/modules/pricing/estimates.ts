@@ -4,6 +4,7 @@ import {
   ESTIMATE_TTL_MS,
   type EstimateOption,
   getCongestion,
+  type RideClass,
   type Route,
 } from '@mobility/domain';
 import { addMilliseconds } from 'date-fns';
@@ -11,7 +12,7 @@ import { ApiError } from '../../api-error.ts';
 import type { EstimateRow, PricedOption } from '../../database/tables/order-tables.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
 
-export type NewEstimate = Omit<EstimateRow, 'id' | 'expiresAt'>;
+export type NewEstimate = Omit<EstimateRow, 'id' | 'expiresAt' | 'isApplied'>;
 
 function getRouteCongestion({ distanceMeters, durationSeconds }: Route): Congestion {
   return getCongestion(distanceMeters / 1000 / (durationSeconds / 3600));
@@ -68,4 +69,13 @@ export async function getUnexpiredEstimate(
     );
   }
   return estimate;
+}
+
+export function selectOption(estimate: EstimateRow, rideClass: RideClass | null): PricedOption {
+  const selectedOption = estimate.options.find((option) => option.rideClass === rideClass);
+  if (!selectedOption) {
+    const message = `rideClass=${String(rideClass)} is not an option of estimateId=${estimate.id}`;
+    throw new ApiError('validation_failed', message, { field: 'rideClass' });
+  }
+  return selectedOption;
 }

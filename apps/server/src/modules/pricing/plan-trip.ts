@@ -2,6 +2,7 @@ import {
   type Address,
   arePointsTooClose,
   calculateDistanceMeters,
+  type Coordinates,
   type EstimateRequest,
   MIN_TRIP_DISTANCE_METERS,
   type Route,
@@ -21,14 +22,19 @@ interface TripPlan {
   isApproximate: boolean;
 }
 
-export function assertTripDistance(pickup: Address, dropoff: Address): void {
-  const distanceMeters = Math.round(calculateDistanceMeters(pickup, dropoff));
-  if (arePointsTooClose(pickup, dropoff)) {
-    const message = `dropoff must be more than ${MIN_TRIP_DISTANCE_METERS} m from pickup (was ${distanceMeters} m)`;
+function assertPointsApart(origin: Coordinates, dropoff: Coordinates): void {
+  const distanceMeters = Math.round(calculateDistanceMeters(origin, dropoff));
+  if (arePointsTooClose(origin, dropoff)) {
+    const message = `dropoff must be more than ${MIN_TRIP_DISTANCE_METERS} m from the origin (was ${distanceMeters} m)`;
     throw new ApiError('points_too_close', message, { field: 'dropoff' });
   }
+}
+
+export function assertTripDistance(origin: Coordinates, dropoff: Coordinates): void {
+  assertPointsApart(origin, dropoff);
+  const distanceMeters = Math.round(calculateDistanceMeters(origin, dropoff));
   if (distanceMeters > MAX_TRIP_DISTANCE_METERS) {
-    const message = `dropoff must be at most ${MAX_TRIP_DISTANCE_METERS} m from pickup (was ${distanceMeters} m)`;
+    const message = `dropoff must be at most ${MAX_TRIP_DISTANCE_METERS} m from the origin (was ${distanceMeters} m)`;
     throw new ApiError('trip_too_long', message, { field: 'dropoff' });
   }
 }
@@ -45,10 +51,11 @@ async function planIntercityTrip(
     });
   }
   const city = await getCity(db, cityId);
+  assertPointsApart(pickup, city);
   const { language } = await getUser(db, customerId);
   return {
     dropoff: { lat: city.lat, lng: city.lng, label: city.name[language] },
-    route: createIntercityRoute(pickup, city),
+    route: createIntercityRoute(pickup, city, city.roadDistanceKm),
     isApproximate: false,
   };
 }

@@ -1,6 +1,5 @@
 import {
   calculateDistanceMeters,
-  type City,
   type Coordinates,
   getCongestion,
   type Route,
@@ -22,15 +21,23 @@ function createStraightRoute(
   };
 }
 
+export function approximateRoadMeters(origin: Coordinates, destination: Coordinates): number {
+  return calculateDistanceMeters(origin, destination) * ROAD_TO_STRAIGHT_LINE_RATIO;
+}
+
 export function createApproximateRoute(
   origin: Coordinates,
   destination: Coordinates,
   speedKmh: number,
 ): Route {
-  const distanceMeters = calculateDistanceMeters(origin, destination) * ROAD_TO_STRAIGHT_LINE_RATIO;
+  const distanceMeters = approximateRoadMeters(origin, destination);
   return createStraightRoute([origin, destination], distanceMeters, speedKmh);
 }
 
-export function createIntercityRoute(origin: Coordinates, city: City): Route {
-  return createStraightRoute([origin, city], city.roadDistanceKm * 1000, INTERCITY_SPEED_KMH);
+export function createIntercityRoute(
+  origin: Coordinates,
+  destination: Coordinates,
+  roadDistanceKm: number,
+): Route {
+  return createStraightRoute([origin, destination], roadDistanceKm * 1000, INTERCITY_SPEED_KMH);
 }

@@ -12,16 +12,24 @@ interface PlannedRoute {
   isApproximate: boolean;
 }
 
+/** Returns null if the provider has no route, fails or exceeds the timeout. */
+export function findProviderRoute(
+  context: ServerContext,
+  request: RouteRequest,
+): Promise<Route | null> {
+  return callProvider(context, {
+    operation: 'findRoute',
+    timeoutMs: ROUTING_TIMEOUT_MS,
+    sendRequest: (signal) => context.routingProvider.findRoute(request, signal),
+  });
+}
+
 /** Returns the provider's route, or an approximate one if the provider has none in time. */
 export async function planRoute(
   context: ServerContext,
   request: RouteRequest,
 ): Promise<PlannedRoute> {
-  const route = await callProvider(context, {
-    operation: 'findRoute',
-    timeoutMs: ROUTING_TIMEOUT_MS,
-    sendRequest: (signal) => context.routingProvider.findRoute(request, signal),
-  });
+  const route = await findProviderRoute(context, request);
   if (route) {
     return { route, isApproximate: false };
   }

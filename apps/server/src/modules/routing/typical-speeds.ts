@@ -1,5 +1,5 @@
-import { toCityTime } from '@mobility/domain';
-import { isWeekend } from 'date-fns';
+import { HOUR_MS, toCityTime } from '@mobility/domain';
+import { addHours, isWeekend, subMilliseconds } from 'date-fns';
 import type { Database } from '../../database/database.ts';
 import type { CatalogTables, DayType } from '../../database/tables/catalog-tables.ts';
 
@@ -13,17 +13,29 @@ const DEFAULT_SPEEDS_KMH: Record<DayType, number[]> = {
 };
 
 type MeasuredSpeed = CatalogTables['typicalSpeeds'];
+type HourSlot = Pick<MeasuredSpeed, 'dayType' | 'hour'>;
 
 export function listMeasuredSpeeds(db: Database): Promise<MeasuredSpeed[]> {
   return db.selectFrom('typicalSpeeds').selectAll().execute();
 }
 
-export function getTypicalSpeedKmh(measuredSpeeds: MeasuredSpeed[], instant: Date): number {
+export function getHourSlot(instant: Date): HourSlot {
   const cityTime = toCityTime(instant);
-  const dayType = isWeekend(cityTime) ? 'weekend' : 'weekday';
-  const hour = cityTime.getHours();
+  return { dayType: isWeekend(cityTime) ? 'weekend' : 'weekday', hour: cityTime.getHours() };
+}
+
+function getSlotSpeedKmh(measuredSpeeds: MeasuredSpeed[], { dayType, hour }: HourSlot): number {
   const measuredSpeed = measuredSpeeds.find(
     (speed) => speed.dayType === dayType && speed.hour === hour,
   );
   return measuredSpeed?.speedKmh ?? DEFAULT_SPEEDS_KMH[dayType][hour] ?? CITY_MEAN_SPEED_KMH;
+}
+
+/** A slot's speed applies at half past its hour. Between two such times it is interpolated. */
+export function getTypicalSpeedKmh(measuredSpeeds: MeasuredSpeed[], departureAt: Date): number {
+  const earlierTime = subMilliseconds(departureAt, HOUR_MS / 2);
+  const earlierSpeedKmh = getSlotSpeedKmh(measuredSpeeds, getHourSlot(earlierTime));
+  const laterSpeedKmh = getSlotSpeedKmh(measuredSpeeds, getHourSlot(addHours(earlierTime, 1)));
+  const fraction = (earlierTime.getTime() % HOUR_MS) / HOUR_MS;
+  return earlierSpeedKmh + (laterSpeedKmh - earlierSpeedKmh) * fraction;
 }

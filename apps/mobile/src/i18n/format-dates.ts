@@ -1,7 +1,7 @@
 import { toCityTime } from '@mobility/domain';
+import type { Day, Month } from 'date-fns';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
-import type { Day, Month } from 'date-fns';
 import type { TFunction } from 'i18next';
 
 /** A Date, an ISO 8601 string or epoch milliseconds. It is formatted in Ulaanbaatar time. */

@@ -39,30 +39,28 @@ export function DateTimeSheet({
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const [draftTime, setDraftTime] = useState<number | null>(null);
+  if (!isOpen && draftTime !== null) {
+    setDraftTime(null);
+  }
 
   const slotRange = createSlotRange(min, max);
   const selectedTime = clampToSlot(draftTime ?? (value ?? min).getTime(), slotRange);
   const { days, hours, minutes } = listTimeOptions(selectedTime, slotRange);
 
-  function closeSheet(): void {
-    setDraftTime(null);
-    onClose();
-  }
-
   function confirmSelection(): void {
     onChange(new Date(selectedTime));
-    closeSheet();
+    onClose();
   }
 
   function selectNow(): void {
     onSelectNow?.();
-    closeSheet();
+    onClose();
   }
 
   return (
     <ModalSheet
       isOpen={isOpen}
-      onClose={closeSheet}
+      onClose={onClose}
       title={title}
       subtitle={`${formatDateTime(selectedTime, now)} · ${t('calendar.cityTimeZone')}`}
       footer={

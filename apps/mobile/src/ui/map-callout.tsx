@@ -35,7 +35,7 @@ export function MapCallout({ value, label }: MapCalloutProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  marker: { padding: SPACING.lg },
+  marker: { alignItems: 'center', padding: SPACING.lg },
   callout: {
     flexDirection: 'row',
     overflow: 'hidden',

@@ -47,6 +47,7 @@ export function MapSheet({
   const { isCollapsed, isMoving, toggleCollapsed, dragGesture, bodyStyle, measureBody } =
     useCollapsibleBody(isCollapsible);
   const [height, setHeight] = useState(0);
+  const bodyPaddingTop = header && children ? Math.max(SPACING[gap], SPACING.sm) : 0;
 
   useEffect(() => {
     if (height > 0 && !isMoving) {
@@ -97,7 +98,7 @@ export function MapSheet({
             style={sheetStyles.scrollView}
             contentContainerStyle={[
               sheetStyles.content,
-              { gap: SPACING[gap], paddingTop: header && children ? SPACING.sm : 0 },
+              { gap: SPACING[gap], paddingTop: bodyPaddingTop },
             ]}
           >
             {children}

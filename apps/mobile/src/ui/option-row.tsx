@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  description: { flexShrink: 1, marginRight: SPACING.xs },
+  description: { flexGrow: 1, flexBasis: 96, marginRight: SPACING.xs },
 });

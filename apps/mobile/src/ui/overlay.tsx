@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Platform, StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 import { ToastOutlet } from './toast-outlet.tsx';
@@ -19,14 +19,12 @@ export function Overlay({ onRequestClose, children }: OverlayProps): ReactElemen
     </GestureHandlerRootView>
   );
 
-  // iOS refuses to present a Modal while another one is closing, as when one sheet opens the next.
   if (Platform.OS === 'ios') {
-    return (
-      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{content}</FullWindowOverlay>
-    );
+    return <IosOverlay>{content}</IosOverlay>;
   }
   return (
     <Modal
+      testID="overlay-modal"
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -34,6 +32,17 @@ export function Overlay({ onRequestClose, children }: OverlayProps): ReactElemen
     >
       {content}
     </Modal>
+  );
+}
+
+/** iOS refuses to present a Modal while another is closing, as when one sheet opens the next. */
+function IosOverlay({ children }: { children: ReactNode }): ReactElement {
+  // Unlike a Modal, this overlay does not take the focus from a field underneath it.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{children}</FullWindowOverlay>
   );
 }
 

@@ -9,7 +9,7 @@ const LIGHT_COLORS = {
   raised: '#FFFFFF',
   border: '#E1E5EC',
   /** The outline of an unselected control. */
-  outline: '#838EA2',
+  outline: '#7F8A9E',
   textPrimary: '#10141C',
   textSecondary: '#5B6578',
   accent: '#1F55E6',

@@ -30,6 +30,7 @@ export function useCollapsibleBody(isEnabled: boolean): CollapsibleBody {
   const [isMoving, setIsMoving] = useState(false);
   const expandedHeight = useSharedValue(0);
   const visibleFraction = useSharedValue(1);
+  const wasDragged = useSharedValue(false);
 
   function animateTo(shouldCollapse: boolean): void {
     setIsCollapsed(shouldCollapse);
@@ -46,7 +47,11 @@ export function useCollapsibleBody(isEnabled: boolean): CollapsibleBody {
   const dragGesture = usePanGesture({
     enabled: isEnabled,
     activeOffsetY: [-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE],
+    onBegin: () => {
+      wasDragged.set(false);
+    },
     onActivate: () => {
+      wasDragged.set(true);
       scheduleOnRN(setIsMoving, true);
     },
     onUpdate: ({ changeY }) => {
@@ -67,9 +72,10 @@ export function useCollapsibleBody(isEnabled: boolean): CollapsibleBody {
 
   function toggleCollapsed(): void {
     // The release that ends a drag must not also count as a tap.
-    if (!isMoving) {
+    if (!wasDragged.get()) {
       animateTo(!isCollapsed);
     }
+    wasDragged.set(false);
   }
 
   function measureBody(event: LayoutChangeEvent): void {

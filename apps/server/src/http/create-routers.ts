@@ -13,6 +13,7 @@ import type { PositionBuffer } from '../modules/positions/position-buffer.ts';
 import { registerPositionRoutes } from '../modules/positions/position-routes.ts';
 import { registerPricingRoutes } from '../modules/pricing/pricing-routes.ts';
 import { registerSharingRoutes } from '../modules/sharing/sharing-routes.ts';
+import { registerTripPageRoutes } from '../modules/sharing/trip-page-routes.ts';
 import { registerSupportRoutes } from '../modules/support/support-routes.ts';
 import { registerTrackingRoutes } from '../modules/tracking/tracking-routes.ts';
 import { registerUserRoutes } from '../modules/users/user-routes.ts';
@@ -40,6 +41,7 @@ export function createRouters(
   const publicRouter = new Router(EXACT_MATCHING);
   registerStatusRoutes(publicRouter, context, metrics);
   registerSignInRoutes(publicRouter, context);
+  registerTripPageRoutes(publicRouter, context);
 
   const userRouter = new Router<UserState>(EXACT_MATCHING);
   userRouter.use(requireSession(context));

@@ -6,6 +6,7 @@ import { enqueueReceipt } from '../receipts/enqueue-receipt.ts';
 import { lockUser } from '../users/user-queries.ts';
 import { addBonusTransaction } from '../wallet/bonus-ledger.ts';
 import { addLedgerEntry } from '../wallet/driver-ledger.ts';
+import { publishResourceChange } from '../wallet/publish-resource-change.ts';
 import { updateOrder } from './order-rows.ts';
 
 type Settlement = FinalFare & Partial<TripMeasurement> & { endedAt: Date };
@@ -55,6 +56,7 @@ export async function settleOrder(
     ...settlement,
     ...payment,
   });
+  publishResourceChange(unit, driverId, 'earnings');
   notifyCustomer(unit, completedOrder, 'completed');
   await enqueueReceipt(unit, completedOrder, customer);
   return completedOrder;

@@ -1,0 +1,89 @@
+import {
+  type FareLine,
+  formatMoney,
+  formatSignedMoney,
+  type Language,
+  toCityTime,
+} from '@mobility/domain';
+import { format } from 'date-fns';
+import { compact } from 'es-toolkit';
+import { match, P } from 'ts-pattern';
+import type { OrderRow } from '../../database/tables/order-tables.ts';
+import { RECEIPT_TEXTS, type ReceiptText } from './receipt-texts.ts';
+
+interface ReceiptRow {
+  label: string;
+  value: string;
+}
+
+/** Names no driver, so a queued receipt holds only the data of its customer. */
+interface Receipt {
+  orderId: string;
+  service: string;
+  endTime: string;
+  total: string;
+  stopRows: ReceiptRow[];
+  fareRows: ReceiptRow[];
+  paymentRows: ReceiptRow[];
+  reward: string | null;
+}
+
+function formatCalculation(line: FareLine, { units }: ReceiptText): string | null {
+  return match(line)
+    .with(
+      { kind: 'distance' },
+      ({ quantity, rate }) => `${quantity} ${units.kilometers} × ${formatMoney(rate)}`,
+    )
+    .with(
+      { kind: 'time' },
+      ({ quantity, rate }) => `${quantity} ${units.minutes} × ${formatMoney(rate)}`,
+    )
+    .with({ rate: P.number }, ({ quantity, rate }) => `${quantity} × ${formatMoney(rate)}`)
+    .with({ kind: 'surge' }, ({ factor }) => `×${factor}`)
+    .with({ kind: 'lateReturn' }, ({ hours }) => `${hours} ${units.hours}`)
+    .otherwise(() => null);
+}
+
+function presentFareLine(line: FareLine, text: ReceiptText): ReceiptRow {
+  const name = text.fareLines[line.kind];
+  const calculation = formatCalculation(line, text);
+  return {
+    label: calculation ? `${name} (${calculation})` : name,
+    value: formatMoney(line.amount),
+  };
+}
+
+function presentPayments(order: OrderRow, text: ReceiptText): ReceiptRow[] {
+  return [
+    { label: text.outstandingFee, amount: order.outstandingFeeAmount },
+    { label: text.deposit, amount: order.deposit },
+    { label: text.bonus, amount: order.bonusUsed },
+    { label: text.cash, amount: order.cashToCollect ?? 0 },
+  ]
+    .filter(({ amount }) => amount > 0)
+    .map(({ label, amount }) => ({ label, value: formatMoney(amount) }));
+}
+
+export function presentReceipt(order: OrderRow, language: Language): Receipt {
+  const { selection, pickup, dropoff, finalFare, endedAt, rewardAmount } = order;
+  if (finalFare === null || endedAt === null) {
+    throw new Error(`orderId=${order.id} in state=${order.state} has no receipt`);
+  }
+  const text = RECEIPT_TEXTS[language];
+  return {
+    orderId: order.id,
+    service:
+      selection.service === 'service'
+        ? selection.details.serviceTypeName[language]
+        : text.services[selection.service],
+    endTime: format(toCityTime(endedAt), 'yyyy.MM.dd HH:mm'),
+    total: formatMoney(finalFare),
+    stopRows: compact([
+      pickup && { label: text.pickup, value: pickup.label || text.unnamedPoint },
+      dropoff && { label: text.dropoff, value: dropoff.label || text.unnamedPoint },
+    ]),
+    fareRows: order.fareLines.map((line) => presentFareLine(line, text)),
+    paymentRows: presentPayments(order, text),
+    reward: rewardAmount > 0 ? formatSignedMoney(rewardAmount) : null,
+  };
+}

@@ -36,3 +36,15 @@ export async function createClaimedOrder(server: TestServer, options?: Scheduled
   const { customer, driver, order } = await createScheduledOrder(server, options);
   return { customer, driver, order: await driver.transitionOrder(order.id, 'claim') };
 }
+
+/** Creates a claimed order whose driver arrives `minutesEarly` (at most 30) before its start. */
+export async function createEarlyArrival(
+  server: TestServer,
+  { minutesEarly }: { minutesEarly: number },
+) {
+  const { customer, driver, order } = await createClaimedOrder(server, {
+    startsIn: { hours: 1, minutes: minutesEarly },
+  });
+  await server.advanceTime({ hours: 1 });
+  return { customer, driver, order: await driver.transitionOrder(order.id, 'arrive') };
+}

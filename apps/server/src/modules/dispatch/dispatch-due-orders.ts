@@ -37,7 +37,7 @@ function claimDueOrders({ db, clock }: ServerContext): Promise<OrderRow[]> {
 
 async function expireOrder(unit: UnitOfWork, order: OrderRow): Promise<void> {
   await deleteOrderOffers(unit, order.id, 'ended');
-  await releaseOutstandingFees(unit.db, order.id);
+  await releaseOutstandingFees(unit, order);
   const expiredOrder = await updateOrder(unit, order, {
     state: 'expired',
     outstandingFeeAmount: 0,

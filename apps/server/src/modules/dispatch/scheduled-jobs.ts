@@ -54,7 +54,8 @@ export async function releaseJob(unit: UnitOfWork, order: OrderRow): Promise<voi
 /** Assigns a locked, due order to the driver who claimed it, or starts a search. */
 export async function activateScheduledOrder(unit: UnitOfWork, order: OrderRow): Promise<void> {
   const driver = order.driverId ? await lockDriver(unit.db, order.driverId) : undefined;
-  if (driver?.online && !(await isDriverBusy(unit.db, driver.userId))) {
+  const isEligible = driver?.online && driver.capabilities.includes(order.requiredCapability);
+  if (isEligible && !(await isDriverBusy(unit.db, driver.userId))) {
     notifyDriver(unit, await assignDriver(unit, order, driver.userId), 'jobStarted');
     return;
   }

@@ -17,7 +17,7 @@ export async function cancelOrder(
   cancelFee: number,
 ): Promise<OrderRow> {
   const bonusUsed = await chargeCancelFee(unit, order, cancelFee);
-  await releaseOutstandingFees(unit.db, order.id);
+  await releaseOutstandingFees(unit, order);
   await deleteOrderOffers(unit, order.id, 'ended');
   const cancelledOrder = await updateOrder(unit, order, {
     state: 'cancelled',

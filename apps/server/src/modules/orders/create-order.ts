@@ -106,7 +106,7 @@ export async function createOrder(
     requiredCapability: getRequiredCapability(estimate.selection, option.rideClass, bookingDetails),
     note: request.note ?? '',
     payment: request.payment,
-    outstandingFeeAmount: await attachOutstandingFees(db, customer.phoneHash, orderId),
+    outstandingFeeAmount: await attachOutstandingFees(unit, customer, orderId),
     createdAt: now,
     ...dispatchFields,
   });

@@ -81,6 +81,7 @@ export async function listCurrentOrders(db: Database, userId: string): Promise<O
         eb('driverId', '=', userId).and(IS_ORDER_ACTIVE),
       ]),
     )
+    .orderBy('sequence')
     .execute();
   return orders.map((order) => presentOrder(order, userId));
 }

@@ -3,6 +3,7 @@ import type { Database } from '../../database/database.ts';
 import { createPage, type PageRequest } from '../../database/pagination.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
 import { selectOrderReference } from './order-reference.ts';
+import { publishResourceChange } from './publish-resource-change.ts';
 
 interface NewBonusTransaction {
   userId: string;
@@ -29,7 +30,7 @@ export async function addBonusTransaction(
     .insertInto('bonusTransactions')
     .values({ ...transaction, createdAt: unit.now })
     .execute();
-  unit.publish({ kind: 'event', userId, event: { type: 'resourceChanged', resource: 'wallet' } });
+  publishResourceChange(unit, userId, 'wallet');
 }
 
 export async function listBonusTransactions(

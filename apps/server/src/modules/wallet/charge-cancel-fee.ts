@@ -3,6 +3,7 @@ import type { UnitOfWork } from '../../unit-of-work.ts';
 import { lockUser } from '../users/user-queries.ts';
 import { addBonusTransaction } from './bonus-ledger.ts';
 import { addLedgerEntry } from './driver-ledger.ts';
+import { publishResourceChange } from './publish-resource-change.ts';
 
 /** Credits `fee` to the driver, charges it to the customer and returns the part paid with bonus. */
 export async function chargeCancelFee(
@@ -37,6 +38,7 @@ export async function chargeCancelFee(
         amount: fee - bonusUsed,
       })
       .execute();
+    publishResourceChange(unit, customer.id, 'wallet');
   }
   return bonusUsed;
 }

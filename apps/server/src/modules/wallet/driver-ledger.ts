@@ -3,6 +3,7 @@ import type { Database } from '../../database/database.ts';
 import { createPage, type PageRequest } from '../../database/pagination.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
 import { selectOrderReference } from './order-reference.ts';
+import { publishResourceChange } from './publish-resource-change.ts';
 
 interface NewLedgerEntry {
   driverId: string;
@@ -19,11 +20,7 @@ export async function addLedgerEntry(unit: UnitOfWork, entry: NewLedgerEntry): P
     .insertInto('driverLedgerEntries')
     .values({ ...entry, createdAt: unit.now })
     .execute();
-  unit.publish({
-    kind: 'event',
-    userId: entry.driverId,
-    event: { type: 'resourceChanged', resource: 'earnings' },
-  });
+  publishResourceChange(unit, entry.driverId, 'earnings');
 }
 
 export async function getOwedAmount(db: Database, driverId: string): Promise<number> {

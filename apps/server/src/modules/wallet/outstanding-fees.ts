@@ -1,27 +1,36 @@
 import { sumBy } from 'es-toolkit';
-import type { Database } from '../../database/database.ts';
+import type { UserRow } from '../../database/tables/account-tables.ts';
+import type { OrderRow } from '../../database/tables/order-tables.ts';
+import type { UnitOfWork } from '../../unit-of-work.ts';
+import { publishResourceChange } from './publish-resource-change.ts';
 
 /** Attaches the phone number's unattached fees to `orderId` and returns their total. */
 export async function attachOutstandingFees(
-  db: Database,
-  phoneHash: string,
+  unit: UnitOfWork,
+  customer: UserRow,
   orderId: string,
 ): Promise<number> {
-  const fees = await db
+  const fees = await unit.db
     .updateTable('outstandingFees')
     .set({ collectingOrderId: orderId })
-    .where('phoneHash', '=', phoneHash)
+    .where('phoneHash', '=', customer.phoneHash)
     .where('collectingOrderId', 'is', null)
     .returning('amount')
     .execute();
+  if (fees.length > 0) {
+    publishResourceChange(unit, customer.id, 'wallet');
+  }
   return sumBy(fees, (fee) => fee.amount);
 }
 
 /** Makes the fees of an order that collected nothing available to the next booking. */
-export async function releaseOutstandingFees(db: Database, orderId: string): Promise<void> {
-  await db
+export async function releaseOutstandingFees(unit: UnitOfWork, order: OrderRow): Promise<void> {
+  const { numUpdatedRows } = await unit.db
     .updateTable('outstandingFees')
     .set({ collectingOrderId: null })
-    .where('collectingOrderId', '=', orderId)
-    .execute();
+    .where('collectingOrderId', '=', order.id)
+    .executeTakeFirst();
+  if (numUpdatedRows > 0n) {
+    publishResourceChange(unit, order.customerId, 'wallet');
+  }
 }

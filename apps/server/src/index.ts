@@ -11,5 +11,6 @@ export { DatabaseConnectionError } from './database/database-errors.ts';
 export { migrateDatabase } from './database/migrate-database.ts';
 export { parseBody, parseValue } from './http/validation.ts';
 export { importStarterDataIfEmpty } from './modules/operator/import-starter-data.ts';
+export { checkInvariants } from './modules/operator/invariants/check-invariants.ts';
 export { type CatalogPlace, replacePlaces } from './modules/places/place-catalog.ts';
 export type { ServerConfig, ServerDependencies } from './server-context.ts';

@@ -1,7 +1,7 @@
 import { phoneSchema } from '@mobility/domain';
 import Joi from 'joi';
 
-const MAX_COMMENT_LENGTH = 300;
+const MAX_REASON_LENGTH = 300;
 
 /** One trimmed line of text that PostgreSQL can store. */
 export const lineSchema = Joi.string()
@@ -11,7 +11,7 @@ export const lineSchema = Joi.string()
   .pattern(/[\p{Control}\p{Surrogate}]/u, { invert: true })
   .message('{#label} must not contain control characters');
 
-export const commentSchema = lineSchema.max(MAX_COMMENT_LENGTH).empty(Joi.valid('', null));
+export const reasonSchema = lineSchema.max(MAX_REASON_LENGTH).empty(Joi.valid('', null));
 
 export const slugSchema = Joi.string()
   .max(40)

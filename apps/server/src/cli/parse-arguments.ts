@@ -1,0 +1,45 @@
+import path from 'node:path';
+import { type Command, InvalidArgumentError } from 'commander';
+
+/** Accepts `10000`, `10,000₮` and `10 000`. Rejects `10.000` and `1,5`, which are ambiguous. */
+export function parseInteger(text: string): number {
+  if (!/^[+-]?(?:\d+|\d{1,3}(?:[,\s]\d{3})+)₮?$/.test(text)) {
+    throw new InvalidArgumentError('Expected a whole number, such as 10000 or 10,000.');
+  }
+  return Number(text.replace(/[,\s₮]/g, ''));
+}
+
+export function parseDecimal(text: string): number {
+  if (!/^-?\d+(?:[.,]\d+)?$/.test(text)) {
+    throw new InvalidArgumentError('Expected a decimal number, such as 1.5.');
+  }
+  return Number(text.replace(',', '.'));
+}
+
+/** Splits a comma-separated list, and appends it to the values of a repeated option. */
+export function parseList(text: string, previousValues: string[] = []): string[] {
+  return [...previousValues, ...text.split(/[,\s]+/).filter((value) => value !== '')];
+}
+
+/** Ensures that the value is one segment of a URL path. */
+export function parseIdentifier(text: string): string {
+  if (!/^\w[\w.-]*$/.test(text)) {
+    throw new InvalidArgumentError('Expected Latin letters, digits, hyphens, dots or underscores.');
+  }
+  return text;
+}
+
+/** npm runs a script in the package root, and passes the caller's directory as INIT_CWD. */
+export function resolvePath(text: string): string {
+  return path.resolve(process.env.INIT_CWD ?? '', text);
+}
+
+/** The options of a list command, which are named as the API's query parameters. */
+export type ListOptions = Record<string, string>;
+
+export function addListCommand(parent: Command, name = 'list'): Command {
+  return parent
+    .command(name)
+    .option('--limit <count>', 'page size, 1 to 100 (default: 30)')
+    .option('--cursor <cursor>', 'continue after the previous page');
+}

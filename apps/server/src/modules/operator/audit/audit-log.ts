@@ -1,0 +1,72 @@
+import type { Page } from '@mobility/domain';
+import type { Database } from '../../../database/database.ts';
+import { createPage, type PageRequest } from '../../../database/pagination.ts';
+import type { UnitOfWork } from '../../../unit-of-work.ts';
+
+export const AUDIT_ACTIONS = [
+  'closeSupportRequest',
+  'completeOrder',
+  'deleteCity',
+  'deleteServiceType',
+  'grantBonus',
+  'importPlaces',
+  'importStarterData',
+  'importZones',
+  'recordSettlement',
+  'reviewDriver',
+  'setCity',
+  'setServiceType',
+  'setSurge',
+  'setTariff',
+  'voidOrder',
+] as const;
+type AuditAction = (typeof AUDIT_ACTIONS)[number];
+
+export interface AuditFilter {
+  action?: AuditAction;
+  subjectId?: string;
+}
+
+export interface AuditEntry {
+  id: string;
+  action: string;
+  subjectId: string | null;
+  details: object;
+  createdAt: string;
+}
+
+/**
+ * `details` refers to people by id only. It may hold a free-text `reason` if `subjectId` is a user
+ * or an order, because account deletion clears those entries.
+ */
+export async function addAuditEntry(
+  { db, now }: UnitOfWork,
+  action: AuditAction,
+  subjectId: string | null,
+  details: object,
+): Promise<void> {
+  await db
+    .insertInto('auditEntries')
+    .values({ action, subjectId, details, createdAt: now })
+    .execute();
+}
+
+export async function listAuditEntries(
+  db: Database,
+  filter: AuditFilter,
+  page: PageRequest,
+): Promise<Page<AuditEntry>> {
+  const rows = await db
+    .selectFrom('auditEntries')
+    .selectAll()
+    .where((eb) => eb.and(filter))
+    .where('sequence', '<', page.cursor)
+    .orderBy('sequence', 'desc')
+    .limit(page.limit + 1)
+    .execute();
+  return createPage(rows, page, ({ sequence, createdAt, ...fields }) => ({
+    id: String(sequence),
+    ...fields,
+    createdAt: createdAt.toISOString(),
+  }));
+}

@@ -1,0 +1,58 @@
+import type { Order, OrderState, Page } from '@mobility/domain';
+import { pick } from 'es-toolkit';
+import type { Database } from '../../../database/database.ts';
+import { createPage, createSinglePage, type PageRequest } from '../../../database/pagination.ts';
+import { selectOrdersWithParties } from '../../orders/order-queries.ts';
+import { createOrderNotFoundError } from '../../orders/order-rows.ts';
+import { type OrderWithParties, presentOrder } from '../../orders/present-order.ts';
+
+export interface OrderSearch {
+  /** Of the customer or the driver. */
+  phone?: string;
+  state?: OrderState;
+}
+
+/** The customer's view, with both phone numbers in every state, so that support can call. */
+function presentOperatorOrder(row: OrderWithParties): Order {
+  const order = presentOrder(row, row.customerId);
+  return {
+    ...order,
+    customer: row.customer && pick(row.customer, ['name', 'phone']),
+    driver: order.driver && { ...order.driver, phone: row.driver?.phone ?? null },
+  };
+}
+
+export async function getOperatorOrder(db: Database, orderId: string): Promise<Order> {
+  const row = await selectOrdersWithParties(db)
+    .where('id', '=', orderId)
+    .executeTakeFirstOrThrow(() => createOrderNotFoundError(orderId));
+  return presentOperatorOrder(row);
+}
+
+export async function searchOrders(
+  db: Database,
+  { phone, state }: OrderSearch,
+  page: PageRequest,
+): Promise<Page<Order>> {
+  let query = selectOrdersWithParties(db);
+  if (phone) {
+    const user = await db
+      .selectFrom('users')
+      .select('id')
+      .where('phone', '=', phone)
+      .executeTakeFirst();
+    if (!user) {
+      return createSinglePage([]);
+    }
+    query = query.where((eb) => eb.or({ customerId: user.id, driverId: user.id }));
+  }
+  if (state) {
+    query = query.where('state', '=', state);
+  }
+  const rows = await query
+    .where('sequence', '<', page.cursor)
+    .orderBy('sequence', 'desc')
+    .limit(page.limit + 1)
+    .execute();
+  return createPage(rows, page, presentOperatorOrder);
+}

@@ -4,8 +4,9 @@ import { format } from 'date-fns';
 import { flattenObject, unzip } from 'es-toolkit';
 import { sanitizeText } from './terminal-text.ts';
 
-const MAX_COLUMN_WIDTH = 62;
+const MAX_TEXT_WIDTH = 60;
 const CELL_PADDING_WIDTH = 2;
+const LONG_WORD_PATTERN = new RegExp(`\\S{${MAX_TEXT_WIDTH}}(?=\\S)`, 'gu');
 const EMPTY_LIST_TEXT = 'No results.';
 
 type Cell = string | number | null | undefined;
@@ -13,15 +14,16 @@ type Cell = string | number | null | undefined;
 /** Maps each column's heading to the function that returns its cell. */
 export type Columns<Item> = Record<string, (item: Item) => Cell>;
 
+/** Splits a word that is wider than a column, which the table would otherwise truncate. */
 function formatCell(cell: Cell): string {
-  return sanitizeText(String(cell ?? ''));
+  return sanitizeText(String(cell ?? '')).replace(LONG_WORD_PATTERN, '$& ');
 }
 
 function renderTable(head: string[], rows: Cell[][]): string {
   const textRows = rows.map((row) => row.map(formatCell));
   const colWidths = unzip(textRows).map((column) =>
-    column.some((text) => text.length + CELL_PADDING_WIDTH > MAX_COLUMN_WIDTH)
-      ? MAX_COLUMN_WIDTH
+    column.some((text) => text.length > MAX_TEXT_WIDTH)
+      ? MAX_TEXT_WIDTH + CELL_PADDING_WIDTH
       : null,
   );
   const table = new Table({

@@ -37,7 +37,7 @@ function addBonusCommands(program: Command, { createClient, printResult }: CliCo
     .command('grant')
     .description("add to a customer's bonus balance")
     .argument('<phone>', 'such as 9911-2233 or "+976 9911 2233"')
-    .argument('<amount>', 'negative to correct an earlier grant', parseInteger)
+    .argument('<amount>', 'negative, such as -5000, to correct an earlier grant', parseInteger)
     .option('--reason <text>', 'for the audit log')
     .action(async (phone: string, amount: number, { reason }: { reason?: string }) => {
       const grant = await createClient().post<BonusGrant>('bonuses', { phone, amount, reason });

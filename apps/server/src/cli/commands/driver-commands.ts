@@ -121,7 +121,11 @@ function addLedgerCommands(drivers: Command, { createClient, printResult }: CliC
     .command('settle')
     .description('record a payment to or from a driver')
     .argument('<driver-id>', 'from "drivers list"', parseIdentifier)
-    .argument('<amount>', 'paid to the driver; negative if the driver paid', parseInteger)
+    .argument(
+      '<amount>',
+      'paid to the driver; negative, such as -1200, if the driver paid',
+      parseInteger,
+    )
     .option('--reason <text>', 'for the audit log, such as a transfer reference')
     .action(async (driverId: string, amount: number, { reason }: { reason?: string }) => {
       const settlement = await createClient().post<Settlement>(`drivers/${driverId}/settlements`, {

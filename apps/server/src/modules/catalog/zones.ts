@@ -22,7 +22,7 @@ export interface ZoneSummary {
 }
 
 export interface Zone extends ZoneSummary {
-  /** The outer boundary. For a zone of several polygons, the one with the most vertices. */
+  /** The outer boundary. For a zone of several polygons, that of the largest. */
   polygon: Coordinates[];
 }
 
@@ -44,11 +44,20 @@ function formatPolygonLiteral(ring: Coordinates[]): string {
   return `(${points.join(',')})`;
 }
 
+/** Uses the shoelace formula, and returns square degrees. */
+function calculateRingArea(closedRing: Coordinates[]): number {
+  const doubledArea = sumBy(closedRing, (point, index) => {
+    const nextPoint = closedRing[index + 1] ?? point;
+    return point.lng * nextPoint.lat - nextPoint.lng * point.lat;
+  });
+  return Math.abs(doubledArea) / 2;
+}
+
 function presentZone({ id, name, polygons }: ZoneDefinition & { id: string }): Zone {
   return {
     id,
     name,
-    polygon: maxBy(polygons, ({ boundary }) => boundary.length)?.boundary ?? [],
+    polygon: maxBy(polygons, ({ boundary }) => calculateRingArea(boundary))?.boundary ?? [],
     polygonCount: polygons.length,
     holeCount: sumBy(polygons, ({ holes }) => holes.length),
   };

@@ -20,7 +20,7 @@ export const AUDIT_ACTIONS = [
   'setTariff',
   'voidOrder',
 ] as const;
-type AuditAction = (typeof AUDIT_ACTIONS)[number];
+export type AuditAction = (typeof AUDIT_ACTIONS)[number];
 
 export interface AuditFilter {
   action?: AuditAction;

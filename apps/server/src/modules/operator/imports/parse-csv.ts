@@ -49,9 +49,9 @@ function parseHeader({ rowNumber, fields }: CsvRecord, requiredColumns: string[]
   return columns;
 }
 
+/** Even an empty extra field is an error, because an unquoted decimal comma can produce it. */
 function assertFieldCount({ rowNumber, fields }: CsvRecord, columnCount: number): void {
-  const hasExtraValue = fields.slice(columnCount).some((field) => field !== '');
-  if (fields.length < columnCount || hasExtraValue) {
+  if (fields.length !== columnCount) {
     throw new ApiError(
       'validation_failed',
       `Row ${rowNumber}: expected ${columnCount} fields as in the header (was ${fields.length})`,

@@ -17,7 +17,7 @@ const textSchema = lineSchema.max(MAX_LABEL_LENGTH);
 /** Degrees have no thousands separator, so a comma is always the decimal separator. */
 const degreesSchema = Joi.string()
   .trim()
-  .pattern(/^[+-]?\d+(?:[.,]\d+)?$/)
+  .pattern(/^[+-]?\d+(?:[.,]\d+)?(?:e[+-]?\d+)?$/i)
   .message('{#label} must be a number in decimal degrees')
   .custom((text: string) => Number(text.replace(',', '.')));
 

@@ -1,5 +1,7 @@
 import type { Router } from '@koa/router';
+import { sql } from 'kysely';
 import type { ServerContext } from '../../../server-context.ts';
+import { runInTransaction, type UnitOfWork } from '../../../unit-of-work.ts';
 import { checkInvariants, type InvariantViolation } from './check-invariants.ts';
 import { createInvariantQueries } from './invariant-queries.ts';
 
@@ -8,12 +10,17 @@ export interface InvariantReport {
   violations: InvariantViolation[];
 }
 
-export function registerInvariantRoute(router: Router, { db, clock }: ServerContext): void {
+async function createInvariantReport({ db, now }: UnitOfWork): Promise<InvariantReport> {
+  // The queries scan whole tables, which can exceed the pool's statement timeout.
+  await sql`SET LOCAL statement_timeout = '60s'`.execute(db);
+  return {
+    invariants: Object.keys(createInvariantQueries(now)),
+    violations: await checkInvariants(db, now),
+  };
+}
+
+export function registerInvariantRoute(router: Router, context: ServerContext): void {
   router.get('/invariants', async (ctx) => {
-    const now = clock.getTime();
-    ctx.body = {
-      invariants: Object.keys(createInvariantQueries(now)),
-      violations: await checkInvariants(db, now),
-    } satisfies InvariantReport;
+    ctx.body = await runInTransaction(context, createInvariantReport);
   });
 }

@@ -8,6 +8,7 @@ import { lockUser } from '../../users/user-queries.ts';
 import { addBonusTransaction } from '../../wallet/bonus-ledger.ts';
 import { addLedgerEntry } from '../../wallet/driver-ledger.ts';
 import { releaseOutstandingFees } from '../../wallet/outstanding-fees.ts';
+import { publishResourceChange } from '../../wallet/publish-resource-change.ts';
 import { addAuditEntry } from '../audit/audit-log.ts';
 import { waiveCancelFee } from './waive-cancel-fee.ts';
 
@@ -61,17 +62,9 @@ async function reverseLedgerEntries(
 
 /** Outstanding fees and cash earnings change without a new entry that would publish them. */
 function publishBalanceChanges(unit: UnitOfWork, { customerId, driverId }: OrderRow): void {
-  unit.publish({
-    kind: 'event',
-    userId: customerId,
-    event: { type: 'resourceChanged', resource: 'wallet' },
-  });
+  publishResourceChange(unit, customerId, 'wallet');
   if (driverId) {
-    unit.publish({
-      kind: 'event',
-      userId: driverId,
-      event: { type: 'resourceChanged', resource: 'earnings' },
-    });
+    publishResourceChange(unit, driverId, 'earnings');
   }
 }
 

@@ -99,6 +99,11 @@ export default defineConfig(
       ],
     },
   },
+  {
+    // RTK Query types an endpoint without an argument as `void`.
+    files: ['apps/mobile/src/**/*-endpoints.ts'],
+    rules: { '@typescript-eslint/no-invalid-void-type': 'off' },
+  },
   { files: REACT_FILES, extends: [reactHooks.configs.flat.recommended] },
   {
     files: HERMES_FILES,

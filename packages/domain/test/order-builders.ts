@@ -15,6 +15,7 @@ export function buildOrder(overrides: Partial<Order> = {}): Order {
     state: 'searching',
     service: 'taxi',
     rideClass: 'standard',
+    estimateId: '00000000-0000-4000-8000-000000000021',
     customerId: buildUser().id,
     driverId: null,
     customer: { name: 'Saraa', phone: null },

@@ -5,5 +5,5 @@ import { useBottomPadding } from './use-bottom-padding.ts';
 /** Returns the `contentContainerStyle` of a list that reaches the bottom of a `Screen`. */
 export function useListContentStyle(): ViewStyle {
   const { paddingBottom } = useBottomPadding();
-  return { paddingHorizontal: SPACING.lg, paddingBottom };
+  return { paddingLeft: SPACING.lg, paddingRight: SPACING.lg, paddingBottom };
 }

@@ -37,6 +37,7 @@ interface OrderFields extends FareRange {
   /** Increases with every change. A client discards an order older than the one that it holds. */
   version: number;
   state: OrderState;
+  estimateId: string;
   customerId: string;
   driverId: string | null;
   /** Null after the account was deleted. */

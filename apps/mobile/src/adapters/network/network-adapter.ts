@@ -1,0 +1,20 @@
+import type { Unsubscribe } from '../adapter-types.ts';
+
+export interface SocketListeners {
+  onMessage: (data: string) => void;
+  /** Also called when the connection attempt fails. */
+  onClose: (code: number) => void;
+}
+
+export interface Socket {
+  send: (data: string) => void;
+  close: () => void;
+}
+
+export interface NetworkAdapter {
+  /** Rejects with `TypeError('Network request failed')` on a network failure, which ky retries. */
+  fetch: typeof fetch;
+  openSocket: (url: string, protocols: string[], listeners: SocketListeners) => Socket;
+  /** Calls `listener` with the current state and with each change. */
+  watchConnectivity: (listener: (isOnline: boolean) => void) => Unsubscribe;
+}

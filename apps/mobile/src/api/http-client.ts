@@ -1,0 +1,93 @@
+import { IDEMPOTENCY_KEY_HEADER, SERVER_TIME_HEADER } from '@mobility/domain';
+import { isEqual } from 'es-toolkit';
+import ky, { type KyInstance } from 'ky';
+import type { Adapters } from '../adapters/adapters.ts';
+import { createRequestError, isRetryableError, type RequestError } from './request-error.ts';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+const RETRY_LIMIT = 2;
+
+export interface ApiRequest {
+  path: string;
+  method?: 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  searchParams?: Record<string, string | number | undefined>;
+  json?: object;
+  body?: Uint8Array<ArrayBuffer>;
+  /** For a write that is stored and repeated after a restart. Other writes get a key by default. */
+  idempotencyKey?: string;
+}
+
+export interface RequestContext {
+  token: string | null;
+  onServerTime: (serverTime: string) => void;
+  onRetry: (error: RequestError) => void;
+}
+
+export type RequestResult = { data: unknown; error?: undefined } | { error: RequestError };
+
+export class HttpClient {
+  readonly #ky: KyInstance;
+  readonly #createUuid: () => string;
+  /** By path: the latest write whose outcome is unknown. */
+  readonly #unresolvedWrites = new Map<string, { request: ApiRequest; idempotencyKey: string }>();
+
+  constructor({ serverUrl, network, createUuid }: Adapters) {
+    this.#createUuid = createUuid;
+    this.#ky = ky.create({
+      prefix: serverUrl,
+      fetch: network.fetch,
+      timeout: REQUEST_TIMEOUT_MS,
+      retry: {
+        limit: RETRY_LIMIT,
+        methods: ['get', 'post', 'put', 'patch', 'delete'],
+        jitter: true,
+        shouldRetry: ({ error }) => isRetryableError(createRequestError(error)),
+      },
+    });
+  }
+
+  /** If the user repeats a write whose outcome is unknown, the repeat has the same idempotency key. */
+  async sendWrite(request: ApiRequest, context: RequestContext): Promise<RequestResult> {
+    const unresolvedWrite = this.#unresolvedWrites.get(request.path);
+    const repeatedKey = isEqual(unresolvedWrite?.request, request)
+      ? unresolvedWrite?.idempotencyKey
+      : undefined;
+    const idempotencyKey = request.idempotencyKey ?? repeatedKey ?? this.#createUuid();
+
+    this.#unresolvedWrites.set(request.path, { request, idempotencyKey });
+    const result = await this.sendRequest({ ...request, idempotencyKey }, context);
+    if (!result.error || !isRetryableError(result.error)) {
+      this.#unresolvedWrites.delete(request.path);
+    }
+    return result;
+  }
+
+  async sendRequest(
+    { path, idempotencyKey, ...options }: ApiRequest,
+    { token, onServerTime, onRetry }: RequestContext,
+  ): Promise<RequestResult> {
+    function readServerTime({ response }: { response: Response }): void {
+      const serverTime = response.headers.get(SERVER_TIME_HEADER);
+      if (serverTime) {
+        onServerTime(serverTime);
+      }
+    }
+
+    try {
+      const responseText = await this.#ky(path, {
+        ...options,
+        headers: {
+          Authorization: token ? `Bearer ${token}` : undefined,
+          [IDEMPOTENCY_KEY_HEADER]: idempotencyKey,
+        },
+        hooks: {
+          afterResponse: [readServerTime],
+          beforeRetry: [({ error }) => onRetry(createRequestError(error))],
+        },
+      }).text();
+      return { data: responseText === '' ? null : JSON.parse(responseText) };
+    } catch (error) {
+      return { error: createRequestError(error) };
+    }
+  }
+}

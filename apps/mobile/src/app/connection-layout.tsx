@@ -1,0 +1,39 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import { selectIsOnline } from '../state/connection-slice.ts';
+import { selectActiveDriverOrder } from '../state/orders-slice.ts';
+import { Column } from '../ui/column.tsx';
+import { OfflineBar } from '../ui/offline-bar.tsx';
+import { useTheme } from '../ui/theme.tsx';
+import { useDeviceEvents } from './use-device-events.ts';
+import { useRetryToasts } from './use-retry-toasts.ts';
+
+/** Displays the "No connection" bar above every screen while the device is offline. */
+export function ConnectionLayout({ children }: { children: ReactNode }): ReactElement {
+  useDeviceEvents();
+  useRetryToasts();
+  const { t } = useTranslation();
+  const { colorScheme } = useTheme();
+  const isOnline = useSelector(selectIsOnline);
+  const isDriving = useSelector(selectActiveDriverOrder) !== undefined;
+  const insets = useSafeAreaInsets();
+  // The bar covers the status bar area, in the inverse colors.
+  const screenInsets = useMemo(
+    () => (isOnline ? insets : { ...insets, top: 0 }),
+    [insets, isOnline],
+  );
+  const hasDarkBackground = isOnline ? colorScheme === 'dark' : colorScheme === 'light';
+
+  return (
+    <Column flex={1}>
+      <StatusBar style={hasDarkBackground ? 'light' : 'dark'} />
+      {!isOnline && (
+        <OfflineBar message={t(isDriving ? 'device.offlineDuringTrip' : 'common.noConnection')} />
+      )}
+      <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+    </Column>
+  );
+}

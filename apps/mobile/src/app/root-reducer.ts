@@ -1,0 +1,45 @@
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+import { pick } from 'es-toolkit';
+import { api } from '../api/api.ts';
+import { savedResponsesSlice } from '../api/saved-responses-slice.ts';
+import { bookingDraftSlice } from '../features/booking/booking-draft-slice.ts';
+import { locationSlice } from '../features/location/location-slice.ts';
+import { mapSlice } from '../features/map/map-slice.ts';
+import { clockSlice } from '../state/clock-slice.ts';
+import { connectionSlice } from '../state/connection-slice.ts';
+import { offersSlice } from '../state/offers-slice.ts';
+import { ordersSlice } from '../state/orders-slice.ts';
+import { sessionSlice, signedOut } from '../state/session-slice.ts';
+import { tokenSlice } from '../state/token-slice.ts';
+
+const combinedReducer = combineSlices(
+  api,
+  bookingDraftSlice,
+  clockSlice,
+  connectionSlice,
+  locationSlice,
+  mapSlice,
+  offersSlice,
+  ordersSlice,
+  savedResponsesSlice,
+  sessionSlice,
+  tokenSlice,
+);
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+/** The slices in the local snapshot. A change to their shape needs a migration in create-store.ts. */
+export const SNAPSHOT_SLICES: (keyof RootState)[] = [
+  'clock',
+  'orders',
+  'savedResponses',
+  'session',
+];
+
+/** A sign-out resets every slice that holds the user's data, and with it the snapshot. */
+export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  if (state && signedOut.match(action)) {
+    return combinedReducer(pick(state, ['clock', 'connection', 'session']), action);
+  }
+  return combinedReducer(state, action);
+}

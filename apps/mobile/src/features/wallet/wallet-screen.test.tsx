@@ -1,0 +1,45 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { createErrorResponse, createPage } from '../../../test/fake-api.ts';
+import { renderApp } from '../../../test/render-app.tsx';
+
+describe('WalletScreen', () => {
+  it('displays the bonus balance', async () => {
+    await renderApp({
+      route: { name: 'Wallet' },
+      responses: { 'GET /wallet': { bonusBalance: 2650, outstandingFeeAmount: 0 } },
+    });
+
+    expect(await screen.findByText('2,650₮')).toBeOnTheScreen();
+  });
+
+  it('displays an outstanding fee', async () => {
+    await renderApp({
+      route: { name: 'Wallet' },
+      responses: { 'GET /wallet': { bonusBalance: 0, outstandingFeeAmount: 1200 } },
+    });
+
+    expect(await screen.findByText('Unpaid cancellation fee: 1,200₮')).toBeOnTheScreen();
+  });
+
+  it('displays the empty state without transactions', async () => {
+    await renderApp({
+      route: { name: 'Wallet' },
+      responses: { 'GET /wallet/transactions': createPage([]) },
+    });
+
+    expect(await screen.findByText('No bonus activity yet')).toBeOnTheScreen();
+  });
+
+  it('keeps the default payment method when the server rejects the change', async () => {
+    await renderApp({
+      route: { name: 'Wallet' },
+      user: { defaultPayment: 'bonus' },
+      responses: { 'PATCH /profile': createErrorResponse('forbidden') },
+    });
+
+    await userEvent.press(screen.getByRole('radio', { name: /^Cash/ }));
+
+    expect(await screen.findByText('Your account cannot do this.')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: /^Bonus/ })).toBeChecked();
+  });
+});

@@ -1,0 +1,76 @@
+import type { Address, Order, RideClass, SavedPlace, Service } from '@mobility/domain';
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+/** What the place that the user chooses is for, which determines the next screen. */
+export type PlacePurpose =
+  | { type: 'trip'; service: 'taxi' | 'delivery' | 'freight'; field: 'pickup' | 'dropoff' }
+  | { type: 'pickup' }
+  | { type: 'savedPlace'; kind: SavedPlace['kind']; savedPlaceId?: string }
+  | { type: 'destination'; orderId: string };
+
+/** A booking screen takes its points from the booking draft. `previousOrder` fills its other fields. */
+interface BookingParams {
+  previousOrder?: Order;
+  rideClass?: RideClass;
+}
+
+// eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- React Navigation needs a type alias.
+export type RouteParams = {
+  SignIn: undefined;
+  VerifyCode: { phone: string };
+  ProfileSetup: undefined;
+  PrivacyNotice: undefined;
+
+  Home: undefined;
+  PlaceSearch: { purpose: PlacePurpose };
+  MapPin: { purpose: PlacePurpose };
+  SavedPlaces: undefined;
+  EditSavedPlace: { kind: SavedPlace['kind']; savedPlaceId?: string; address: Address };
+
+  TaxiBooking: BookingParams | undefined;
+  TrafficAhead: { rideClass: RideClass };
+  DeliveryBooking: BookingParams | undefined;
+  RentalBooking: BookingParams | undefined;
+  FreightBooking: BookingParams | undefined;
+  ServiceBooking: BookingParams | undefined;
+
+  /** Displays the customer's order in whichever state it is. */
+  Order: { orderId: string };
+  ChangeDestination: { orderId: string; dropoff: Address };
+  Chat: { orderId: string };
+
+  Wallet: undefined;
+  History: undefined;
+  OrderDetail: { orderId: string };
+  Support: { orderId: string };
+  Settings: undefined;
+
+  DriverRegistration: undefined;
+  DriverHome: undefined;
+  DriverOffer: { orderId: string };
+  /** Displays the driver's order in whichever state it is. */
+  DriverOrder: { orderId: string };
+  Earnings: undefined;
+  DriverLedger: undefined;
+  DriverTrips: undefined;
+  ScheduledJobs: undefined;
+};
+
+export const BOOKING_ROUTES = {
+  taxi: 'TaxiBooking',
+  delivery: 'DeliveryBooking',
+  rental: 'RentalBooking',
+  freight: 'FreightBooking',
+  service: 'ServiceBooking',
+} as const satisfies Record<Service, keyof RouteParams>;
+
+export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
+export type AppNavigation = NativeStackNavigationProp<RouteParams>;
+
+export function useAppNavigation(): AppNavigation {
+  return useNavigation<AppNavigation>();
+}

@@ -8,7 +8,7 @@ import { QueryErrorState } from './query-error-state.tsx';
 const ESTIMATED_ROW_HEIGHT = 64;
 
 /** The part of an RTK Query infinite query result that the list reads. */
-interface PagedQuery<Item> {
+export interface PagedQuery<Item> {
   currentData?: { pages: Page<Item>[] };
   error?: unknown;
   isError: boolean;

@@ -13,6 +13,7 @@ import type {
   RecordedRequest,
   ResponseSource,
 } from '../test/providers/start-http-provider.ts';
+import { startSentryProvider } from '../test/providers/start-sentry-provider.ts';
 import { startTcpServer } from '../test/providers/start-tcp-server.ts';
 import { RealtimeClient } from '../test/realtime-client.ts';
 
@@ -207,6 +208,17 @@ describe('SIGTERM', () => {
     smsResponse.resolve(SMS_QUEUED_RESPONSE);
 
     expect(await pendingRequest).toEqual({ resendAfterSeconds: 60 });
+    expect(await server.waitForExit()).toMatchObject({ exitCode: 0 });
+  });
+
+  it('exits with code 0 when Sentry never responds', async () => {
+    const { variables } = await startProviders();
+    const sentry = await startSentryProvider('no_response');
+    const server = spawnProductionServer({ ...variables, SENTRY_DSN: sentry.dsn });
+    await new ApiClient(await server.waitForUrl()).get('/health');
+
+    server.sendSignal('SIGTERM');
+
     expect(await server.waitForExit()).toMatchObject({ exitCode: 0 });
   });
 

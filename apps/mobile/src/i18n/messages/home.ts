@@ -1,7 +1,77 @@
 import type { Translation } from '../translation.ts';
 
-const en = {} as const;
+const en = {
+  whereTo: 'Where to?',
+  scheduleRide: 'Now. Schedule for later',
+  pickupTime: 'Pickup time',
+  balance: 'Bonus balance {{amount}}',
+  recenter: 'My location',
+  enableLocation: 'Turn on location',
+  clearPickup: 'Clear pickup',
+  choosePickup: 'Choose a pickup',
+  outsideAreaTitle: 'Outside service area',
+  outsideAreaMessage: 'Taxis and couriers pick up in Ulaanbaatar and at the airport.',
+  locationDeniedTitle: 'Location is off',
+  locationDeniedMessage: 'We can’t see where you are, so tell us where to pick you up.',
+  offlineMessage: 'You can book again as soon as you’re back online.',
+  orders: {
+    rate: 'Rate your driver',
+    driverConfirmed: 'Driver confirmed',
+    seeDetails: 'See details',
+  },
+  menu: {
+    title: 'Menu',
+    Wallet: 'Wallet',
+    History: 'History',
+    SavedPlaces: 'Saved places',
+    Settings: 'Settings',
+    Earnings: 'Earnings',
+    DriverTrips: 'Trips',
+    ScheduledJobs: 'Scheduled jobs',
+    DriverRegistration: 'Become a driver',
+    registrationHint: 'Earn on your own schedule',
+    driverMode: 'Switch to driver mode',
+    driverModeHint: 'Go online and take orders',
+    customerMode: 'Switch to passenger mode',
+    customerModeHint: 'Book a ride or a delivery',
+  },
+} as const;
 
-const mn: Translation<typeof en> = {};
+const mn: Translation<typeof en> = {
+  whereTo: 'Хаашаа явах вэ?',
+  scheduleRide: 'Одоо. Өөр цаг товлох',
+  pickupTime: 'Суух цаг',
+  balance: 'Бонусын үлдэгдэл {{amount}}',
+  recenter: 'Миний байршил',
+  enableLocation: 'Байршил асаах',
+  clearPickup: 'Суух хаягийг арилгах',
+  choosePickup: 'Суух хаяг сонгох',
+  outsideAreaTitle: 'Үйлчилгээний бүсээс гадуур',
+  outsideAreaMessage: 'Такси, хүргэлтийг Улаанбаатар хот болон нисэх буудлаас дуудна.',
+  locationDeniedTitle: 'Байршил унтраалттай байна',
+  locationDeniedMessage: 'Таны байршил харагдахгүй тул суух хаягаа оруулна уу.',
+  offlineMessage: 'Сүлжээнд холбогдмогц захиалга өгөх боломжтой.',
+  orders: {
+    rate: 'Жолоочоо үнэлэх',
+    driverConfirmed: 'Жолооч баталгаажсан',
+    seeDetails: 'Дэлгэрэнгүй харах',
+  },
+  menu: {
+    title: 'Цэс',
+    Wallet: 'Хэтэвч',
+    History: 'Захиалгын түүх',
+    SavedPlaces: 'Хадгалсан газрууд',
+    Settings: 'Тохиргоо',
+    Earnings: 'Орлого',
+    DriverTrips: 'Аяллууд',
+    ScheduledJobs: 'Товлосон захиалга',
+    DriverRegistration: 'Жолооч болох',
+    registrationHint: 'Өөрийн цагаар орлого олоорой',
+    driverMode: 'Жолоочийн горимд шилжих',
+    driverModeHint: 'Онлайн болж дуудлага авах',
+    customerMode: 'Зорчигчийн горимд шилжих',
+    customerModeHint: 'Унаа, хүргэлт захиалах',
+  },
+};
 
 export const home = { en, mn };

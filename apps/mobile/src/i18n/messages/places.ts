@@ -1,7 +1,91 @@
 import type { Translation } from '../translation.ts';
 
-const en = {} as const;
+const en = {
+  unnamedPoint: 'Point on the map',
+  currentLocation: 'Current location',
+  setOnMap: 'Set on map',
+  recent: 'Recent destination',
+  kinds: { home: 'Home', work: 'Work', other: 'Saved place' },
+  add: { home: 'Add home', work: 'Add work', other: 'Add a place' },
+  search: {
+    tripTitle: 'Your route',
+    destinationTitle: 'New destination',
+    pickupPlaceholder: 'Where from?',
+    dropoffPlaceholder: 'Where to?',
+    placeholder: 'Place or address',
+    hintTitle: 'Search in Mongolian or Latin letters',
+    hintMessage: 'Сүхбаатар, sukhbaatar and svhbaatar all find the same place.',
+    noResultsTitle: 'No places found',
+    noResultsMessage: 'Check the spelling, or try a landmark nearby.',
+  },
+  pin: {
+    title: 'Move the map to set the pin',
+    locating: 'Finding the address…',
+    hint: 'The driver goes exactly to the pin',
+    tooClose: 'Too close to your other stop',
+    confirm: 'Confirm this point',
+    searchInstead: 'Search by name',
+  },
+  saved: {
+    title: 'Saved places',
+    subtitle: 'Book a ride to any of them in two taps.',
+    limitReached: 'You can save up to {{count}} places. Delete one to add another.',
+    address: 'Address',
+    name: 'Name',
+    namePlaceholder: 'Gym, school, parents…',
+    nameError: 'Give this place a name.',
+    entranceNote: 'Entrance note (optional)',
+    entranceNotePlaceholder: 'Entrance, gate or a landmark',
+    entranceNoteHint: 'Your driver sees this note after accepting the order.',
+    delete: 'Delete place',
+    deleteTitle: 'Delete this place?',
+    savedToast: 'Place saved',
+    deletedToast: 'Place deleted',
+  },
+} as const;
 
-const mn: Translation<typeof en> = {};
+const mn: Translation<typeof en> = {
+  unnamedPoint: 'Газрын зураг дээрх цэг',
+  currentLocation: 'Одоогийн байршил',
+  setOnMap: 'Зургаас сонгох',
+  recent: 'Саяхан очсон',
+  kinds: { home: 'Гэр', work: 'Ажил', other: 'Хадгалсан газар' },
+  add: { home: 'Гэрийн хаяг нэмэх', work: 'Ажлын хаяг нэмэх', other: 'Газар нэмэх' },
+  search: {
+    tripTitle: 'Таны чиглэл',
+    destinationTitle: 'Шинэ очих газар',
+    pickupPlaceholder: 'Хаанаас явах вэ?',
+    dropoffPlaceholder: 'Хаашаа явах вэ?',
+    placeholder: 'Газрын нэр эсвэл хаяг',
+    hintTitle: 'Кирилл, латин аль ч үсгээр хайгаарай',
+    hintMessage: 'Сүхбаатар, sukhbaatar, svhbaatar гэж бичсэн ч адилхан олдоно.',
+    noResultsTitle: 'Илэрц олдсонгүй',
+    noResultsMessage: 'Бичсэнээ шалгах эсвэл ойролцоох газрын нэрээр хайна уу.',
+  },
+  pin: {
+    title: 'Зургаа хөдөлгөж заана уу',
+    locating: 'Хаягийг тодорхойлж байна…',
+    hint: 'Жолооч яг энэ цэгт очно',
+    tooClose: 'Нөгөө цэгтэйгээ хэт ойр байна',
+    confirm: 'Энэ цэгийг сонгох',
+    searchInstead: 'Нэрээр хайх',
+  },
+  saved: {
+    title: 'Хадгалсан газрууд',
+    subtitle: 'Хоёрхон товшилтоор унаа дуудаарай.',
+    limitReached: 'Хамгийн ихдээ {{count}} газар хадгална. Шинээр нэмэх бол нэгийг устгана уу.',
+    address: 'Хаяг',
+    name: 'Нэр',
+    namePlaceholder: 'Фитнес, сургууль, ээжийнх…',
+    nameError: 'Газартаа нэр өгнө үү.',
+    entranceNote: 'Орцны тайлбар (заавал биш)',
+    entranceNotePlaceholder: 'Орц, хаалга эсвэл таних тэмдэг',
+    entranceNoteHint: 'Жолооч захиалгыг авсны дараа энэ тайлбарыг харна.',
+    delete: 'Газрыг устгах',
+    deleteTitle: 'Энэ газрыг устгах уу?',
+    savedToast: 'Газрыг хадгаллаа',
+    deletedToast: 'Газрыг устгалаа',
+  },
+};
 
 export const places = { en, mn };

@@ -33,6 +33,7 @@ export const test = base.extend<AppOptions & AppFixtures, { city: City }>({
   t: ({ language }, use) => use(createI18n(language).t),
 
   city: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from it.
     async ({}, use) => use(await loadCity(process.env.CITY_DATA_DIRECTORY)),
     { scope: 'worker' },
   ],

@@ -4,7 +4,13 @@ import {
   type Middleware,
   type Store,
 } from '@reduxjs/toolkit';
-import { createMigrate, type MigrationManifest, persistReducer, persistStore } from 'redux-persist';
+import {
+  createMigrate,
+  type MigrationManifest,
+  persistReducer,
+  type PersistState,
+  persistStore,
+} from 'redux-persist';
 import type { Adapters } from '../adapters/adapters.ts';
 import { api } from '../api/api.ts';
 import type { AppDispatch, AppServices } from '../api/app-thunk.ts';
@@ -22,7 +28,7 @@ const SNAPSHOT_VERSION = 1;
 /** By version: the function that upgrades a snapshot of the previous version. */
 const SNAPSHOT_MIGRATIONS: MigrationManifest = {};
 
-export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+export type AppStore = Store<RootState & { _persist: PersistState }> & { dispatch: AppDispatch };
 
 function createSessionListener({ secureStorage, monitoring }: Adapters): Middleware {
   const listener = createListenerMiddleware({ onError: monitoring.reportError });

@@ -3,7 +3,7 @@ import pg from 'pg';
 const UNIQUE_VIOLATION = '23505';
 
 /** SQLSTATE classes: connection failure, rollback, insufficient resources, operator intervention. */
-const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57|25P03)/;
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57|25P03|55000)/;
 
 /** pg reports socket and pool failures as plain errors, which only their message identifies. */
 const CONNECTION_FAILURE_PATTERN =

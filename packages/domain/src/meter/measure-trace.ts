@@ -31,6 +31,11 @@ export function calculatePathMeters(path: readonly Coordinates[]): number {
   return sumBy(listSteps(path), ({ from, to }) => calculateDistanceMeters(from, to));
 }
 
+/** Returns the fixes within `period` that `measureTrace` uses: in time order and without jumps. */
+export function listValidPoints(fixes: readonly LocationFix[], period: TripPeriod): Coordinates[] {
+  return removeJumps(createTracePoints(fixes, period)).map(({ lat, lng }) => ({ lat, lng }));
+}
+
 function calculateDrivenMeters(points: readonly TracePoint[]): number {
   const pathMeters = calculatePathMeters(fitCorners(simplifyTrace(points), points));
   return pathMeters < MIN_DRIVEN_METERS ? 0 : pathMeters;

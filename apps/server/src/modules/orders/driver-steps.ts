@@ -73,6 +73,6 @@ export async function completeOrder(
   });
   const fare = calculateFinalFare({ ...order, ...order.selection }, trip, completedAt);
 
-  await saveDrivenRoute(unit.db, order.id, fixes, { start: startedAt, end: completedAt });
+  await saveDrivenRoute(unit.db, order.id, fixes, { startedAt, completedAt });
   await settleOrder(unit, order, { ...trip, ...fare, endedAt: completedAt });
 }

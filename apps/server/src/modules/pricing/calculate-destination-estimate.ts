@@ -1,6 +1,7 @@
 import {
   type Address,
   type Coordinates,
+  listValidPoints,
   measureTrip,
   mergeRouteSegments,
   roundTripMeasurement,
@@ -14,7 +15,7 @@ import { getOpenOrderPickup } from '../orders/order-rows.ts';
 import { listTripFixes } from '../positions/driver-positions.ts';
 import { approximateRoadMeters } from '../routing/approximate-route.ts';
 import { planRoute } from '../routing/plan-route.ts';
-import { listDrivenPoints } from '../tracking/list-driven-points.ts';
+import { downsamplePath } from '../tracking/downsample-path.ts';
 import type { NewEstimate } from './estimates.ts';
 import { assertTripDistance } from './plan-trip.ts';
 import { priceOption } from './price-options.ts';
@@ -36,18 +37,15 @@ async function measureDrivenPart(
 
   const now = clock.getTime();
   const fixes = await listTripFixes(db, order.id);
-  const points = listDrivenPoints(fixes, { start: startedAt, end: now });
-  const endPoint = pick(fixes.at(-1) ?? pickup, ['lat', 'lng']);
-  const { distanceKm } = measureTrip({
-    fixes,
-    startedAt,
-    completedAt: now,
-    estimatedDistanceKm: approximateRoadMeters(pickup, endPoint) / 1000,
-  });
+  const period = { startedAt, completedAt: now };
+  const points = listValidPoints(fixes, period);
+  const endPoint = points.at(-1) ?? pickup;
+  const estimatedDistanceKm = approximateRoadMeters(pickup, endPoint) / 1000;
+  const { distanceKm } = measureTrip({ fixes, ...period, estimatedDistanceKm });
   return {
     distanceMeters: distanceKm * 1000,
     durationSeconds: differenceInSeconds(now, startedAt),
-    segments: [{ congestion: 'low', points: [pickup, ...points, endPoint] }],
+    segments: [{ congestion: 'low', points: [pickup, ...downsamplePath(points), endPoint] }],
     endPoint,
   };
 }

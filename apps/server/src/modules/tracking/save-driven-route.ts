@@ -1,7 +1,12 @@
-import { calculatePathMeters, type LocationFix, type Route } from '@mobility/domain';
-import { differenceInSeconds, type Interval } from 'date-fns';
+import {
+  calculatePathMeters,
+  listValidPoints,
+  type LocationFix,
+  type Route,
+} from '@mobility/domain';
+import { differenceInSeconds } from 'date-fns';
 import type { Database } from '../../database/database.ts';
-import { listDrivenPoints } from './list-driven-points.ts';
+import { downsamplePath } from './downsample-path.ts';
 
 const MIN_POINT_COUNT = 5;
 
@@ -10,15 +15,15 @@ export async function saveDrivenRoute(
   db: Database,
   orderId: string,
   fixes: LocationFix[],
-  period: Interval,
+  period: { startedAt: Date; completedAt: Date },
 ): Promise<void> {
-  const points = listDrivenPoints(fixes, period);
+  const points = downsamplePath(listValidPoints(fixes, period));
   if (points.length < MIN_POINT_COUNT) {
     return;
   }
   const tripRoute: Route = {
     distanceMeters: calculatePathMeters(points),
-    durationSeconds: differenceInSeconds(period.end, period.start),
+    durationSeconds: differenceInSeconds(period.completedAt, period.startedAt),
     segments: [{ congestion: 'low', points }],
   };
   await db.updateTable('orderRoutes').set({ tripRoute }).where('orderId', '=', orderId).execute();

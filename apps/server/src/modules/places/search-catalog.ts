@@ -4,12 +4,12 @@ import type { Database } from '../../database/database.ts';
 import { createDistanceOrder } from './catalog-locations.ts';
 import { createMatchScore, createNameKey } from './match-score.ts';
 import { CATALOG_COLUMNS, type CatalogPlace } from './place-catalog.ts';
-import { createCorrectedQuery, createPrefixQuery } from './text-queries.ts';
+import { createCorrectedQuery, createPartialQuery, createPrefixQuery } from './text-queries.ts';
 
 /** Only the nearest matches are scored, so the cost does not grow with the catalog. */
 const MAX_CANDIDATE_COUNT = 40;
 const MAX_QUERY_WORD_COUNT = 10;
-const MIN_CORRECTED_MATCH_SCORE = 0.2;
+const MIN_PARTIAL_MATCH_SCORE = 0.35;
 
 export interface CatalogMatch extends CatalogPlace {
   matchScore: number;
@@ -45,7 +45,7 @@ function findMatches(
     .execute();
 }
 
-/** Returns unordered matches. Spelling is corrected only if nothing matches `query` as typed. */
+/** Returns unordered matches. A looser query runs only if the stricter one matches nothing. */
 export async function searchCatalog(
   db: Database,
   query: string,
@@ -61,9 +61,11 @@ export async function searchCatalog(
   }
 
   const correctedQuery = await createCorrectedQuery(db, wordKeys);
-  if (correctedQuery === '') {
-    return [];
-  }
   const correctedMatches = await findMatches(db, query, correctedQuery, origin);
-  return correctedMatches.filter((match) => match.matchScore >= MIN_CORRECTED_MATCH_SCORE);
+  if (correctedMatches.length > 0 || wordKeys.length === 1) {
+    return correctedMatches;
+  }
+
+  const partialMatches = await findMatches(db, query, createPartialQuery(wordKeys), origin);
+  return partialMatches.filter((match) => match.matchScore >= MIN_PARTIAL_MATCH_SCORE);
 }

@@ -1,5 +1,5 @@
 import { calculateHeading, getRoutePoints, type Language, type Route } from '@mobility/domain';
-import { compact } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 import type { Database } from '../../database/database.ts';
 import type { OrderRow } from '../../database/tables/order-tables.ts';
 import { getOpenOrderPickup } from '../orders/order-rows.ts';
@@ -35,7 +35,8 @@ function formatLine(line: Pixel[]): string {
 
 function getVehicleHeading({ position, remainingRoute, route }: TripProgress): number {
   const routeAhead = remainingRoute ?? route;
-  const [from, to] = routeAhead ? getRoutePoints(routeAhead) : [];
+  const [from, ...nextPoints] = routeAhead ? getRoutePoints(routeAhead) : [];
+  const to = nextPoints.find((point) => !isEqual(point, from));
   const routeHeading = from && to ? calculateHeading(from, to) : 0;
   return Math.round(position?.heading ?? routeHeading);
 }

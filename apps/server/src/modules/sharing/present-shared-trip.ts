@@ -48,10 +48,8 @@ function formatTitle({ order, remainingRoute }: TripSnapshot, text: PageText): s
 
 function formatSubtitle({ order, remainingRoute }: TripSnapshot, text: PageText): string {
   const service = text.services[order.service];
-  if (!remainingRoute) {
-    return service;
-  }
-  return `${service} · ${(remainingRoute.distanceMeters / 1000).toFixed(1)} ${text.kilometerUnit}`;
+  const distanceKm = remainingRoute ? remainingRoute.distanceMeters / 1000 : order.distanceKm;
+  return distanceKm === 0 ? service : `${service} · ${distanceKm.toFixed(1)} ${text.kilometerUnit}`;
 }
 
 function formatTime(label: string, time: Date, now: Date): SharedTrip['time'] {

@@ -32,7 +32,7 @@ export async function clearAuditText(
   const subjectIds = [userId, ...orders.map((order) => order.id)];
   await db
     .updateTable('auditEntries')
-    .set({ details: sql`details - ARRAY['reason', 'note']` })
+    .set({ details: sql`details - 'reason'` })
     .where('subjectId', '=', sql<string>`ANY(${subjectIds})`)
     .execute();
 }

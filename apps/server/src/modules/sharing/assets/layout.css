@@ -150,7 +150,7 @@ main {
   .sheet {
     align-self: start;
     width: 400px;
-    margin: 76px 16px 16px;
+    margin: 88px 16px 16px;
     border-radius: 24px;
   }
 }

@@ -24,7 +24,8 @@ main {
 
 .skyline {
   height: calc(100% + 24px);
-  object-fit: cover;
+  background: #1745cf;
+  object-fit: contain;
   object-position: bottom;
 }
 
@@ -85,6 +86,12 @@ polyline {
   font-size: 11px;
   font-weight: 500;
   text-anchor: middle;
+}
+
+@media (min-aspect-ratio: 11/20) {
+  .skyline {
+    object-fit: cover;
+  }
 }
 
 @media (min-width: 760px) {

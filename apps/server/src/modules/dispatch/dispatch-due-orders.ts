@@ -6,6 +6,7 @@ import { notifyCustomer } from '../notifications/order-notifications.ts';
 import { lockOrder, updateOrder } from '../orders/order-rows.ts';
 import { releaseOutstandingFees } from '../wallet/outstanding-fees.ts';
 import { deleteOrderOffers } from './close-offers.ts';
+import { expireOffers } from './expire-offers.ts';
 import { offerOrder } from './offer-order.ts';
 import { activateScheduledOrder } from './scheduled-jobs.ts';
 import { DISPATCH_LEASE_MS } from './search-fields.ts';
@@ -56,15 +57,7 @@ function isSearchExpired(order: OrderRow, now: Date): boolean {
 async function dispatchOrder(context: ServerContext, dueOrder: OrderRow): Promise<void> {
   const now = context.clock.getTime();
   if (dueOrder.state === 'searching' && !isSearchExpired(dueOrder, now)) {
-    // Committed before the next offer, so that two orders that exchange drivers cannot deadlock.
-    await context.db
-      .updateTable('offers')
-      .set({ status: 'expired' })
-      .where('orderId', '=', dueOrder.id)
-      .where('status', '=', 'pending')
-      .where('isSequential', '=', true)
-      .where('expiresAt', '<=', now)
-      .execute();
+    await expireOffers(context.db, dueOrder, now);
     await offerOrder(context, dueOrder);
     return;
   }

@@ -14,8 +14,18 @@ export interface Frame {
   height: number;
 }
 
+export const AREA_LAYERS = [
+  'country',
+  'forest',
+  'park',
+  'grass',
+  'plaza',
+  'water',
+  'building',
+] as const;
+
 export type RoadClass = 'arterial' | 'collector' | 'street' | 'service';
-export type AreaLayer = 'country' | 'forest' | 'park' | 'grass' | 'water' | 'plaza' | 'building';
+export type AreaLayer = (typeof AREA_LAYERS)[number];
 export type LineLayer = RoadClass | 'highway' | 'path' | 'railway' | 'runway' | 'river' | 'stream';
 export type Layer = AreaLayer | LineLayer;
 

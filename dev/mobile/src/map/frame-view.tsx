@@ -1,9 +1,12 @@
 import { type Frame, getPixelsPerMeter } from '@mobility/dev-city-map';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useMapContext } from './map-context.ts';
 import { formatFrameQuery, toViewPixels } from './viewport.ts';
+
+/** Makes a browser transform the frame's bitmap, as phones do, instead of repainting its paths. */
+const MOVING_STYLE = Platform.select<object>({ web: { willChange: 'transform' } });
 
 interface FrameViewProps {
   frame: Frame;
@@ -12,7 +15,7 @@ interface FrameViewProps {
 }
 
 function TransformedFrame({ frame, testID, children }: FrameViewProps): ReactElement {
-  const { viewport } = useMapContext();
+  const { viewport, isSettled } = useMapContext();
   const { zoom, left, top, width, height } = frame;
   const transformStyle = useAnimatedStyle(() => {
     const frameScale = getPixelsPerMeter(zoom);
@@ -21,7 +24,10 @@ function TransformedFrame({ frame, testID, children }: FrameViewProps): ReactEle
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
   return (
-    <Animated.View testID={testID} style={[styles.frame, { width, height }, transformStyle]}>
+    <Animated.View
+      testID={testID}
+      style={[styles.frame, !isSettled && MOVING_STYLE, { width, height }, transformStyle]}
+    >
       {children}
     </Animated.View>
   );

@@ -30,7 +30,7 @@ function LabelText({ label, paint }: { label: Label; paint: TextProps }): ReactE
       {lines.map((line, index) => (
         <Text
           key={index}
-          y={firstBaseline + index * lineHeight}
+          transform={`translate(0 ${firstBaseline + index * lineHeight})`}
           textAnchor="middle"
           fontFamily={TEXT_STYLES[kind].fontFamily}
           fontSize={fontSize}

@@ -31,7 +31,7 @@ export function MapCanvas({ client, size, children, ...props }: MapCanvasProps):
 
   const { viewport, target, isSettled } = controller;
   const [polylines, setPolylines] = useState<PolylinesById>({});
-  const context = useMemo(() => ({ viewport, setPolylines }), [viewport]);
+  const context = useMemo(() => ({ viewport, isSettled, setPolylines }), [viewport, isSettled]);
 
   const frame = getFrame(target, size);
   const frameQuery = formatFrameQuery(frame);

@@ -7,6 +7,7 @@ export type PolylinesById = Record<string, MapPolylineProps>;
 
 interface MapContextValue {
   viewport: SharedValue<Viewport>;
+  isSettled: boolean;
   setPolylines: Dispatch<SetStateAction<PolylinesById>>;
 }
 

@@ -114,3 +114,8 @@ export function getBounds(points: Point[], margin = 0): Box {
 export function expandBounds({ minX, minY, maxX, maxY }: Box, margin: number): Box {
   return { minX: minX - margin, minY: minY - margin, maxX: maxX + margin, maxY: maxY + margin };
 }
+
+export function doBoundsOverlap(first: Box, second: Box): boolean {
+  const overlapsOnX = first.minX <= second.maxX && second.minX <= first.maxX;
+  return overlapsOnX && first.minY <= second.maxY && second.minY <= first.maxY;
+}

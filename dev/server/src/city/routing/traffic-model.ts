@@ -7,8 +7,8 @@ import { isMainRoad, type Shape } from '../sources/city-source.ts';
 /** The mean speed in the centre at the start of each hour of Ulaanbaatar time. */
 // prettier-ignore
 const HOURLY_SPEEDS_KMH = {
-  weekday: [34, 35, 35, 35, 35, 34, 28, 14, 9, 9, 13, 16, 15, 14, 15, 15, 13, 9, 8.5, 9.5, 15, 21, 30, 33],
-  weekend: [32, 34, 35, 35, 35, 35, 32, 26, 20, 18, 17, 16, 15, 14, 14, 14, 14, 14, 15, 17, 20, 24, 30, 32],
+  weekday: [30, 31, 31, 31, 31, 30, 28, 14, 9, 9, 13, 16, 15, 14, 15, 15, 13, 9, 8.5, 9.5, 15, 21, 30, 30],
+  weekend: [30, 30, 31, 31, 31, 31, 30, 26, 20, 18, 17, 16, 15, 14, 14, 14, 14, 14, 15, 17, 20, 24, 30, 30],
 };
 const SATURDAY = 6;
 const SUNDAY = 0;

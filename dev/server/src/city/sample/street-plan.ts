@@ -9,8 +9,7 @@ import {
   type Segment,
 } from '../geometry/planar.ts';
 import { SegmentIndex, ShapeIndex } from '../geometry/spatial-index.ts';
-import type { Road, Shape } from '../sources/city-source.ts';
-import { isArea } from '../sources/read-schematic.ts';
+import { isArea, type Road, type Shape } from '../sources/city-source.ts';
 
 interface PlannedSegment extends Segment {
   road: Road;

@@ -1,10 +1,13 @@
 import { type Box, type Frame, getPixelsPerMeter } from '@mobility/dev-city-map';
-import { getBounds } from '../geometry/planar.ts';
+import { doBoundsOverlap, expandBounds, getBounds, listSegments } from '../geometry/planar.ts';
 import { ShapeIndex } from '../geometry/spatial-index.ts';
-import type { CitySource, Landmark, Shape } from '../sources/city-source.ts';
+import { type CitySource, isArea, type Landmark, type Shape } from '../sources/city-source.ts';
 import { joinNamedShapes, type NamedShape } from '../sources/join-named-shapes.ts';
 import { readLandmarks, STARTER_PLACES_FILE } from '../sources/read-landmarks.ts';
 import { readTowns } from '../sources/read-schematic.ts';
+
+/** Includes the lines whose stroke reaches into a frame from outside it. */
+const STROKE_MARGIN_METERS = 40;
 
 export interface MapData extends Pick<CitySource, 'attribution' | 'findBuildings'> {
   shapeIndex: ShapeIndex<Shape>;
@@ -44,4 +47,12 @@ export function getFrameBounds({ zoom, left, top, width, height }: Frame): Box {
     maxX: (left + width) / scale,
     maxY: (top + height) / scale,
   };
+}
+
+/** Tests each segment of a line, because a long line's bounding box covers much of the city. */
+export function findShapesInFrame({ shapeIndex }: MapData, frame: Frame): Shape[] {
+  const bounds = expandBounds(getFrameBounds(frame), STROKE_MARGIN_METERS);
+  const hasSegmentInFrame = ({ points }: Shape): boolean =>
+    listSegments(points).some(({ from, to }) => doBoundsOverlap(bounds, getBounds([from, to])));
+  return shapeIndex.search(bounds).filter((shape) => isArea(shape) || hasSegmentInFrame(shape));
 }

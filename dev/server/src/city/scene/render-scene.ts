@@ -1,6 +1,6 @@
 import { formatPathData, type Frame, type Layer, type Scene } from '@mobility/dev-city-map';
 import type { Language } from '@mobility/domain';
-import { getFrameBounds, type MapData } from './map-data.ts';
+import { findShapesInFrame, getFrameBounds, type MapData } from './map-data.ts';
 import { placeLabels } from './place-labels.ts';
 
 const ZOOM_RANGES: Record<Layer, { min?: number; max?: number }> = {
@@ -33,7 +33,7 @@ export function renderScene(mapData: MapData, frame: Frame, language: Language):
   const bounds = getFrameBounds(frame);
   const buildings = isLayerVisible('building', frame.zoom) ? mapData.findBuildings(bounds) : [];
   const paths: Scene['paths'] = {};
-  for (const { layer, points } of [...mapData.shapeIndex.search(bounds), ...buildings]) {
+  for (const { layer, points } of [...findShapesInFrame(mapData, frame), ...buildings]) {
     if (isLayerVisible(layer, frame.zoom)) {
       paths[layer] = (paths[layer] ?? '') + formatPathData(points, frame);
     }

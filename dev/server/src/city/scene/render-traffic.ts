@@ -3,7 +3,7 @@ import { type Congestion, getCongestion } from '@mobility/domain';
 import { listSegments } from '../geometry/planar.ts';
 import { getMeanSpeedKmh, getSegmentSpeedKmh } from '../routing/traffic-model.ts';
 import type { Shape } from '../sources/city-source.ts';
-import { getFrameBounds, type MapData } from './map-data.ts';
+import { findShapesInFrame, type MapData } from './map-data.ts';
 
 const MIN_COLLECTOR_ZOOM = 12.5;
 
@@ -29,8 +29,7 @@ function splitByCongestion(road: Shape, meanSpeedKmh: number): CongestionRun[] {
 export function renderTraffic(mapData: MapData, frame: Frame, instant: Date): Traffic {
   const meanSpeedKmh = getMeanSpeedKmh(instant);
   const hasCollectors = frame.zoom >= MIN_COLLECTOR_ZOOM;
-  const runs = mapData.shapeIndex
-    .search(getFrameBounds(frame))
+  const runs = findShapesInFrame(mapData, frame)
     .filter(({ layer }) => layer === 'arterial' || (hasCollectors && layer === 'collector'))
     .flatMap((road) => splitByCongestion(road, meanSpeedKmh));
 

@@ -1,4 +1,10 @@
-import type { Box, Layer, Point, RoadClass } from '@mobility/dev-city-map';
+import {
+  AREA_LAYERS,
+  type Box,
+  type Layer,
+  type Point,
+  type RoadClass,
+} from '@mobility/dev-city-map';
 import type { LocalizedText } from '@mobility/domain';
 
 /** A polyline, or a closed ring if `layer` is an area layer. */
@@ -28,6 +34,10 @@ export interface CitySource {
   findBuildings: (bounds: Box) => Shape[];
   placesFile: string;
   attribution: string | null;
+}
+
+export function isArea({ layer }: Pick<Shape, 'layer'>): boolean {
+  return AREA_LAYERS.some((areaLayer) => areaLayer === layer);
 }
 
 export function isMainRoad({ layer }: Shape): boolean {

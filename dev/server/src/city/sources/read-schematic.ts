@@ -4,7 +4,7 @@ import type { LocalizedText } from '@mobility/domain';
 import { parse } from 'csv-parse/sync';
 import { closeRing } from '../geometry/planar.ts';
 import { roundCorners } from '../geometry/round-corners.ts';
-import { createName, type Landmark, type Shape } from './city-source.ts';
+import { createName, isArea, type Landmark, type Shape } from './city-source.ts';
 
 const AREA_KINDS = ['country', 'forest', 'park', 'plaza', 'water'] as const;
 const LINE_KINDS = ['highway', 'path', 'railway', 'river', 'runway', 'stream'] as const;
@@ -24,7 +24,7 @@ const CORNER_RADIUS_METERS = {
 
 type Row = Record<'kind' | 'name_mn' | 'name_en' | 'points', string>;
 
-export interface SchematicFeature<Kind> {
+interface SchematicFeature<Kind> {
   kind: Kind;
   name: LocalizedText | null;
   points: Point[];
@@ -49,10 +49,6 @@ export async function readSchematic<Kind extends string>(
     const points = row.points.split(';').map(parsePoint);
     return { kind, name: createName(row.name_mn, row.name_en), points };
   });
-}
-
-export function isArea({ layer }: Pick<Shape, 'layer'>): boolean {
-  return AREA_KINDS.some((kind) => kind === layer);
 }
 
 export async function readTerrain(fileName: string): Promise<Shape[]> {

@@ -2,6 +2,15 @@ import { DefaultTheme, type InitialState, NavigationContainer } from '@react-nav
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { PrivacyNoticeScreen } from '../features/auth/privacy-notice-screen.tsx';
+import { ProfileSetupScreen } from '../features/auth/profile-setup-screen.tsx';
+import { SignInScreen } from '../features/auth/sign-in-screen.tsx';
+import { VerifyCodeScreen } from '../features/auth/verify-code-screen.tsx';
+import { HomeScreen } from '../features/home/home-screen.tsx';
+import { EditSavedPlaceScreen } from '../features/places/edit-saved-place-screen.tsx';
+import { MapPinScreen } from '../features/places/map-pin-screen.tsx';
+import { PlaceSearchScreen } from '../features/places/place-search-screen.tsx';
+import { SavedPlacesScreen } from '../features/places/saved-places-screen.tsx';
 import { WalletScreen } from '../features/wallet/wallet-screen.tsx';
 import type { RouteParams } from '../navigation/routes.ts';
 import { selectMode, selectUser } from '../state/session-slice.ts';
@@ -23,12 +32,27 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
   return (
     <NavigationContainer theme={theme} initialState={initialState} onReady={() => setIsReady(true)}>
       <Navigator screenOptions={{ headerShown: false }}>
+        {!user && (
+          <Group>
+            <Screen name="SignIn" component={SignInScreen} />
+            <Screen name="VerifyCode" component={VerifyCodeScreen} />
+          </Group>
+        )}
+        {user?.isProfileComplete === false && (
+          <Screen name="ProfileSetup" component={ProfileSetupScreen} />
+        )}
         {user?.isProfileComplete && (
           // The key empties the stack when the mode changes. The first screen is the root.
           <Group navigationKey={mode}>
+            {mode === 'customer' && <Screen name="Home" component={HomeScreen} />}
             <Screen name="Wallet" component={WalletScreen} />
+            <Screen name="PlaceSearch" component={PlaceSearchScreen} />
+            <Screen name="MapPin" component={MapPinScreen} />
+            <Screen name="SavedPlaces" component={SavedPlacesScreen} />
+            <Screen name="EditSavedPlace" component={EditSavedPlaceScreen} />
           </Group>
         )}
+        {user && <Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />}
       </Navigator>
       {isReady && user?.isProfileComplete && <SessionServices />}
     </NavigationContainer>

@@ -2,6 +2,7 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { pick } from 'es-toolkit';
 import { api } from '../api/api.ts';
 import { savedResponsesSlice } from '../api/saved-responses-slice.ts';
+import { signupBonusSlice } from '../features/auth/signup-bonus-slice.ts';
 import { bookingDraftSlice } from '../features/booking/booking-draft-slice.ts';
 import { locationSlice } from '../features/location/location-slice.ts';
 import { mapSlice } from '../features/map/map-slice.ts';
@@ -23,6 +24,7 @@ const combinedReducer = combineSlices(
   ordersSlice,
   savedResponsesSlice,
   sessionSlice,
+  signupBonusSlice,
   tokenSlice,
 );
 

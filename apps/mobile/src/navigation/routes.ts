@@ -9,8 +9,15 @@ import type {
 export type PlacePurpose =
   | { type: 'trip'; service: 'taxi' | 'delivery' | 'freight'; field: 'pickup' | 'dropoff' }
   | { type: 'pickup' }
+  | { type: 'homePickup' }
   | { type: 'savedPlace'; kind: SavedPlace['kind']; savedPlaceId?: string }
   | { type: 'destination'; orderId: string };
+
+/** The outcome of a request for a sign-in code. */
+export interface CodeDelivery {
+  status: 'sent' | 'rateLimited' | 'failed';
+  resendAfterSeconds: number;
+}
 
 /** A booking screen takes its points from the booking draft. `previousOrder` fills its other fields. */
 interface BookingParams {
@@ -21,11 +28,12 @@ interface BookingParams {
 // eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- React Navigation needs a type alias.
 export type RouteParams = {
   SignIn: undefined;
-  VerifyCode: { phone: string };
+  VerifyCode: { phone: string; delivery: CodeDelivery };
   ProfileSetup: undefined;
   PrivacyNotice: undefined;
 
-  Home: undefined;
+  /** `pickup` replaces the current location in the bookings that start on Home. */
+  Home: { pickup?: Address } | undefined;
   PlaceSearch: { purpose: PlacePurpose };
   MapPin: { purpose: PlacePurpose };
   SavedPlaces: undefined;

@@ -8,7 +8,6 @@ const en = {
   kinds: { home: 'Home', work: 'Work', other: 'Saved place' },
   add: { home: 'Add home', work: 'Add work', other: 'Add a place' },
   search: {
-    tripTitle: 'Your route',
     destinationTitle: 'New destination',
     pickupPlaceholder: 'Where from?',
     dropoffPlaceholder: 'Where to?',
@@ -20,7 +19,6 @@ const en = {
   },
   pin: {
     title: 'Move the map to set the pin',
-    locating: 'Finding the address…',
     hint: 'The driver goes exactly to the pin',
     tooClose: 'Too close to your other stop',
     confirm: 'Confirm this point',
@@ -52,7 +50,6 @@ const mn: Translation<typeof en> = {
   kinds: { home: 'Гэр', work: 'Ажил', other: 'Хадгалсан газар' },
   add: { home: 'Гэрийн хаяг нэмэх', work: 'Ажлын хаяг нэмэх', other: 'Газар нэмэх' },
   search: {
-    tripTitle: 'Таны чиглэл',
     destinationTitle: 'Шинэ очих газар',
     pickupPlaceholder: 'Хаанаас явах вэ?',
     dropoffPlaceholder: 'Хаашаа явах вэ?',
@@ -64,7 +61,6 @@ const mn: Translation<typeof en> = {
   },
   pin: {
     title: 'Зургаа хөдөлгөж заана уу',
-    locating: 'Хаягийг тодорхойлж байна…',
     hint: 'Жолооч яг энэ цэгт очно',
     tooClose: 'Нөгөө цэгтэйгээ хэт ойр байна',
     confirm: 'Энэ цэгийг сонгох',

@@ -1,0 +1,50 @@
+import { formatCountdown } from '@mobility/domain';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { CodeDelivery } from '../../navigation/routes.ts';
+import { useServerTime } from '../../state/use-server-time.ts';
+import { Button } from '../../ui/button.tsx';
+import { useCodeRequest } from './use-code-request.ts';
+
+const SECOND_MS = 1000;
+
+interface ResendCodeButtonProps {
+  phone: string;
+  /** Counted from the mount, so a new `key` restarts the countdown. */
+  delaySeconds: number;
+  onDelivery: (delivery: CodeDelivery) => void;
+}
+
+export function ResendCodeButton({
+  phone,
+  delaySeconds,
+  onDelivery,
+}: ResendCodeButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { requestCode, isRequesting } = useCodeRequest();
+  const nowMs = useServerTime(SECOND_MS).getTime();
+  const [resendAtMs] = useState(nowMs + delaySeconds * SECOND_MS);
+  const remainingMs = resendAtMs - nowMs;
+
+  async function resendCode(): Promise<void> {
+    const delivery = await requestCode(phone);
+    if (delivery) {
+      onDelivery(delivery);
+    }
+  }
+
+  return (
+    <Button
+      variant="secondary"
+      size="small"
+      label={
+        remainingMs > 0
+          ? t('auth.code.resendIn', { countdown: formatCountdown(remainingMs) })
+          : t('auth.code.resend')
+      }
+      isDisabled={remainingMs > 0}
+      isLoading={isRequesting}
+      onPress={() => void resendCode()}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { arktypeResolver } from '@hookform/resolvers/arktype';
+import {
+  COUNTRY_CALLING_CODE,
+  formatMoney,
+  requestCodeSchema,
+  SIGNUP_BONUS,
+} from '@mobility/domain';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { selectIsOnline } from '../../state/connection-slice.ts';
+import { selectHasSessionExpired } from '../../state/session-slice.ts';
+import { Banner } from '../../ui/banner.tsx';
+import { Button } from '../../ui/button.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { TextField } from '../../ui/text-field.tsx';
+import { formatPhoneInput } from './format-phone-input.ts';
+import { SignInHero } from './sign-in-hero.tsx';
+import { useCodeRequest } from './use-code-request.ts';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useSelector(selectIsOnline);
+  const hasSessionExpired = useSelector(selectHasSessionExpired);
+  const { requestCode, isRequesting } = useCodeRequest();
+  const { control, handleSubmit } = useForm({
+    resolver: arktypeResolver(requestCodeSchema),
+    defaultValues: { phone: '' },
+  });
+
+  const submitPhone = handleSubmit(async ({ phone }) => {
+    // A refused request continues too, because an earlier code can still be valid.
+    const delivery = await requestCode(phone);
+    if (delivery) {
+      navigation.navigate('VerifyCode', { phone, delivery });
+    }
+  });
+
+  return (
+    <Screen
+      hero={<SignInHero />}
+      title={t('auth.signIn.title')}
+      subtitle={t('auth.signIn.subtitle')}
+      hasFooterDivider={false}
+      footer={
+        <Button
+          label={t('auth.signIn.sendCode')}
+          isLoading={isRequesting}
+          isDisabled={!isOnline}
+          onPress={() => void submitPhone()}
+        />
+      }
+    >
+      <Controller
+        control={control}
+        name="phone"
+        render={({ field, fieldState }) => (
+          <TextField
+            ref={field.ref}
+            label={t('auth.signIn.phone')}
+            isLabelHidden
+            placeholder={t('auth.signIn.phone')}
+            prefix={COUNTRY_CALLING_CODE}
+            size="large"
+            inputMode="tel"
+            autoComplete="tel"
+            value={field.value}
+            error={fieldState.invalid ? t('auth.signIn.phoneError') : null}
+            onChangeText={(text) => field.onChange(formatPhoneInput(text))}
+            onSubmitEditing={() => void submitPhone()}
+          />
+        )}
+      />
+      {hasSessionExpired ? (
+        <Banner message={t('errors.unauthenticated')} />
+      ) : (
+        <Banner
+          tone="bonus"
+          message={t('auth.signIn.bonusHint', { amount: formatMoney(SIGNUP_BONUS) })}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,109 @@
+import { CITY_CENTER } from '@mobility/domain';
+import { partition, sortBy } from 'es-toolkit';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { selectIsOnline } from '../../state/connection-slice.ts';
+import { selectCustomerOrders } from '../../state/orders-slice.ts';
+import { Banner } from '../../ui/banner.tsx';
+import { Column } from '../../ui/column.tsx';
+import { MapSheet } from '../../ui/map-sheet.tsx';
+import { MapTopBar } from '../../ui/map-top-bar.tsx';
+import { SignupBonusBanner } from '../auth/signup-bonus-banner.tsx';
+import { selectIsTrafficVisible } from '../map/map-slice.ts';
+import { ScreenMap } from '../map/screen-map.tsx';
+import { StopMarkers } from '../map/stop-markers.tsx';
+import { TrafficToggle } from '../map/traffic-toggle.tsx';
+import { MenuButton } from '../menu/menu-button.tsx';
+import { useCurrentAddress } from '../places/use-current-address.ts';
+import { DestinationShortcuts } from './destination-shortcuts.tsx';
+import { NearbyVehicles } from './nearby-vehicles.tsx';
+import { OrderCard } from './order-card.tsx';
+import { PickupNotice } from './pickup-notice.tsx';
+import { RecenterButton } from './recenter-button.tsx';
+import { ServiceGrid } from './service-grid.tsx';
+import { useSupply } from './supply-endpoints.ts';
+import { useHomeCamera } from './use-home-camera.ts';
+import { useStartBooking } from './use-start-booking.ts';
+import { UserLocationMarker } from './user-location-marker.tsx';
+import { WalletChip } from './wallet-chip.tsx';
+import { WhereToBar } from './where-to-bar.tsx';
+
+const SHEET_HEIGHT_FRACTION = 0.6;
+
+export function HomeScreen({ navigation, route }: ScreenProps<'Home'>): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useSelector(selectIsOnline);
+  const isTrafficVisible = useSelector(selectIsTrafficVisible);
+  const orders = useSelector(selectCustomerOrders);
+  const currentAddress = useCurrentAddress();
+  const chosenPickup = route.params?.pickup ?? null;
+  const pickup = chosenPickup ?? currentAddress;
+  const supply = useSupply(pickup);
+  const startBooking = useStartBooking(chosenPickup);
+  const { camera, startFollowing, stopFollowing } = useHomeCamera(pickup ?? CITY_CENTER);
+  const [sheetHeight, setSheetHeight] = useState(0);
+
+  const isOutsideArea = supply?.isInServiceArea === false;
+  const canBookTrip = isOnline && !isOutsideArea;
+  const [upcomingOrders, currentOrders] = partition(orders, ({ state }) => state === 'scheduled');
+
+  return (
+    <Column flex={1}>
+      <ScreenMap
+        camera={camera}
+        sheetHeight={sheetHeight}
+        isTrafficVisible={isTrafficVisible}
+        onMoveStart={stopFollowing}
+      >
+        <UserLocationMarker />
+        <NearbyVehicles vehicles={supply?.vehicles} />
+        <StopMarkers pickup={chosenPickup} />
+      </ScreenMap>
+      <MapTopBar leading={<MenuButton />} trailing={<WalletChip />} />
+      <MapSheet
+        maxHeightFraction={SHEET_HEIGHT_FRACTION}
+        onHeightChange={setSheetHeight}
+        controls={
+          <>
+            <TrafficToggle />
+            <RecenterButton onPress={startFollowing} />
+          </>
+        }
+        header={
+          <WhereToBar
+            isDisabled={!canBookTrip}
+            onStart={(scheduledAt) => startBooking('taxi', { scheduledAt })}
+          />
+        }
+      >
+        {currentOrders.map((order) => (
+          <OrderCard key={order.id} order={order} />
+        ))}
+        <SignupBonusBanner />
+        {!isOnline && <Banner icon={WifiOff} message={t('home.offlineMessage')} />}
+        <PickupNotice
+          chosenPickup={chosenPickup}
+          isOutsideArea={isOutsideArea}
+          onClear={() => navigation.setParams({ pickup: undefined })}
+        />
+        <ServiceGrid
+          supply={supply}
+          canBookTrip={canBookTrip}
+          isOnline={isOnline}
+          onSelect={startBooking}
+        />
+        {sortBy(upcomingOrders, ['scheduledAt']).map((order) => (
+          <OrderCard key={order.id} order={order} />
+        ))}
+        <DestinationShortcuts
+          pickup={pickup}
+          isDisabled={!canBookTrip}
+          onSelect={(dropoff) => startBooking('taxi', { dropoff })}
+        />
+      </MapSheet>
+    </Column>
+  );
+}

@@ -1,0 +1,53 @@
+import type { SavedPlace } from '@mobility/domain';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorMessage } from '../../api/use-error-message.ts';
+import { ConfirmSheet } from '../../ui/confirm-sheet.tsx';
+import { IconButton } from '../../ui/icon-button.tsx';
+import { formatAddress } from './format-address.ts';
+import { formatSavedPlaceName } from './format-saved-place-name.ts';
+import { useDeleteSavedPlaceMutation } from './place-endpoints.ts';
+
+interface DeletePlaceButtonProps {
+  place: SavedPlace;
+  onDeleted: () => void;
+}
+
+export function DeletePlaceButton({ place, onDeleted }: DeletePlaceButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [deleteSavedPlace, deletion] = useDeleteSavedPlaceMutation();
+
+  async function confirmDeletion(): Promise<void> {
+    const { error } = await deleteSavedPlace(place.id);
+    if (!error) {
+      setIsConfirming(false);
+      onDeleted();
+    }
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={Trash}
+        label={t('places.saved.delete')}
+        variant="plain"
+        color="danger"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title={t('places.saved.deleteTitle')}
+        message={`${formatSavedPlaceName(t, place)} · ${formatAddress(t, place.address)}`}
+        confirmLabel={t('common.actions.delete')}
+        isDestructive
+        isLoading={deletion.isLoading}
+        error={deletion.isError ? getErrorMessage(deletion.error) : undefined}
+        onConfirm={() => void confirmDeletion()}
+      />
+    </>
+  );
+}

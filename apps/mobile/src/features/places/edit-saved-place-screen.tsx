@@ -1,0 +1,125 @@
+import { arktypeResolver } from '@hookform/resolvers/arktype';
+import {
+  MAX_ENTRANCE_NOTE_LENGTH,
+  MAX_SAVED_PLACE_NAME_LENGTH,
+  savedPlaceSchema,
+  type SavePlaceRequest,
+} from '@mobility/domain';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useAdapters } from '../../adapters/adapters.ts';
+import { useWriteErrorToast } from '../../api/use-error-message.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { Button } from '../../ui/button.tsx';
+import { FormTextField } from '../../ui/form-text-field.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { SelectField } from '../../ui/select-field.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useToast } from '../../ui/toast.tsx';
+import { DeletePlaceButton } from './delete-place-button.tsx';
+import { formatAddress } from './format-address.ts';
+import { useListSavedPlacesQuery, useSavePlaceMutation } from './place-endpoints.ts';
+import { PointPreview } from './point-preview.tsx';
+
+const formSchema = savedPlaceSchema.narrow(
+  ({ kind, name }, context) =>
+    kind !== 'other' ||
+    name.trim() !== '' ||
+    context.reject({ path: ['name'], expected: 'non-empty' }),
+);
+
+export function EditSavedPlaceScreen({
+  navigation,
+  route,
+}: ScreenProps<'EditSavedPlace'>): ReactElement {
+  const { kind, savedPlaceId, address } = route.params;
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const { createUuid } = useAdapters();
+  const showWriteError = useWriteErrorToast();
+  const [savePlace, { isLoading }] = useSavePlaceMutation();
+  const [id] = useState(() => savedPlaceId ?? createUuid());
+  const savedPlace = useListSavedPlacesQuery().data?.find((place) => place.id === savedPlaceId);
+  const { control, handleSubmit } = useForm({
+    resolver: arktypeResolver(formSchema),
+    defaultValues: {
+      kind,
+      name: savedPlace?.name ?? '',
+      address: { entranceNote: '', ...address },
+    },
+  });
+
+  function closeWithToast(message: string): void {
+    showToast(message, 'success');
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  async function submitPlace(values: SavePlaceRequest): Promise<void> {
+    // The route holds the point, which can change after the form has read its default values.
+    const { entranceNote } = values.address;
+    const { error } = await savePlace({ ...values, id, address: { ...address, entranceNote } });
+    if (error) {
+      showWriteError(error);
+    } else {
+      closeWithToast(t('places.saved.savedToast'));
+    }
+  }
+
+  return (
+    <Screen
+      title={t(savedPlaceId ? `places.kinds.${kind}` : `places.add.${kind}`)}
+      onBack={() => navigation.goBack()}
+      headerAction={
+        savedPlace && (
+          <DeletePlaceButton
+            place={savedPlace}
+            onDeleted={() => closeWithToast(t('places.saved.deletedToast'))}
+          />
+        )
+      }
+      footer={
+        <Button
+          label={t('common.actions.save')}
+          isLoading={isLoading}
+          onPress={() => void handleSubmit(submitPlace)()}
+        />
+      }
+    >
+      <PointPreview point={address} />
+      <SelectField
+        label={t('places.saved.address')}
+        value={formatAddress(t, address)}
+        hasChevron
+        onPress={() =>
+          navigation.push('PlaceSearch', { purpose: { type: 'savedPlace', kind, savedPlaceId } })
+        }
+      />
+      {kind === 'other' && (
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('places.saved.name')}
+          placeholder={t('places.saved.namePlaceholder')}
+          errorMessage={t('places.saved.nameError')}
+          maxLength={MAX_SAVED_PLACE_NAME_LENGTH}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="address.entranceNote"
+        label={t('places.saved.entranceNote')}
+        placeholder={t('places.saved.entranceNotePlaceholder')}
+        errorMessage={t('errors.validation_failed')}
+        maxLength={MAX_ENTRANCE_NOTE_LENGTH}
+        multiline
+        hasCounter
+      />
+      <Text variant="caption" color="textSecondary">
+        {t('places.saved.entranceNoteHint')}
+      </Text>
+    </Screen>
+  );
+}

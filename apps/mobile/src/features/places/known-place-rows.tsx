@@ -1,0 +1,48 @@
+import { type Address, calculateDistanceMeters, type Coordinates } from '@mobility/domain';
+import History from 'lucide-react-native/icons/history';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { Column } from '../../ui/column.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { formatAddress } from './format-address.ts';
+import { formatSavedPlaceName } from './format-saved-place-name.ts';
+import { SAVED_PLACE_ICONS } from './place-icons.ts';
+import type { KnownPlace } from './use-known-places.ts';
+
+interface KnownPlaceRowsProps {
+  places: KnownPlace[];
+  /** The point that distances are measured from. */
+  origin: Coordinates | null;
+  isDisabled?: boolean;
+  onSelect: (address: Address) => void;
+}
+
+export function KnownPlaceRows({
+  places,
+  origin,
+  isDisabled,
+  onSelect,
+}: KnownPlaceRowsProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
+  return (
+    <Column>
+      {places.map(({ address, savedPlace }) => (
+        <ListRow
+          key={savedPlace?.id ?? `${address.lat},${address.lng},${address.label}`}
+          icon={savedPlace ? SAVED_PLACE_ICONS[savedPlace.kind] : History}
+          title={savedPlace ? formatSavedPlaceName(t, savedPlace) : formatAddress(t, address)}
+          titleLineCount={1}
+          subtitle={savedPlace ? formatAddress(t, address) : t('places.recent')}
+          subtitleLineCount={1}
+          detail={
+            origin ? formatDistance(calculateDistanceMeters(origin, address) / 1000) : undefined
+          }
+          isDisabled={isDisabled}
+          onPress={() => onSelect(address)}
+        />
+      ))}
+    </Column>
+  );
+}

@@ -6,6 +6,12 @@ import { PrivacyNoticeScreen } from '../features/auth/privacy-notice-screen.tsx'
 import { ProfileSetupScreen } from '../features/auth/profile-setup-screen.tsx';
 import { SignInScreen } from '../features/auth/sign-in-screen.tsx';
 import { VerifyCodeScreen } from '../features/auth/verify-code-screen.tsx';
+import { DeliveryBookingScreen } from '../features/booking/delivery/delivery-booking-screen.tsx';
+import { FreightBookingScreen } from '../features/booking/freight/freight-booking-screen.tsx';
+import { RentalBookingScreen } from '../features/booking/rental/rental-booking-screen.tsx';
+import { ServiceBookingScreen } from '../features/booking/roadside/service-booking-screen.tsx';
+import { TaxiBookingScreen } from '../features/booking/taxi/taxi-booking-screen.tsx';
+import { TrafficAheadScreen } from '../features/booking/traffic/traffic-ahead-screen.tsx';
 import { HomeScreen } from '../features/home/home-screen.tsx';
 import { EditSavedPlaceScreen } from '../features/places/edit-saved-place-screen.tsx';
 import { MapPinScreen } from '../features/places/map-pin-screen.tsx';
@@ -50,6 +56,12 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
             <Screen name="MapPin" component={MapPinScreen} />
             <Screen name="SavedPlaces" component={SavedPlacesScreen} />
             <Screen name="EditSavedPlace" component={EditSavedPlaceScreen} />
+            <Screen name="TaxiBooking" component={TaxiBookingScreen} />
+            <Screen name="TrafficAhead" component={TrafficAheadScreen} />
+            <Screen name="DeliveryBooking" component={DeliveryBookingScreen} />
+            <Screen name="FreightBooking" component={FreightBookingScreen} />
+            <Screen name="RentalBooking" component={RentalBookingScreen} />
+            <Screen name="ServiceBooking" component={ServiceBookingScreen} />
           </Group>
         )}
         {user && <Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />}

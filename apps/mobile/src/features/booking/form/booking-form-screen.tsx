@@ -1,0 +1,78 @@
+import type { Service } from '@mobility/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorMessage } from '../../../api/use-error-message.ts';
+import { useAppNavigation } from '../../../navigation/routes.ts';
+import { Banner } from '../../../ui/banner.tsx';
+import { Column } from '../../../ui/column.tsx';
+import { Screen } from '../../../ui/screen.tsx';
+import { Text } from '../../../ui/text.tsx';
+import type { Booking } from '../use-booking.ts';
+import { BookButton } from './book-button.tsx';
+import { DiscardSheet } from './discard-sheet.tsx';
+import { PriceSummary } from './price-summary.tsx';
+
+/** The estimate's request fields whose errors the form components display themselves. */
+const FIELDS_WITH_OWN_ERROR = ['pickup', 'dropoff', 'scheduledAt', 'details.endAt'];
+
+interface PriceStatusProps {
+  booking: Booking;
+  /** Replaces the price, and names the input that the estimate still needs. */
+  hint?: string;
+}
+
+interface BookingFormScreenProps extends PriceStatusProps {
+  service: Service;
+  submitLabel: string;
+  onSubmit: () => void;
+  children: ReactNode;
+}
+
+/** A service's fields above its price, payment method and Book button. */
+export function BookingFormScreen({
+  service,
+  booking,
+  hint,
+  submitLabel,
+  onSubmit,
+  children,
+}: BookingFormScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Screen
+      title={t(`common.services.${service}`)}
+      onBack={() => navigation.goBack()}
+      footer={
+        <>
+          <PriceStatus booking={booking} hint={hint} />
+          <BookButton booking={booking} label={submitLabel} onPress={onSubmit} />
+        </>
+      }
+    >
+      {children}
+      <DiscardSheet {...booking.discardPrompt} />
+    </Screen>
+  );
+}
+
+function PriceStatus({ booking, hint }: PriceStatusProps): ReactElement {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const { error, isFetching, refetch } = booking.liveEstimate;
+
+  if (hint !== undefined || FIELDS_WITH_OWN_ERROR.includes(error?.field ?? '')) {
+    return (
+      <Column paddingY="xs">
+        <Text variant="caption" color="textSecondary" align="center">
+          {hint ?? t('booking.hints.invalidField')}
+        </Text>
+      </Column>
+    );
+  }
+  if (error && !isFetching) {
+    const retryAction = { label: t('common.actions.retry'), onPress: refetch };
+    return <Banner tone="danger" message={getErrorMessage(error)} action={retryAction} />;
+  }
+  return <PriceSummary booking={booking} />;
+}

@@ -1,0 +1,38 @@
+import type { Catalog, Order, Service } from '@mobility/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../../navigation/routes.ts';
+import { ListSkeleton } from '../../../ui/list-skeleton.tsx';
+import { Screen } from '../../../ui/screen.tsx';
+import { QueryErrorState } from '../../lists/query-error-state.tsx';
+import { useGetCatalogQuery } from '../booking-endpoints.ts';
+
+/** The props of a booking form that a `CatalogLoader` renders. */
+export interface CatalogFormProps {
+  catalog: Catalog;
+  previousOrder: Order | undefined;
+}
+
+interface CatalogLoaderProps {
+  service: Service;
+  children: (catalog: Catalog) => ReactElement;
+}
+
+/** Displays a skeleton or an error screen until the catalog is available to `children`. */
+export function CatalogLoader({ service, children }: CatalogLoaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const query = useGetCatalogQuery();
+  if (query.data) {
+    return children(query.data);
+  }
+  return (
+    <Screen title={t(`common.services.${service}`)} onBack={() => navigation.goBack()}>
+      {query.error ? (
+        <QueryErrorState query={query} />
+      ) : (
+        <ListSkeleton rowCount={7} leading="thumbnail" />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { formatMoney, type PaymentMethod } from '@mobility/domain';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InlineButton } from '../../../ui/inline-button.tsx';
+import { ModalSheet } from '../../../ui/modal-sheet.tsx';
+import { formatPayment } from '../../orders/order-labels.ts';
+import { PAYMENT_ICONS, PaymentMethodRows } from '../../wallet/payment-method-rows.tsx';
+import { useGetWalletQuery } from '../../wallet/wallet-endpoints.ts';
+
+interface PaymentPickerProps {
+  value: PaymentMethod;
+  onChange: (payment: PaymentMethod) => void;
+}
+
+export function PaymentPicker({ value, onChange }: PaymentPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { data: wallet } = useGetWalletQuery();
+  const [isOpen, setIsOpen] = useState(false);
+  const label = formatPayment(t, value);
+
+  function selectPayment(payment: PaymentMethod): void {
+    onChange(payment);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <InlineButton
+        icon={PAYMENT_ICONS[value]}
+        iconColor={value === 'bonus' ? 'accent' : 'textPrimary'}
+        label={label}
+        aria-label={`${t('booking.payment')}, ${label}`}
+        onPress={() => setIsOpen(true)}
+      />
+      <ModalSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={t('wallet.paymentMethod')}
+        subtitle={wallet && t('booking.bonusBalance', { amount: formatMoney(wallet.bonusBalance) })}
+      >
+        <PaymentMethodRows value={value} onChange={selectPayment} />
+      </ModalSheet>
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { City } from '@mobility/domain';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../../i18n/use-language.ts';
+import { ModalSheet } from '../../../ui/modal-sheet.tsx';
+import { RouteField } from '../form/route-field.tsx';
+import type { TripStop } from '../form/use-trip-stops.ts';
+import type { Booking } from '../use-booking.ts';
+import { CityList } from './city-list.tsx';
+
+interface IntercityRouteFieldProps {
+  booking: Booking;
+  pickup: TripStop;
+  cities: City[];
+  city: City | undefined;
+  onCityChange: (cityId: string) => void;
+}
+
+export function IntercityRouteField({
+  booking,
+  pickup,
+  cities,
+  city,
+  onCityChange,
+}: IntercityRouteFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [isOpen, setIsOpen] = useState(false);
+  const title = city?.name[language] ?? t('services.freight.chooseCity');
+  const dropoff: TripStop = {
+    title,
+    isPlaceholder: city === undefined,
+    'aria-label': `${t('common.dropoff')}, ${title}`,
+    onPress: () => setIsOpen(true),
+  };
+
+  function selectCity(cityId: string): void {
+    onCityChange(cityId);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <RouteField booking={booking} pickup={pickup} dropoff={dropoff} />
+      <ModalSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={t('services.freight.chooseCity')}
+      >
+        <CityList cities={cities} selectedCityId={city?.id} onSelect={selectCity} />
+      </ModalSheet>
+    </>
+  );
+}

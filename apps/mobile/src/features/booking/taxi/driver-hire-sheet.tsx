@@ -1,0 +1,87 @@
+import { formatFareRange, plateSchema, TRANSMISSIONS } from '@mobility/domain';
+import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AmountRow } from '../../../ui/amount-row.tsx';
+import { FormTextField } from '../../../ui/form-text-field.tsx';
+import { ModalSheet } from '../../../ui/modal-sheet.tsx';
+import { PlateBadge } from '../../../ui/plate-badge.tsx';
+import { Row } from '../../../ui/row.tsx';
+import { SegmentedControl } from '../../../ui/segmented-control.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { formatPayment } from '../../orders/order-labels.ts';
+import { BookButton } from '../form/book-button.tsx';
+import type { Booking } from '../use-booking.ts';
+import type { CustomerCarForm } from './use-customer-car-form.ts';
+
+interface DriverHireSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  form: CustomerCarForm;
+  booking: Booking;
+}
+
+/** Takes the customer's car and books the driver. */
+export function DriverHireSheet({
+  form,
+  booking,
+  ...sheetProps
+}: DriverHireSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit, setError } = form;
+  const { field: transmissionField } = useController({ control, name: 'transmission' });
+  const parsedPlate = plateSchema(useWatch({ control, name: 'plate' }));
+  const submitForm = handleSubmit((car) =>
+    booking.submit(car, (name) => setError(name, { type: 'server' })),
+  );
+
+  return (
+    <ModalSheet
+      {...sheetProps}
+      title={t('booking.driverHire.title')}
+      subtitle={t('booking.driverHire.subtitle')}
+      footer={
+        <>
+          {booking.option && (
+            <AmountRow
+              label={formatPayment(t, booking.payment)}
+              value={formatFareRange(booking.option)}
+            />
+          )}
+          <BookButton
+            booking={booking}
+            label={t('booking.driverHire.book')}
+            onPress={() => void submitForm()}
+          />
+        </>
+      }
+    >
+      <FormTextField
+        control={control}
+        name="plate"
+        label={t('booking.driverHire.plate')}
+        placeholder={t('booking.driverHire.platePlaceholder')}
+        errorMessage={t('booking.driverHire.plateError')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      {typeof parsedPlate === 'string' && (
+        <Row accessible role="status" aria-live="polite" gap="md">
+          <PlateBadge plate={parsedPlate} />
+          <Text variant="caption" color="textSecondary" flex={1}>
+            {t('booking.driverHire.plateConfirmation')}
+          </Text>
+        </Row>
+      )}
+      <SegmentedControl
+        label={t('booking.driverHire.transmission')}
+        options={TRANSMISSIONS.map((value) => ({
+          value,
+          label: t(`common.transmissions.${value}`),
+        }))}
+        value={transmissionField.value}
+        onChange={transmissionField.onChange}
+      />
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,34 @@
+import Check from 'lucide-react-native/icons/check';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../ui/button.tsx';
+import { Chip } from '../../../ui/chip.tsx';
+import { ModalSheet } from '../../../ui/modal-sheet.tsx';
+import { NoteField } from '../form/note-field.tsx';
+import type { Booking } from '../use-booking.ts';
+
+/** Opens a sheet that edits the booking's note directly, so that closing it loses no text. */
+export function NoteButton({ booking }: { booking: Booking }): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const hasNote = booking.note.trim() !== '';
+  return (
+    <>
+      <Chip
+        icon={hasNote ? Check : MessageSquare}
+        tone={hasNote ? 'accent' : 'neutral'}
+        label={t('common.note')}
+        onPress={() => setIsOpen(true)}
+      />
+      <ModalSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={t('booking.noteForDriver')}
+        footer={<Button label={t('common.actions.done')} onPress={() => setIsOpen(false)} />}
+      >
+        <NoteField booking={booking} isLabelHidden autoFocus />
+      </ModalSheet>
+    </>
+  );
+}

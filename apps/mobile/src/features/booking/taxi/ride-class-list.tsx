@@ -1,0 +1,42 @@
+import { RIDE_CLASSES, type RideClass, type Supply } from '@mobility/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '../../../ui/column.tsx';
+import { ListSkeleton } from '../../../ui/list-skeleton.tsx';
+import { QueryErrorState } from '../../lists/query-error-state.tsx';
+import type { Booking } from '../use-booking.ts';
+import { RideClassRow } from './ride-class-row.tsx';
+
+interface RideClassListProps {
+  booking: Booking;
+  supply: Supply | undefined;
+  onSelect: (rideClass: RideClass) => void;
+}
+
+export function RideClassList({ booking, supply, onSelect }: RideClassListProps): ReactElement {
+  const { t } = useTranslation();
+  const { liveEstimate } = booking;
+  if (liveEstimate.error) {
+    return <QueryErrorState query={liveEstimate} isCompact />;
+  }
+  if (!liveEstimate.estimate) {
+    return <ListSkeleton rowCount={RIDE_CLASSES.length} leading="vehicle" />;
+  }
+  return (
+    <Column role="radiogroup" aria-label={t('common.services.taxi')}>
+      {liveEstimate.estimate.options.map(
+        ({ rideClass, ...fareRange }) =>
+          rideClass && (
+            <RideClassRow
+              key={rideClass}
+              rideClass={rideClass}
+              fareRange={fareRange}
+              supply={supply}
+              isSelected={rideClass === booking.option?.rideClass}
+              onPress={() => onSelect(rideClass)}
+            />
+          ),
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,115 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import type { ScreenProps } from '../../../navigation/routes.ts';
+import { Column } from '../../../ui/column.tsx';
+import { MapSheet } from '../../../ui/map-sheet.tsx';
+import { MapTopBar } from '../../../ui/map-top-bar.tsx';
+import { NearbyVehicles } from '../../home/nearby-vehicles.tsx';
+import { useSupply } from '../../home/supply-endpoints.ts';
+import { MapBackButton } from '../../map/map-back-button.tsx';
+import { DiscardSheet } from '../form/discard-sheet.tsx';
+import { ScheduleSheet } from '../form/schedule-sheet.tsx';
+import { useTripStops } from '../form/use-trip-stops.ts';
+import { useBooking } from '../use-booking.ts';
+import { useTrip } from '../use-trip.ts';
+import { createTaxiRequest } from './create-taxi-request.ts';
+import { findTripProblem } from './find-trip-problem.ts';
+import { RideClassList } from './ride-class-list.tsx';
+import { RouteBar } from './route-bar.tsx';
+import { RouteSummary } from './route-summary.tsx';
+import { TaxiFooter } from './taxi-footer.tsx';
+import { TaxiMap } from './taxi-map.tsx';
+import { TripProblemSheet } from './trip-problem-sheet.tsx';
+import { useCustomerCarForm } from './use-customer-car-form.ts';
+
+/** The height that the sheet leaves for the top bar, the route and its callouts. */
+const MIN_MAP_HEIGHT = 250;
+
+export function TaxiBookingScreen({ navigation, route }: ScreenProps<'TaxiBooking'>): ReactElement {
+  const { t } = useTranslation();
+  const { height: windowHeight } = useWindowDimensions();
+  const { previousOrder, rideClass: proposedClass } = route.params ?? {};
+  const [chosenClass, setChosenClass] = useState(
+    proposedClass ?? previousOrder?.rideClass ?? 'standard',
+  );
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const [isScheduleOpen, setIsScheduleOpen] = useState(false);
+
+  const trip = useTrip();
+  const stops = useTripStops('taxi', trip);
+  // The drivers who are available now say nothing about a scheduled ride.
+  const supply = useSupply(trip.scheduledAt ? null : trip.pickup);
+  const carForm = useCustomerCarForm(previousOrder?.details);
+  const booking = useBooking({
+    request: createTaxiRequest(trip),
+    rideClass: chosenClass,
+    previousOrder,
+    hasTypedText: carForm.formState.isDirty,
+  });
+
+  const { estimate, error } = booking.liveEstimate;
+  const rideClass = booking.option?.rideClass ?? chosenClass;
+  const problem = findTripProblem(t, trip, error);
+  const editHandlers = {
+    pickup: stops.pickup.onPress,
+    dropoff: stops.dropoff.onPress,
+    scheduledAt: () => setIsScheduleOpen(true),
+  };
+  const timing = {
+    departureAt: trip.scheduledAt,
+    pickupMinutes: supply?.pickupMinutesByClass[rideClass],
+    durationMin: estimate?.durationMin,
+  };
+
+  return (
+    <Column flex={1}>
+      <TaxiMap trip={trip} estimate={estimate} timing={timing} sheetHeight={sheetHeight}>
+        <NearbyVehicles vehicles={supply?.vehicles} />
+      </TaxiMap>
+      <MapTopBar leading={<MapBackButton />} center={<RouteBar {...stops} />} />
+      {problem ? (
+        <TripProblemSheet
+          problem={problem}
+          onEditField={editHandlers[problem.field]}
+          onHeightChange={setSheetHeight}
+        />
+      ) : (
+        <MapSheet
+          gap="none"
+          maxHeightFraction={1 - MIN_MAP_HEIGHT / windowHeight}
+          onHeightChange={setSheetHeight}
+          header={
+            !error && (
+              <RouteSummary
+                estimate={estimate}
+                onOpenForecast={() => navigation.navigate('TrafficAhead', { rideClass })}
+              />
+            )
+          }
+          footer={
+            !error && (
+              <TaxiFooter
+                booking={booking}
+                rideClass={rideClass}
+                carForm={carForm}
+                scheduledAt={trip.scheduledAt}
+                onEditTime={editHandlers.scheduledAt}
+              />
+            )
+          }
+        >
+          <RideClassList booking={booking} supply={supply} onSelect={setChosenClass} />
+        </MapSheet>
+      )}
+      <ScheduleSheet
+        isOpen={isScheduleOpen}
+        onClose={() => setIsScheduleOpen(false)}
+        title={t('booking.pickupTime')}
+        value={trip.scheduledAt}
+        onChange={trip.setScheduledAt}
+      />
+      <DiscardSheet {...booking.discardPrompt} />
+    </Column>
+  );
+}

@@ -1,0 +1,59 @@
+import { CITY_CENTER, type Estimate, getRoutePoints } from '@mobility/domain';
+import { compact } from 'es-toolkit';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MapCamera } from '../../../adapters/map/map-adapter.ts';
+import { RouteLine } from '../../map/route-line.tsx';
+import { ScreenMap } from '../../map/screen-map.tsx';
+import { StopCallout, StopMarkers } from '../../map/stop-markers.tsx';
+import { formatAddress } from '../../places/format-address.ts';
+import type { BookingDraft } from '../booking-draft-slice.ts';
+import { type TripTiming, useStopTimes } from './use-stop-times.ts';
+
+interface TaxiMapProps {
+  trip: BookingDraft;
+  estimate: Estimate | undefined;
+  timing: TripTiming;
+  sheetHeight: number;
+  children?: ReactNode;
+}
+
+export function TaxiMap({
+  trip: { pickup, dropoff },
+  estimate,
+  timing,
+  sheetHeight,
+  children,
+}: TaxiMapProps): ReactElement {
+  const { t } = useTranslation();
+  const { pickupTime, dropoffTime } = useStopTimes(timing);
+  const route = estimate?.route;
+  const camera = useMemo((): MapCamera => {
+    const routePoints = route ? getRoutePoints(route) : [];
+    return { type: 'fit', points: compact([pickup ?? CITY_CENTER, dropoff, ...routePoints]) };
+  }, [pickup, dropoff, route]);
+
+  return (
+    <ScreenMap camera={camera} sheetHeight={sheetHeight}>
+      {children}
+      {route && <RouteLine route={route} hasCongestionColors={!estimate.isApproximate} />}
+      <StopMarkers pickup={pickup} dropoff={dropoff} />
+      {pickup && (
+        <StopCallout
+          position={pickup}
+          otherPosition={dropoff}
+          value={pickupTime}
+          label={formatAddress(t, pickup)}
+        />
+      )}
+      {dropoff && (
+        <StopCallout
+          position={dropoff}
+          otherPosition={pickup}
+          value={dropoffTime}
+          label={formatAddress(t, dropoff)}
+        />
+      )}
+    </ScreenMap>
+  );
+}

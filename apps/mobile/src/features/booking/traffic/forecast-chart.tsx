@@ -1,0 +1,37 @@
+import type { ForecastSlot } from '@mobility/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../../i18n/use-formatters.ts';
+import { BarChart } from '../../../ui/bar-chart.tsx';
+import { CONGESTION_COLORS } from '../../map/route-line.tsx';
+
+const MAX_BAR_HEIGHT = 104;
+
+interface ForecastChartProps {
+  slots: ForecastSlot[];
+  selectedSlot: ForecastSlot;
+  onSelect: (slot: ForecastSlot) => void;
+}
+
+export function ForecastChart({ slots, selectedSlot, onSelect }: ForecastChartProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDuration, formatTime } = useFormatters();
+  const bars = slots.map(({ departureAt, durationMin, congestion }, index) => {
+    const label = index === 0 ? t('calendar.now') : formatTime(departureAt);
+    return {
+      value: durationMin,
+      valueLabel: String(durationMin),
+      label,
+      color: CONGESTION_COLORS[congestion],
+      'aria-label': `${label}, ${formatDuration(durationMin)}, ${t(`common.congestion.${congestion}`)}`,
+    };
+  });
+  return (
+    <BarChart
+      bars={bars}
+      maxBarHeight={MAX_BAR_HEIGHT}
+      selectedIndex={slots.indexOf(selectedSlot)}
+      onSelect={(index) => onSelect(slots[index] ?? selectedSlot)}
+    />
+  );
+}

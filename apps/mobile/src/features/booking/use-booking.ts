@@ -1,0 +1,139 @@
+import type {
+  BookingDetails,
+  EstimateOption,
+  EstimateRequest,
+  Order,
+  PaymentMethod,
+  RideClass,
+} from '@mobility/domain';
+import { useEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { useAdapters } from '../../adapters/adapters.ts';
+import { type RequestError, toRequestError } from '../../api/request-error.ts';
+import { useErrorMessage, useWriteErrorToast } from '../../api/use-error-message.ts';
+import { useAppNavigation } from '../../navigation/routes.ts';
+import { selectIsOnline } from '../../state/connection-slice.ts';
+import { selectUser } from '../../state/session-slice.ts';
+import { draftCleared } from './booking-draft-slice.ts';
+import { type DiscardPrompt, useDiscardPrompt } from './use-discard-prompt.ts';
+import { type LiveEstimate, useLiveEstimate } from './use-live-estimate.ts';
+import { useOrderSubmission } from './use-order-submission.ts';
+
+interface BookingInputs {
+  /** Null while a priced input is missing or invalid. */
+  request: EstimateRequest | null;
+  rideClass?: RideClass;
+  /** Provides the initial payment method and note. */
+  previousOrder?: Order;
+  /** Whether the service's own fields hold text that leaving the screen would lose. */
+  hasTypedText?: boolean;
+}
+
+export interface Booking {
+  liveEstimate: LiveEstimate;
+  /** The displayed price, which `submit` books. */
+  option: EstimateOption | undefined;
+  payment: PaymentMethod;
+  setPayment: (payment: PaymentMethod) => void;
+  note: string;
+  setNote: (note: string) => void;
+  canSubmit: boolean;
+  isSubmitting: boolean;
+  /** Calls `onDetailRejected` if the server rejects one of `details`. Other errors show a toast. */
+  submit: <Details extends BookingDetails>(
+    details?: Details,
+    onDetailRejected?: (name: keyof Details) => void,
+  ) => void;
+  /** Returns the server's error for a request field, such as `pickup`, in the user's words. */
+  getFieldError: (field: string) => string | undefined;
+  discardPrompt: DiscardPrompt;
+}
+
+/** Leaves the booking flow for the order's screen as soon as `orderId` is set. */
+function useOpenBookedOrder(orderId: string | undefined): void {
+  const dispatch = useDispatch();
+  const navigation = useAppNavigation();
+  const { feedback } = useAdapters();
+
+  useEffect(() => {
+    if (orderId) {
+      feedback.playHaptic('success');
+      navigation.reset({ routes: [{ name: 'Home' }, { name: 'Order', params: { orderId } }] });
+      dispatch(draftCleared());
+    }
+  }, [dispatch, feedback, navigation, orderId]);
+}
+
+function findRejectedDetail<Details extends BookingDetails>(
+  error: RequestError,
+  details: Details | undefined,
+): keyof Details | undefined {
+  const rejectedName = Object.keys(details ?? {}).find((name) => error.field === `details.${name}`);
+  return rejectedName as keyof Details | undefined;
+}
+
+/** The state that every booking screen shares, from the estimate to the created order. */
+export function useBooking({
+  request,
+  rideClass,
+  previousOrder,
+  hasTypedText = false,
+}: BookingInputs): Booking {
+  const getErrorMessage = useErrorMessage();
+  const showWriteError = useWriteErrorToast();
+  const isOnline = useSelector(selectIsOnline);
+  const defaultPayment = useSelector(selectUser)?.defaultPayment ?? 'cash';
+  const [payment, setPayment] = useState(previousOrder?.payment ?? defaultPayment);
+  const [initialNote] = useState(previousOrder?.note ?? '');
+  const [note, setNote] = useState(initialNote);
+  const [submitError, setSubmitError] = useState<RequestError>();
+
+  const liveEstimate = useLiveEstimate(request);
+  const { estimate, isExpired, isFetching } = liveEstimate;
+  const options = estimate?.options ?? [];
+  const option = options.find((candidate) => candidate.rideClass === rideClass) ?? options[0];
+
+  const { submitOrder, isSubmitting, orderId } = useOrderSubmission();
+  const discardPrompt = useDiscardPrompt(!orderId && (hasTypedText || note !== initialNote));
+  useOpenBookedOrder(orderId);
+
+  const submit: Booking['submit'] = (details, onDetailRejected) => {
+    if (!estimate || !option) {
+      return;
+    }
+    setSubmitError(undefined);
+    const order = { estimateId: estimate.id, rideClass: option.rideClass, payment, note, details };
+    submitOrder(order).catch((cause: unknown) => {
+      const error = toRequestError(cause);
+      const rejectedDetail = findRejectedDetail(error, details);
+      setSubmitError(error);
+      if (rejectedDetail && onDetailRejected) {
+        onDetailRejected(rejectedDetail);
+        return;
+      }
+      showWriteError(error);
+      if (error.field === 'estimateId') {
+        liveEstimate.refetch();
+      }
+    });
+  };
+
+  function getFieldError(field: string): string | undefined {
+    const fieldError = [liveEstimate.error, submitError].find((error) => error?.field === field);
+    return fieldError && getErrorMessage(fieldError);
+  }
+
+  return {
+    liveEstimate,
+    option,
+    payment,
+    setPayment,
+    note,
+    setNote,
+    canSubmit: option !== undefined && isOnline && !isExpired && !isFetching,
+    isSubmitting,
+    submit,
+    getFieldError,
+    discardPrompt,
+  };
+}

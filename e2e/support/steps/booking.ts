@@ -1,0 +1,50 @@
+import type { RideClass } from '@mobility/domain';
+import type { Page } from '@playwright/test';
+import { escapeRegExp } from 'es-toolkit';
+import type { TFunction } from 'i18next';
+import { getButton } from './home.ts';
+
+/** An option's accessible name starts with its title, and continues with its price or limits. */
+export function getOption(page: Page, title: string) {
+  return page.getByRole('radio', { name: new RegExp(`^${escapeRegExp(title)}`) });
+}
+
+/** Returns a button whose accessible name is `label`, a comma and its current value. */
+export function getPicker(page: Page, label: string) {
+  return page.getByRole('button', { name: new RegExp(`^${escapeRegExp(label)},`) });
+}
+
+export function getTextField(page: Page, label: string) {
+  return page.getByRole('textbox', { name: label, exact: true });
+}
+
+export function getBookTaxiButton(page: Page, t: TFunction, rideClass: RideClass = 'standard') {
+  return getButton(
+    page,
+    t('booking.taxi.book', { rideClass: t(`common.rideClasses.${rideClass}`) }),
+  );
+}
+
+/** Presses `buttonName` in the open sheet and waits until the sheet has closed. */
+export async function closeSheet(page: Page, buttonName: string) {
+  await page.getByRole('dialog').getByRole('button', { name: buttonName, exact: true }).click();
+  await page.getByTestId('modal-sheet-backdrop').waitFor({ state: 'detached' });
+}
+
+/** Sets the date and time field `label` to tomorrow at the two-digit `hour`. */
+export async function chooseTimeTomorrow(page: Page, t: TFunction, label: string, hour: string) {
+  await getPicker(page, label).click();
+  await getOption(page, t('calendar.tomorrow')).click();
+  await getOption(page, t('calendar.hourOption', { value: hour })).click();
+  await getOption(page, t('calendar.minuteOption', { value: '00' })).click();
+  await closeSheet(page, t('common.actions.confirm'));
+}
+
+/** Switches the freight form to intercity and chooses the first town that matches `query`. */
+export async function chooseCity(page: Page, t: TFunction, query: string) {
+  await getOption(page, t('common.freightScopes.intercity')).click();
+  await getPicker(page, t('common.dropoff')).click();
+  await getTextField(page, t('services.freight.citySearch')).fill(query);
+  await page.getByRole('dialog').getByRole('radio').first().click();
+  await page.getByTestId('modal-sheet-backdrop').waitFor({ state: 'detached' });
+}

@@ -12,7 +12,10 @@ import { RentalBookingScreen } from '../features/booking/rental/rental-booking-s
 import { ServiceBookingScreen } from '../features/booking/roadside/service-booking-screen.tsx';
 import { TaxiBookingScreen } from '../features/booking/taxi/taxi-booking-screen.tsx';
 import { TrafficAheadScreen } from '../features/booking/traffic/traffic-ahead-screen.tsx';
+import { ChatScreen } from '../features/chat/chat-screen.tsx';
 import { HomeScreen } from '../features/home/home-screen.tsx';
+import { ChangeDestinationScreen } from '../features/orders/change-destination-screen.tsx';
+import { OrderScreen } from '../features/orders/order-screen.tsx';
 import { EditSavedPlaceScreen } from '../features/places/edit-saved-place-screen.tsx';
 import { MapPinScreen } from '../features/places/map-pin-screen.tsx';
 import { PlaceSearchScreen } from '../features/places/place-search-screen.tsx';
@@ -62,6 +65,9 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
             <Screen name="FreightBooking" component={FreightBookingScreen} />
             <Screen name="RentalBooking" component={RentalBookingScreen} />
             <Screen name="ServiceBooking" component={ServiceBookingScreen} />
+            <Screen name="Order" component={OrderScreen} />
+            <Screen name="ChangeDestination" component={ChangeDestinationScreen} />
+            <Screen name="Chat" component={ChatScreen} />
           </Group>
         )}
         {user && <Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />}

@@ -4,6 +4,7 @@ import { api } from '../api/api.ts';
 import { savedResponsesSlice } from '../api/saved-responses-slice.ts';
 import { signupBonusSlice } from '../features/auth/signup-bonus-slice.ts';
 import { bookingDraftSlice } from '../features/booking/booking-draft-slice.ts';
+import { chatOutboxSlice } from '../features/chat/chat-outbox-slice.ts';
 import { locationSlice } from '../features/location/location-slice.ts';
 import { mapSlice } from '../features/map/map-slice.ts';
 import { clockSlice } from '../state/clock-slice.ts';
@@ -16,6 +17,7 @@ import { tokenSlice } from '../state/token-slice.ts';
 const combinedReducer = combineSlices(
   api,
   bookingDraftSlice,
+  chatOutboxSlice,
   clockSlice,
   connectionSlice,
   locationSlice,
@@ -32,6 +34,7 @@ export type RootState = ReturnType<typeof combinedReducer>;
 
 /** The slices in the local snapshot. A change to their shape needs a migration in create-store.ts. */
 export const SNAPSHOT_SLICES: (keyof RootState)[] = [
+  'chatOutbox',
   'clock',
   'orders',
   'savedResponses',

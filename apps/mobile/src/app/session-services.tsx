@@ -1,5 +1,7 @@
 import { useServerSync } from '../api/use-server-sync.ts';
+import { useChatSync } from '../features/chat/use-chat-sync.ts';
 import { useLocationUpdates } from '../features/location/use-location-updates.ts';
+import { useOrderNavigation } from '../features/orders/use-order-navigation.ts';
 import { useGetProfileQuery } from '../features/profile/profile-endpoints.ts';
 
 /** Runs what must continue on every screen while a user is signed in. */
@@ -7,5 +9,7 @@ export function SessionServices(): null {
   useServerSync();
   useGetProfileQuery();
   useLocationUpdates();
+  useOrderNavigation();
+  useChatSync();
   return null;
 }

@@ -13,28 +13,34 @@ export function storeOrderResponse(
   queryFulfilled.then(({ data }) => dispatch(receiveOrder(data)), noop);
 }
 
-export const { useGetOrderRoutesQuery, useTransitionOrderMutation } = api.injectEndpoints({
-  endpoints: (build) => ({
-    getOrderRoutes: build.query<OrderRoutes, string>({
-      query: (orderId) => ({ path: `/orders/${orderId}/route` }),
-      providesTags: (_routes, _error, orderId) => [{ type: 'OrderRoutes', id: orderId }],
-    }),
-    /** Resolves to null when the caller no longer has access to the order. */
-    transitionOrder: build.mutation<Order | null, TransitionRequest & { orderId: string }>({
-      query: ({ orderId, ...request }) => ({
-        method: 'POST',
-        path: `/orders/${orderId}/transition`,
-        json: request,
+export const { useGetOrderQuery, useGetOrderRoutesQuery, useTransitionOrderMutation } =
+  api.injectEndpoints({
+    endpoints: (build) => ({
+      getOrder: build.query<Order, string>({
+        query: (orderId) => ({ path: `/orders/${orderId}` }),
+        providesTags: ['History'],
+        onQueryStarted: storeOrderResponse,
       }),
-      async onQueryStarted({ orderId }, { dispatch, queryFulfilled }) {
-        try {
-          const { data: order } = await queryFulfilled;
-          dispatch(order ? receiveOrder(order) : orderRemoved(orderId));
-        } catch {
-          // A rejected transition usually means that the stored order is outdated.
-          await dispatch(refreshOrder(orderId));
-        }
-      },
+      getOrderRoutes: build.query<OrderRoutes, string>({
+        query: (orderId) => ({ path: `/orders/${orderId}/route` }),
+        providesTags: (_routes, _error, orderId) => [{ type: 'OrderRoutes', id: orderId }],
+      }),
+      /** Resolves to null when the caller no longer has access to the order. */
+      transitionOrder: build.mutation<Order | null, TransitionRequest & { orderId: string }>({
+        query: ({ orderId, ...request }) => ({
+          method: 'POST',
+          path: `/orders/${orderId}/transition`,
+          json: request,
+        }),
+        async onQueryStarted({ orderId }, { dispatch, queryFulfilled }) {
+          try {
+            const { data: order } = await queryFulfilled;
+            dispatch(order ? receiveOrder(order) : orderRemoved(orderId));
+          } catch {
+            // A rejected transition usually means that the stored order is outdated.
+            await dispatch(refreshOrder(orderId));
+          }
+        },
+      }),
     }),
-  }),
-});
+  });

@@ -36,7 +36,10 @@ function isRouteToDropoff(route: Route, pickup: Coordinates, dropoff: Coordinate
 }
 
 /** After Start, the cached leg can still lead to the pickup, and the trip route replaces it. */
-function selectLegRoute(order: LegOrder, { legRoute, tripRoute }: OrderRoutes): Route | null {
+export function selectLegRoute(
+  order: LegOrder,
+  { legRoute, tripRoute }: OrderRoutes,
+): Route | null {
   const { state, pickup, dropoff } = order;
   if (state === 'in_progress' && pickup && dropoff) {
     return legRoute && isRouteToDropoff(legRoute, pickup, dropoff) ? legRoute : tripRoute;

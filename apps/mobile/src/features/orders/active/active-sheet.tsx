@@ -1,0 +1,64 @@
+import type { OrderState } from '@mobility/domain';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { useAdapters } from '../../../adapters/adapters.ts';
+import { Divider } from '../../../ui/divider.tsx';
+import { MapSheet } from '../../../ui/map-sheet.tsx';
+import { Row } from '../../../ui/row.tsx';
+import { CancelOrderButton } from '../cancel-order-button.tsx';
+import { ContactButtons } from '../contact-buttons.tsx';
+import { DriverRow } from '../driver-row.tsx';
+import type { OrderSheetProps } from '../order-sheet-props.ts';
+import { OrderSummary } from '../order-summary.tsx';
+import { ActiveHeading } from './active-heading.tsx';
+import { ShareTripButton } from './share-trip-button.tsx';
+import { StalePositionTag } from './stale-position-tag.tsx';
+import { VehicleCard } from './vehicle-card.tsx';
+import { WaitingCard } from './waiting-card.tsx';
+
+/** Leaves enough of the map for the vehicle and its route. */
+const MAX_HEIGHT_FRACTION = 0.6;
+
+function useArrivalHaptic(state: OrderState): void {
+  const { feedback } = useAdapters();
+  const previousState = useRef(state);
+  useEffect(() => {
+    if (previousState.current === 'accepted' && state === 'arrived') {
+      feedback.playHaptic('success');
+    }
+    previousState.current = state;
+  }, [feedback, state]);
+}
+
+export function ActiveSheet({ order, onHeightChange }: OrderSheetProps): ReactElement {
+  useArrivalHaptic(order.state);
+  const { driver, waiting } = order;
+  const hasStarted = order.state === 'in_progress';
+  const vehicleCard = driver && <VehicleCard order={order} vehicle={driver.vehicle} />;
+
+  return (
+    <MapSheet
+      gap="sm"
+      maxHeightFraction={MAX_HEIGHT_FRACTION}
+      onHeightChange={onHeightChange}
+      header={
+        <>
+          <ActiveHeading order={order} />
+          <StalePositionTag orderId={order.id} />
+        </>
+      }
+      footer={
+        <Row>
+          <ShareTripButton orderId={order.id} />
+          {!hasStarted && <CancelOrderButton key={order.driverId} order={order} flex={1} />}
+        </Row>
+      }
+    >
+      {waiting && <WaitingCard waiting={waiting} />}
+      {!hasStarted && vehicleCard}
+      {driver && <DriverRow driver={driver} trailing={<ContactButtons order={order} />} />}
+      <Divider />
+      <OrderSummary order={order} />
+      {hasStarted && vehicleCard}
+    </MapSheet>
+  );
+}

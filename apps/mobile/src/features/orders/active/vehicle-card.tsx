@@ -1,0 +1,41 @@
+import type { Order, OrderDriver } from '@mobility/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../ui/card.tsx';
+import { Column } from '../../../ui/column.tsx';
+import { Illustration, type IllustrationName } from '../../../ui/illustration.tsx';
+import { PlateBadge } from '../../../ui/plate-badge.tsx';
+import { Row } from '../../../ui/row.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { formatVehicle } from '../format-vehicle.ts';
+
+interface VehicleCardProps {
+  order: Order;
+  vehicle: OrderDriver['vehicle'];
+}
+
+function getVehicleIllustration({ order, vehicle }: VehicleCardProps): IllustrationName {
+  if (order.rideClass) {
+    return order.rideClass;
+  }
+  return vehicle.category === 'car' ? 'basic' : vehicle.category;
+}
+
+export function VehicleCard({ order, vehicle }: VehicleCardProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Row>
+        <Column flex={3} gap="sm">
+          <PlateBadge plate={vehicle.plate} />
+          <Text variant="value" numberOfLines={2}>
+            {formatVehicle(t, vehicle)}
+          </Text>
+        </Column>
+        <Column flex={2}>
+          <Illustration name={getVehicleIllustration({ order, vehicle })} width="100%" />
+        </Column>
+      </Row>
+    </Card>
+  );
+}

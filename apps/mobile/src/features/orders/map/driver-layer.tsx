@@ -1,0 +1,45 @@
+import { calculateHeading, type LocationFix, type Order, type Route } from '@mobility/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAdapters } from '../../../adapters/adapters.ts';
+import { useFormatters } from '../../../i18n/use-formatters.ts';
+import { RouteLine } from '../../map/route-line.tsx';
+import { StopCallout } from '../../map/stop-markers.tsx';
+import { formatAddress } from '../../places/format-address.ts';
+import { useDriverPosition } from '../use-driver-position.ts';
+import { getNextStop, useLegProgress } from '../use-leg-progress.ts';
+
+/** A fix without a heading takes the direction of the route. */
+function getVehicleHeading(position: LocationFix, remainingRoute?: Route): number {
+  const [from, to] = remainingRoute?.segments[0]?.points ?? [];
+  return position.heading ?? (from && to ? calculateHeading(from, to) : 0);
+}
+
+/** Everything on the map that follows the driver's position. */
+export function DriverLayer({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation();
+  const { map } = useAdapters();
+  const { formatDuration } = useFormatters();
+  const position = useDriverPosition(order.id);
+  const progress = useLegProgress(order, position);
+  const nextStop = getNextStop(order);
+  return (
+    <>
+      {progress && <RouteLine route={progress.remainingRoute} />}
+      {nextStop && (
+        <StopCallout
+          position={nextStop}
+          otherPosition={position}
+          value={progress ? formatDuration(progress.durationMin) : undefined}
+          label={order.state === 'accepted' ? t('orders.meetHere') : formatAddress(t, nextStop)}
+        />
+      )}
+      {position && (
+        <map.VehicleMarker
+          position={position}
+          heading={getVehicleHeading(position, progress?.remainingRoute)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import { isActiveState, type Order, type OrderState } from '@mobility/domain';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import type { MapCamera } from '../../../adapters/map/map-adapter.ts';
+import { IconButton } from '../../../ui/icon-button.tsx';
+import { SearchPulse } from '../../../ui/search-pulse.tsx';
+import { SPACING } from '../../../ui/tokens.ts';
+import { NearbyVehicles } from '../../home/nearby-vehicles.tsx';
+import { useSupply } from '../../home/supply-endpoints.ts';
+import { selectIsMapAvailable } from '../../map/map-slice.ts';
+import { RouteLine } from '../../map/route-line.tsx';
+import { ScreenMap } from '../../map/screen-map.tsx';
+import { StopMarkers } from '../../map/stop-markers.tsx';
+import { useGetOrderRoutesQuery } from '../order-endpoints.ts';
+import { DriverLayer } from './driver-layer.tsx';
+import { useOrderCamera } from './use-order-camera.ts';
+
+/** Less than the buttons' height, because they occupy only the corners. */
+const TOP_BAR_HEIGHT = 32;
+
+interface OrderMapProps {
+  order: Order;
+  sheetHeight: number;
+}
+
+export function OrderMap({ order, sheetHeight }: OrderMapProps): ReactElement {
+  const { t } = useTranslation();
+  const { state, pickup, dropoff } = order;
+  const { currentData: routes } = useGetOrderRoutesQuery(order.id);
+  const orderCamera = useOrderCamera(order, routes);
+  // After a gesture, the map keeps its camera object until the user recentres or the state changes.
+  const [cameraLock, setCameraLock] = useState<{ camera: MapCamera; state: OrderState } | null>(
+    null,
+  );
+  const lockedCamera = cameraLock?.state === state ? cameraLock.camera : null;
+  const camera = useMemo(() => lockedCamera ?? { ...orderCamera }, [lockedCamera, orderCamera]);
+  const isDropoffVisible = state === 'scheduled' || state === 'in_progress';
+
+  return (
+    <>
+      <ScreenMap
+        camera={camera}
+        sheetHeight={sheetHeight}
+        topBarHeight={TOP_BAR_HEIGHT}
+        isInteractive={state !== 'searching'}
+        onMoveStart={() => setCameraLock({ camera, state })}
+      >
+        {state === 'scheduled' && routes?.tripRoute && <RouteLine route={routes.tripRoute} />}
+        {state === 'searching' && <SupplyLayer order={order} />}
+        <StopMarkers pickup={pickup} dropoff={isDropoffVisible ? dropoff : null} />
+        {isActiveState(state) && <DriverLayer order={order} />}
+      </ScreenMap>
+      {state === 'searching' && <PulseOverlay sheetHeight={sheetHeight} />}
+      {lockedCamera && (
+        <View style={[styles.recenterButton, { bottom: sheetHeight + SPACING.lg }]}>
+          <IconButton
+            icon={Navigation}
+            label={t('orders.recenter')}
+            variant="floating"
+            onPress={() => setCameraLock(null)}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+function SupplyLayer({ order }: { order: Order }): ReactElement {
+  return <NearbyVehicles vehicles={useSupply(order.pickup)?.vehicles} />;
+}
+
+/** Centred on the map's visible area, where the camera holds the pickup during the search. */
+function PulseOverlay({ sheetHeight }: { sheetHeight: number }): ReactElement | null {
+  const insets = useSafeAreaInsets();
+  const isMapAvailable = useSelector(selectIsMapAvailable);
+  if (!isMapAvailable) {
+    return null;
+  }
+  return (
+    <View style={[styles.pulse, { top: insets.top + TOP_BAR_HEIGHT, bottom: sheetHeight }]}>
+      <SearchPulse />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pulse: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  recenterButton: { position: 'absolute', right: SPACING.lg },
+});

@@ -1,0 +1,49 @@
+import { isOpenState, type Order } from '@mobility/domain';
+import { type ReactElement, useEffect } from 'react';
+import { useSelector } from 'react-redux';
+import type { AppState } from '../../api/app-thunk.ts';
+import { useAppNavigation } from '../../navigation/routes.ts';
+import { selectOrder } from '../../state/orders-slice.ts';
+import { ListSkeleton } from '../../ui/list-skeleton.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { Skeleton } from '../../ui/skeleton.tsx';
+import { QueryErrorState } from '../lists/query-error-state.tsx';
+import { useGetOrderQuery } from './order-endpoints.ts';
+
+interface OrderLoaderProps {
+  orderId: string;
+  children: (order: Order) => ReactElement;
+}
+
+/** Renders the stored order. It loads any other, and continues to OrderDetail if that has ended. */
+export function OrderLoader({ orderId, children }: OrderLoaderProps): ReactElement {
+  const order = useSelector((state: AppState) => selectOrder(state, orderId));
+  return order ? children(order) : <LoadingScreen orderId={orderId} />;
+}
+
+function LoadingScreen({ orderId }: { orderId: string }): ReactElement {
+  const navigation = useAppNavigation();
+  const query = useGetOrderQuery(orderId);
+  const hasEnded = query.currentData !== undefined && !isOpenState(query.currentData.state);
+
+  useEffect(() => {
+    if (hasEnded) {
+      navigation.replace('OrderDetail', { orderId });
+    }
+  }, [hasEnded, navigation, orderId]);
+
+  return (
+    <Screen onBack={() => navigation.goBack()} gap="lg">
+      {query.isError ? (
+        <QueryErrorState query={query} />
+      ) : (
+        <>
+          <Skeleton height={280} radius="control" />
+          <Skeleton width="60%" height={28} />
+          <Skeleton height={96} radius="control" />
+          <ListSkeleton rowCount={3} />
+        </>
+      )}
+    </Screen>
+  );
+}

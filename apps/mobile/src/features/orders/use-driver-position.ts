@@ -1,0 +1,12 @@
+import type { LocationFix } from '@mobility/domain';
+import { type EqualityFn, useSelector } from 'react-redux';
+import type { AppState } from '../../api/app-thunk.ts';
+import { selectDriverPosition } from '../../state/orders-slice.ts';
+
+/** Re-renders the caller with each position report, unless `isEqual` accepts the previous one. */
+export function useDriverPosition(
+  orderId: string,
+  isEqual?: EqualityFn<LocationFix | undefined>,
+): LocationFix | undefined {
+  return useSelector((state: AppState) => selectDriverPosition(state, orderId), isEqual);
+}

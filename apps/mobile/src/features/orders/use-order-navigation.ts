@@ -1,0 +1,40 @@
+import { isOpenState, type Order } from '@mobility/domain';
+import { useEffect, useEffectEvent } from 'react';
+import { useStore } from 'react-redux';
+import type { AppState } from '../../api/app-thunk.ts';
+import { useAppNavigation } from '../../navigation/routes.ts';
+import { orderReceived, selectCustomerOrders } from '../../state/orders-slice.ts';
+import { selectUserId } from '../../state/session-slice.ts';
+import { useActionListener } from '../../state/use-action-listener.ts';
+
+/** A rental can last for weeks after its handover, and must not replace Home at every start. */
+function shouldReopen({ state, service, scheduledAt }: Order): boolean {
+  const isOngoingRental = service === 'rental' && state === 'in_progress';
+  return isOpenState(state) && scheduledAt === null && !isOngoingRental;
+}
+
+/** While Home is in front, opens the current order after a restart and an order that has ended. */
+export function useOrderNavigation(): void {
+  const store = useStore<AppState>();
+  const navigation = useAppNavigation();
+
+  function openFromHome(order: Order): void {
+    if (navigation.getState().routes.at(-1)?.name === 'Home') {
+      navigation.navigate('Order', { orderId: order.id });
+    }
+  }
+
+  const reopenCurrentOrder = useEffectEvent(() => {
+    const order = selectCustomerOrders(store.getState()).findLast(shouldReopen);
+    if (order) {
+      openFromHome(order);
+    }
+  });
+  useEffect(() => reopenCurrentOrder(), []);
+
+  useActionListener(orderReceived, (order) => {
+    if (!isOpenState(order.state) && order.customerId === selectUserId(store.getState())) {
+      openFromHome(order);
+    }
+  });
+}

@@ -11,12 +11,15 @@ interface FormTextFieldProps<Input extends FieldValues, Output> extends Omit<
   name: FieldPath<Input>;
   /** Displayed while the field is invalid, because a schema's own messages are not translated. */
   errorMessage?: string;
+  /** Rewrites typed or pasted text before it enters the form. */
+  formatText?: (text: string) => string;
 }
 
 export function FormTextField<Input extends FieldValues, Output>({
   control,
   name,
   errorMessage,
+  formatText,
   ...textFieldProps
 }: FormTextFieldProps<Input, Output>): ReactElement {
   return (
@@ -27,7 +30,7 @@ export function FormTextField<Input extends FieldValues, Output>({
         <TextField
           ref={field.ref}
           value={field.value ?? ''}
-          onChangeText={field.onChange}
+          onChangeText={(text) => field.onChange(formatText?.(text) ?? text)}
           onBlur={field.onBlur}
           error={fieldState.invalid ? errorMessage : null}
           {...textFieldProps}

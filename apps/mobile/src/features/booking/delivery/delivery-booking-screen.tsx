@@ -10,6 +10,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { FormTextField } from '../../../ui/form-text-field.tsx';
+import { formatPhoneInput } from '../../auth/format-phone-input.ts';
 import { BookingFormScreen } from '../form/booking-form-screen.tsx';
 import { NoteField } from '../form/note-field.tsx';
 import { RouteField } from '../form/route-field.tsx';
@@ -75,6 +76,7 @@ export function DeliveryBookingScreen({ route }: ScreenProps<'DeliveryBooking'>)
         label={t('services.delivery.recipientPhone')}
         errorMessage={t('services.delivery.recipientPhoneError')}
         prefix={COUNTRY_CALLING_CODE}
+        formatText={formatPhoneInput}
         inputMode="tel"
       />
       <ScheduleField

@@ -1,17 +1,16 @@
 import type { RideClass } from '@mobility/domain';
 import type { Page } from '@playwright/test';
-import { escapeRegExp } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { getButton } from './home.ts';
 
 /** An option's accessible name starts with its title, and continues with its price or limits. */
 export function getOption(page: Page, title: string) {
-  return page.getByRole('radio', { name: new RegExp(`^${escapeRegExp(title)}`) });
+  return page.getByRole('radio', { name: new RegExp(`^${title}`) });
 }
 
 /** Returns a button whose accessible name is `label`, a comma and its current value. */
 export function getPicker(page: Page, label: string) {
-  return page.getByRole('button', { name: new RegExp(`^${escapeRegExp(label)},`) });
+  return page.getByRole('button', { name: new RegExp(`^${label},`) });
 }
 
 export function getTextField(page: Page, label: string) {

@@ -5,8 +5,7 @@ import { checkInvariants } from '../../src/modules/operator/invariants/check-inv
 import type { VoidResult } from '../../src/modules/operator/orders/void-order.ts';
 import type { TestServer } from '../start-server.ts';
 import type { UserClient } from '../user-client.ts';
-import { createLateCancellation } from './cancellations.ts';
-import { createCompletedOrder, type OrderOptions } from './orders.ts';
+import { createCompletedOrder } from './orders.ts';
 
 /** A service type and a city that the starter data lacks. */
 export const CAR_WASH = { name: { mn: 'Машин угаалга', en: 'Car wash' }, price: 40_000 };
@@ -62,13 +61,6 @@ export async function clearCatalog(server: TestServer) {
   await sql`TRUNCATE tariffs, service_types, cities, zones, places CASCADE`.execute(
     server.context.db,
   );
-}
-
-/** Charges 1,200₮. The driver goes offline, so that another driver receives the next order. */
-export async function createLateCancelledOrder(server: TestServer, options?: OrderOptions) {
-  const cancellation = await createLateCancellation(server, options);
-  await cancellation.driver.setAvailability(false);
-  return cancellation;
 }
 
 export async function createSupportRequest(server: TestServer, message = 'I left my gloves') {

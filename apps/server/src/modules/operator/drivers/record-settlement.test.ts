@@ -1,7 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { createTestServer } from '../../../../test/create-test-server.ts';
-import { createLateCancelledOrder, getOwedAmount } from '../../../../test/factories/operator.ts';
-import { createCompletedOrder, type TestServer } from '../../../../test/index.ts';
+import { getOwedAmount } from '../../../../test/factories/operator.ts';
+import {
+  createCompletedOrder,
+  createLateCancellation,
+  type TestServer,
+} from '../../../../test/index.ts';
 
 function recordSettlement(server: TestServer, driverId: string, amount: number) {
   return server.operator.post(`/operator/drivers/${driverId}/settlements`, { amount });
@@ -24,7 +28,7 @@ describe('driver settlement', () => {
 
   it('clears the debt of a driver who hands over a collected fee', async () => {
     const server = await createTestServer();
-    const { customer } = await createLateCancelledOrder(server);
+    const { customer } = await createLateCancellation(server);
     const { driver } = await createCompletedOrder(server, { customer });
 
     await recordSettlement(server, driver.id, -1200);

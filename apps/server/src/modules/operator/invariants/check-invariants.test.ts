@@ -2,15 +2,13 @@ import { addSeconds } from 'date-fns';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { createTestServer } from '../../../../test/create-test-server.ts';
-import {
-  createLateCancelledOrder,
-  listInvariantViolations,
-} from '../../../../test/factories/operator.ts';
+import { listInvariantViolations } from '../../../../test/factories/operator.ts';
 import {
   bookOrder,
   createAcceptedOrder,
   createCompletedOrder,
   createCustomer,
+  createLateCancellation,
   type TestServer,
 } from '../../../../test/index.ts';
 import { checkInvariants } from './check-invariants.ts';
@@ -28,7 +26,7 @@ async function checkCorruptedData(server: TestServer, statements: string) {
 
 /** Completes a bonus-paid order that also collects an earlier cancel fee. */
 async function createFeeCollectingOrder(server: TestServer) {
-  const { customer } = await createLateCancelledOrder(server);
+  const { customer } = await createLateCancellation(server);
   return createCompletedOrder(server, { customer, payment: 'bonus' });
 }
 
@@ -111,7 +109,7 @@ describe('checkInvariants', () => {
 
   it('reports an outstanding fee that differs from the cancel fee', async () => {
     const server = await createTestServer();
-    const { order } = await createLateCancelledOrder(server);
+    const { order } = await createLateCancellation(server);
 
     const violations = await checkCorruptedData(
       server,

@@ -1,7 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { createTestServer } from '../../../../test/create-test-server.ts';
 import {
-  createLateCancelledOrder,
   getOwedAmount,
   grantBonus,
   listInvariantViolations,
@@ -12,6 +11,7 @@ import {
   createArrivedOrder,
   createCompletedOrder,
   createCustomer,
+  createLateCancellation,
   createOfferedOrder,
   createStartedOrder,
   type TestServer,
@@ -88,7 +88,7 @@ describe('voiding a completed order', () => {
   });
 
   it('makes the fees that it collected outstanding again', async () => {
-    const { customer } = await createLateCancelledOrder(server);
+    const { customer } = await createLateCancellation(server);
     const { order } = await createCompletedOrder(server, { customer });
 
     await voidOrder(server, order.id);
@@ -131,7 +131,7 @@ describe('voiding a completed order', () => {
 
 describe('voiding an order with a cancel fee', () => {
   it("removes the fee from the driver's ledger", async () => {
-    const { driver, order } = await createLateCancelledOrder(server);
+    const { driver, order } = await createLateCancellation(server);
 
     await voidOrder(server, order.id);
 
@@ -141,7 +141,7 @@ describe('voiding an order with a cancel fee', () => {
   it('refunds the part that bonus paid and waives the rest', async () => {
     const customer = await createCustomer(server);
     await grantBonus(server, customer.phone, -9500);
-    const { order } = await createLateCancelledOrder(server, { customer, payment: 'bonus' });
+    const { order } = await createLateCancellation(server, { customer, payment: 'bonus' });
 
     await voidOrder(server, order.id);
 
@@ -149,7 +149,7 @@ describe('voiding an order with a cancel fee', () => {
   });
 
   it('removes the fee from the open order that it is attached to', async () => {
-    const { customer, order } = await createLateCancelledOrder(server);
+    const { customer, order } = await createLateCancellation(server);
     const nextOrder = await bookOrder(customer);
 
     await voidOrder(server, order.id);
@@ -158,7 +158,7 @@ describe('voiding an order with a cancel fee', () => {
   });
 
   it('refunds a fee that was collected in cash as bonus', async () => {
-    const { customer, order } = await createLateCancelledOrder(server);
+    const { customer, order } = await createLateCancellation(server);
     await createCompletedOrder(server, { customer });
 
     await voidOrder(server, order.id);
@@ -167,7 +167,7 @@ describe('voiding an order with a cancel fee', () => {
   });
 
   it('refunds the new account that paid the fee of a deleted account', async () => {
-    const { customer, order } = await createLateCancelledOrder(server);
+    const { customer, order } = await createLateCancellation(server);
     await customer.delete('/profile');
     const newCustomer = await createCustomer(server, { phone: customer.phone });
     await createCompletedOrder(server, { customer: newCustomer });
@@ -178,7 +178,7 @@ describe('voiding an order with a cancel fee', () => {
   });
 
   it('offsets the refund with an outstanding fee if the collecting order is voided later', async () => {
-    const { customer, order } = await createLateCancelledOrder(server);
+    const { customer, order } = await createLateCancellation(server);
     const { order: collectingOrder } = await createCompletedOrder(server, { customer });
     await voidOrder(server, order.id);
 
@@ -191,7 +191,7 @@ describe('voiding an order with a cancel fee', () => {
   });
 
   it('either waives or refunds the fee while the collecting order completes', async () => {
-    const { customer, order } = await createLateCancelledOrder(server);
+    const { customer, order } = await createLateCancellation(server);
     const { driver, order: collectingOrder } = await createStartedOrder(server, { customer });
 
     const [result] = await Promise.all([

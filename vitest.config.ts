@@ -8,6 +8,13 @@ export default defineConfig({
       { test: { name: 'domain', include: ['packages/domain/**/*.test.ts'], isolate: false } },
       {
         test: {
+          name: 'map',
+          include: ['dev/city-map/**/*.test.ts', 'dev/mobile/src/map/*.test.ts'],
+          isolate: false,
+        },
+      },
+      {
+        test: {
           name: 'server',
           include: ['apps/server/**/*.test.ts', 'dev/server/**/*.test.ts'],
           globalSetup: 'apps/server/test/global-setup.ts',

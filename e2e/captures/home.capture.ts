@@ -1,0 +1,108 @@
+import { offsetCoordinates } from '@mobility/domain';
+import { STATE_DEPARTMENT_STORE } from '@mobility/domain/test';
+import {
+  bookOrder,
+  createAcceptedOrder,
+  createClaimedOrder,
+  createCompletedOrder,
+  createCustomer,
+  createDriver,
+  createPendingDriver,
+  DELIVERY_BOOKING,
+} from '@mobility/server/test';
+import { captureScreen } from '../support/capture-screen.ts';
+import { setDeviceState } from '../support/device.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { choosePlace, getButton } from '../support/steps/home.ts';
+import { HOME_PLACE, OUTSIDE_POSITION, savePlace } from '../support/steps/places.ts';
+
+const LONG_NAME = 'Энхтүвшингийн Мөнх-Эрдэнэбаяр Алтанцэцэг Лхагвасүрэнжавын Од';
+const VEHICLE_OFFSETS = [
+  { eastMeters: -330, northMeters: 180 },
+  { eastMeters: 280, northMeters: 240 },
+  { eastMeters: 150, northMeters: -300 },
+];
+
+test('Home of a returning customer', async ({ server, openApp, t }) => {
+  const { customer } = await createCompletedOrder(server);
+  await savePlace(customer, HOME_PLACE);
+  for (const offset of VEHICLE_OFFSETS) {
+    const position = offsetCoordinates(STATE_DEPARTMENT_STORE, offset);
+    await createDriver(server, { position, services: ['taxi', 'delivery'] });
+  }
+  const page = await openApp(customer);
+  await expect(page.getByText(t('places.recent'))).toBeVisible();
+  await expect(page.getByTestId('vehicle-marker')).toHaveCount(3);
+  await captureScreen(page, 'home');
+
+  await page.getByRole('switch').click();
+  await expect(page.getByTestId('traffic-layer')).toBeVisible();
+  await captureScreen(page, 'home-traffic');
+
+  await page.getByRole('switch').click();
+  await getButton(page, t('home.menu.title')).click();
+  await expect(getButton(page, t('home.menu.Settings'))).toBeInViewport();
+  await captureScreen(page, 'menu');
+
+  await getButton(page, t('common.actions.close')).click();
+  await getButton(page, t('home.scheduleRide')).click();
+  await expect(getButton(page, t('common.actions.confirm'))).toBeInViewport();
+  await captureScreen(page, 'schedule');
+
+  await getButton(page, t('common.actions.confirm')).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen(page, 'schedule-destination');
+
+  await getButton(page, t('common.actions.back')).click();
+  await setDeviceState(page, { isOnline: false });
+  await expect(page.getByText(t('home.offlineMessage'))).toBeVisible();
+  await captureScreen(page, 'offline');
+
+  await setDeviceState(page, { isOnline: true });
+  await setDeviceState(page, { isMapFailing: true });
+  await expect(page.getByText(t('device.mapUnavailable'))).toBeVisible();
+  await captureScreen(page, 'map-unavailable');
+});
+
+test('Home without a usable location', async ({ server, openApp, t }) => {
+  const user = await createPendingDriver(server, { name: LONG_NAME });
+  const page = await openApp(user, { device: { locationPermission: 'denied' } });
+  await expect(page.getByText(t('places.add.home'))).toBeVisible();
+  await captureScreen(page, 'location-denied');
+
+  await setDeviceState(page, { locationPermission: 'granted', position: OUTSIDE_POSITION });
+  await expect(page.getByText(t('home.outsideAreaTitle'))).toBeVisible();
+  await captureScreen(page, 'outside-area');
+
+  await getButton(page, t('home.choosePickup')).click();
+  await choosePlace(page, 'Sukhbaatar Square');
+  await expect(getButton(page, t('common.services.taxi'))).toBeEnabled();
+  await captureScreen(page, 'outside-area-chosen-pickup');
+
+  await getButton(page, t('home.menu.title')).click();
+  await expect(getButton(page, t('home.menu.Settings'))).toBeInViewport();
+  await captureScreen(page, 'menu-long-name');
+});
+
+test('Home with orders', async ({ server, openApp, t }) => {
+  const customer = await createCustomer(server);
+  const { driver } = await createClaimedOrder(server, {
+    customer,
+    startsIn: { hours: 15, minutes: 18 },
+  });
+  const page = await openApp(customer);
+  await expect(page.getByTestId('order-card')).toHaveCount(1);
+  await captureScreen(page, 'orders-upcoming');
+
+  const { order } = await createAcceptedOrder(server, { customer, driver });
+  await bookOrder(customer, DELIVERY_BOOKING);
+  await expect(page.getByTestId('order-card')).toHaveCount(3);
+  await captureScreen(page, 'orders-active');
+
+  await driver.transitionOrder(order.id, 'arrive');
+  await driver.transitionOrder(order.id, 'start');
+  await server.advanceTime({ minutes: 20 });
+  await driver.transitionOrder(order.id, 'complete');
+  await expect(page.getByText(t('home.orders.rate'))).toBeVisible();
+  await captureScreen(page, 'orders-ended');
+});

@@ -17,6 +17,7 @@ import type { AppDispatch, AppServices } from '../api/app-thunk.ts';
 import { HttpClient } from '../api/http-client.ts';
 import { RealtimeClient } from '../api/realtime-client.ts';
 import { restoreResponses } from '../api/saved-responses-slice.ts';
+import { TripTrace } from '../features/driver/outbox/trip-trace.ts';
 import { selectUser, signedIn, signedOut } from '../state/session-slice.ts';
 import { tokenRestored } from '../state/token-slice.ts';
 import { rootReducer, type RootState, SNAPSHOT_SLICES } from './root-reducer.ts';
@@ -30,7 +31,8 @@ const SNAPSHOT_MIGRATIONS: MigrationManifest = {};
 
 export type AppStore = Store<RootState & { _persist: PersistState }> & { dispatch: AppDispatch };
 
-function createSessionListener({ secureStorage, monitoring }: Adapters): Middleware {
+function createSessionListener({ adapters, tripTrace }: AppServices): Middleware {
+  const { secureStorage, monitoring } = adapters;
   const listener = createListenerMiddleware({ onError: monitoring.reportError });
   listener.startListening({
     actionCreator: signedIn,
@@ -40,7 +42,7 @@ function createSessionListener({ secureStorage, monitoring }: Adapters): Middlew
     actionCreator: signedOut,
     async effect(_action, { dispatch }) {
       dispatch(api.util.resetApiState());
-      await secureStorage.removeItem(TOKEN_KEY);
+      await Promise.all([secureStorage.removeItem(TOKEN_KEY), tripTrace.clearFixes()]);
     },
   });
   return listener.middleware;
@@ -52,6 +54,7 @@ export async function createStore(adapters: Adapters): Promise<AppStore> {
     adapters,
     httpClient: new HttpClient(adapters),
     realtimeClient: new RealtimeClient(adapters),
+    tripTrace: new TripTrace(adapters),
   };
   const persistConfig = {
     key: SNAPSHOT_KEY,
@@ -71,10 +74,11 @@ export async function createStore(adapters: Adapters): Promise<AppStore> {
         immutableCheck: false,
         serializableCheck: false,
       })
-        .prepend(createSessionListener(adapters))
+        .prepend(createSessionListener(services))
         .concat(api.middleware),
   });
   await new Promise<void>((resolve) => persistStore(store, null, resolve));
+  await services.tripTrace.restoreFixes();
 
   // The iOS keychain outlives a reinstallation, and a backup restores the snapshot without the token.
   const token = await adapters.secureStorage.getItem(TOKEN_KEY);

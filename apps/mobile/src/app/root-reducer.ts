@@ -5,6 +5,8 @@ import { savedResponsesSlice } from '../api/saved-responses-slice.ts';
 import { signupBonusSlice } from '../features/auth/signup-bonus-slice.ts';
 import { bookingDraftSlice } from '../features/booking/booking-draft-slice.ts';
 import { chatOutboxSlice } from '../features/chat/chat-outbox-slice.ts';
+import { navigationAppSlice } from '../features/driver/order/navigation-app-slice.ts';
+import { outboxSlice } from '../features/driver/outbox/outbox-slice.ts';
 import { locationSlice } from '../features/location/location-slice.ts';
 import { mapSlice } from '../features/map/map-slice.ts';
 import { clockSlice } from '../state/clock-slice.ts';
@@ -22,8 +24,10 @@ const combinedReducer = combineSlices(
   connectionSlice,
   locationSlice,
   mapSlice,
+  navigationAppSlice,
   offersSlice,
   ordersSlice,
+  outboxSlice,
   savedResponsesSlice,
   sessionSlice,
   signupBonusSlice,
@@ -36,6 +40,8 @@ export type RootState = ReturnType<typeof combinedReducer>;
 export const SNAPSHOT_SLICES: (keyof RootState)[] = [
   'chatOutbox',
   'clock',
+  'driverOutbox',
+  'navigationApp',
   'orders',
   'savedResponses',
   'session',

@@ -6,7 +6,7 @@ type AddListenerDispatch = (action: unknown) => () => void;
 
 /** Calls `onAction` for each dispatched action of `actionCreator` while the component is mounted. */
 export function useActionListener<Payload>(
-  actionCreator: ActionCreatorWithPayload<Payload>,
+  actionCreator: Pick<ActionCreatorWithPayload<Payload>, 'match'>,
   onAction: (payload: Payload) => void,
 ): void {
   const dispatch = useDispatch<AddListenerDispatch & Dispatch>();
@@ -14,7 +14,12 @@ export function useActionListener<Payload>(
 
   useEffect(
     () =>
-      dispatch(addListener({ actionCreator, effect: (action) => handleAction(action.payload) })),
+      dispatch(
+        addListener({
+          matcher: actionCreator.match,
+          effect: (action) => handleAction(action.payload),
+        }),
+      ),
     [actionCreator, dispatch],
   );
 }

@@ -5,7 +5,7 @@ import { MINUTE_MS } from '../time/city-time.ts';
 export const FREE_WAITING_MS = 3 * MINUTE_MS;
 const NO_SHOW_WAITING_MS = 5 * MINUTE_MS;
 const CANCEL_FEE_PERCENT = 30;
-const MAX_ARRIVAL_DISTANCE_METERS = 300;
+export const MAX_ARRIVAL_DISTANCE_METERS = 300;
 
 interface Arrival {
   /** When the server recorded the arrival and could notify the customer. */

@@ -1,4 +1,5 @@
 import type { Driver, Earnings, Page, ScheduledJob } from '@mobility/domain';
+import { noop } from 'es-toolkit';
 import { api, CURSOR_PAGINATION, getCursorParams } from '../../api/api.ts';
 
 export const driverApi = api.injectEndpoints({
@@ -9,7 +10,13 @@ export const driverApi = api.injectEndpoints({
     }),
     setAvailability: build.mutation<Driver, boolean>({
       query: (online) => ({ method: 'PUT', path: '/driver/availability', json: { online } }),
+      // The refetch also covers a request that was applied but whose response was lost.
       invalidatesTags: ['Driver'],
+      onQueryStarted(_online, { dispatch, queryFulfilled }): void {
+        queryFulfilled.then(({ data: driver }) => {
+          dispatch(driverApi.util.updateQueryData('getDriver', undefined, () => driver));
+        }, noop);
+      },
     }),
     /** The week that contains the `YYYY-MM-DD` argument, by default the current week. */
     getEarnings: build.query<Earnings, string | void>({

@@ -12,6 +12,12 @@ interface LocationState {
   stablePosition: Coordinates | null;
 }
 
+declare module '../../api/app-thunk.ts' {
+  interface AppState {
+    location: LocationState;
+  }
+}
+
 const initialState: LocationState = {
   permission: 'undetermined',
   position: null,

@@ -3,6 +3,7 @@ import { IDEMPOTENCY_KEY_HEADER } from '@mobility/domain';
 import { addHours } from 'date-fns';
 import type { Context } from 'koa';
 import { ApiError } from '../api-error.ts';
+import { lockSession } from '../modules/auth/sessions.ts';
 import type { ServerContext } from '../server-context.ts';
 import { runInTransaction, type UnitOfWork } from '../unit-of-work.ts';
 
@@ -11,7 +12,7 @@ const MAX_KEY_LENGTH = 255;
 const OPERATOR_CALLER_ID = 'operator';
 
 type WriteRequest = Pick<Context, 'get' | 'method' | 'url' | 'request'> & {
-  state: { userId?: string };
+  state: { userId?: string; sessionId?: string };
 };
 
 /** Resolves to the response body. Without one, Koa answers 204. */
@@ -67,6 +68,20 @@ async function getStoredResponse(
   return storedKey.response;
 }
 
+/** Locks the caller's session first, so that no write commits after their account's deletion. */
+function runInSession(
+  context: ServerContext,
+  { state }: WriteRequest,
+  work: (unit: UnitOfWork) => Promise<object | null>,
+): Promise<object | null> {
+  return runInTransaction(context, async (unit) => {
+    if (state.sessionId) {
+      await lockSession(unit, state.sessionId);
+    }
+    return work(unit);
+  });
+}
+
 /**
  * Runs `write` in a transaction that also stores the request's idempotency key. A repeated request
  * returns the first response. A failed write stores nothing, so it can be retried.
@@ -78,7 +93,7 @@ export async function runIdempotentWrite(
 ): Promise<object | null> {
   const key = ctx.get(IDEMPOTENCY_KEY_HEADER);
   if (key === '') {
-    return runInTransaction(context, async (unit) => (await write(unit)) ?? null);
+    return runInSession(context, ctx, async (unit) => (await write(unit)) ?? null);
   }
   if (key.length > MAX_KEY_LENGTH) {
     throw new ApiError(
@@ -89,7 +104,7 @@ export async function runIdempotentWrite(
 
   const scopedKey = { callerId: ctx.state.userId ?? OPERATOR_CALLER_ID, key };
   const requestHash = hashRequest(ctx);
-  return runInTransaction(context, async (unit) => {
+  return runInSession(context, ctx, async (unit) => {
     if (!(await claimKey(unit, scopedKey, requestHash))) {
       return getStoredResponse(unit, scopedKey, requestHash);
     }

@@ -10,7 +10,10 @@ function matchAnyId(orders: UserOrder[]): RawBuilder<string> {
   return sql<string>`ANY(${orders.map((order) => order.id)})`;
 }
 
-/** Locks every order that the user booked, drove, or accepted and then cancelled. */
+/**
+ * Locks every order that the user booked, drove, or accepted and then cancelled. It locks the
+ * oldest first, as voiding does, so that the two cannot deadlock.
+ */
 export function lockUserOrders(db: Database, userId: string): Promise<UserOrder[]> {
   const isCancelledByUser = sql<boolean>`(
     driver_cancellations <> '{}'
@@ -20,7 +23,7 @@ export function lockUserOrders(db: Database, userId: string): Promise<UserOrder[
     .selectFrom('orders')
     .select(['id', 'customerId', 'driverId', 'driverCancellations'])
     .where((eb) => eb.or({ customerId: userId, driverId: userId }).or(isCancelledByUser))
-    .orderBy('id')
+    .orderBy('sequence')
     .forNoKeyUpdate()
     .execute();
 }

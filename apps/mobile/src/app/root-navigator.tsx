@@ -13,6 +13,8 @@ import { ServiceBookingScreen } from '../features/booking/roadside/service-booki
 import { TaxiBookingScreen } from '../features/booking/taxi/taxi-booking-screen.tsx';
 import { TrafficAheadScreen } from '../features/booking/traffic/traffic-ahead-screen.tsx';
 import { ChatScreen } from '../features/chat/chat-screen.tsx';
+import { DriverHomeScreen } from '../features/driver/home/driver-home-screen.tsx';
+import { DriverOrderScreen } from '../features/driver/order/driver-order-screen.tsx';
 import { HomeScreen } from '../features/home/home-screen.tsx';
 import { ChangeDestinationScreen } from '../features/orders/change-destination-screen.tsx';
 import { OrderScreen } from '../features/orders/order-screen.tsx';
@@ -54,6 +56,8 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
           // The key empties the stack when the mode changes. The first screen is the root.
           <Group navigationKey={mode}>
             {mode === 'customer' && <Screen name="Home" component={HomeScreen} />}
+            {mode === 'driver' && <Screen name="DriverHome" component={DriverHomeScreen} />}
+            {mode === 'driver' && <Screen name="DriverOrder" component={DriverOrderScreen} />}
             <Screen name="Wallet" component={WalletScreen} />
             <Screen name="PlaceSearch" component={PlaceSearchScreen} />
             <Screen name="MapPin" component={MapPinScreen} />

@@ -1,15 +1,20 @@
+import type { ReactElement } from 'react';
+import { useSelector } from 'react-redux';
 import { useServerSync } from '../api/use-server-sync.ts';
 import { useChatSync } from '../features/chat/use-chat-sync.ts';
+import { DriverSession } from '../features/driver/session/driver-session.tsx';
 import { useLocationUpdates } from '../features/location/use-location-updates.ts';
 import { useOrderNavigation } from '../features/orders/use-order-navigation.ts';
 import { useGetProfileQuery } from '../features/profile/profile-endpoints.ts';
+import { selectUser } from '../state/session-slice.ts';
 
 /** Runs what must continue on every screen while a user is signed in. */
-export function SessionServices(): null {
+export function SessionServices(): ReactElement | null {
   useServerSync();
   useGetProfileQuery();
   useLocationUpdates();
   useOrderNavigation();
   useChatSync();
-  return null;
+  const isDriver = useSelector(selectUser)?.role === 'driver';
+  return isDriver ? <DriverSession /> : null;
 }

@@ -59,7 +59,6 @@ export type RouteParams = {
 
   DriverRegistration: undefined;
   DriverHome: undefined;
-  DriverOffer: { orderId: string };
   /** Displays the driver's order in whichever state it is. */
   DriverOrder: { orderId: string };
   Earnings: undefined;

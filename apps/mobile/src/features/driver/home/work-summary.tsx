@@ -1,0 +1,77 @@
+import { formatMoney, getCityDate, MINUTE_MS } from '@mobility/domain';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../../navigation/routes.ts';
+import { useServerTime } from '../../../state/use-server-time.ts';
+import { Banner } from '../../../ui/banner.tsx';
+import { Column } from '../../../ui/column.tsx';
+import { Divider } from '../../../ui/divider.tsx';
+import { ListRow } from '../../../ui/list-row.tsx';
+import { useGetEarningsQuery, useListJobsInfiniteQuery } from '../driver-endpoints.ts';
+import { TodaySummary, TodaySummarySkeleton } from './today-summary.tsx';
+
+/** No event announces a new job. */
+const JOB_POLLING = { pollingInterval: 5 * MINUTE_MS, skipPollingIfUnfocused: true };
+
+function JobsRow(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { data, hasNextPage } = useListJobsInfiniteQuery('available', JOB_POLLING);
+  const loadedCount = data?.pages.flatMap((page) => page.items).length ?? 0;
+  const jobCount = hasNextPage ? `${loadedCount}+` : String(loadedCount);
+  return (
+    <ListRow
+      icon={CalendarClock}
+      title={t('driver.home.jobs')}
+      subtitle={
+        loadedCount > 0 ? t('driver.home.jobsAvailable', { jobCount }) : t('driver.home.jobsHint')
+      }
+      hasChevron
+      onPress={() => navigation.navigate('ScheduledJobs')}
+    />
+  );
+}
+
+function OwedRow({ owedAmount }: { owedAmount: number | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const direction = owedAmount !== undefined && owedAmount < 0 ? 'owing' : 'owed';
+  return (
+    <ListRow
+      icon={Wallet}
+      title={t(`driver.home.${direction}`)}
+      subtitle={t(`driver.home.${direction}Hint`)}
+      value={owedAmount === undefined ? undefined : formatMoney(Math.abs(owedAmount))}
+      hasChevron
+      onPress={() => navigation.navigate('DriverLedger')}
+    />
+  );
+}
+
+export function WorkSummary(): ReactElement {
+  const { t } = useTranslation();
+  const today = getCityDate(useServerTime(MINUTE_MS));
+  const { data: earnings, isError, isFetching, refetch } = useGetEarningsQuery(today);
+  const placeholder =
+    isError && !isFetching ? (
+      <Banner
+        tone="warning"
+        title={t('driver.home.earningsFailed')}
+        action={{ label: t('common.actions.retry'), onPress: () => void refetch() }}
+      />
+    ) : (
+      <TodaySummarySkeleton />
+    );
+  return (
+    <>
+      {earnings ? <TodaySummary earnings={earnings} date={today} /> : placeholder}
+      <Column>
+        <Divider marginY="xs" />
+        <JobsRow />
+        <OwedRow owedAmount={earnings?.owedAmount} />
+      </Column>
+    </>
+  );
+}

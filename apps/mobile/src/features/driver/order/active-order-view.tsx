@@ -1,0 +1,48 @@
+import type { Order } from '@mobility/domain';
+import { type ReactElement, useState } from 'react';
+import { Column } from '../../../ui/column.tsx';
+import { MapSheet } from '../../../ui/map-sheet.tsx';
+import { MapTopBar } from '../../../ui/map-top-bar.tsx';
+import { Row } from '../../../ui/row.tsx';
+import { RecenterButton } from '../../home/recenter-button.tsx';
+import { DriverOrderMap } from './driver-order-map.tsx';
+import { NextStopCard } from './next-stop-card.tsx';
+import { OrderHeader } from './order-header.tsx';
+import { OrderInstructions } from './order-instructions.tsx';
+import { OrderOptions } from './order-options.tsx';
+import { StepButton } from './step-button.tsx';
+
+const MAX_SHEET_FRACTION = 0.6;
+
+export function ActiveOrderView({ order }: { order: Order }): ReactElement {
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const [isFollowing, setIsFollowing] = useState(true);
+  return (
+    <Column flex={1}>
+      <DriverOrderMap
+        order={order}
+        sheetHeight={sheetHeight}
+        isFollowing={isFollowing}
+        onMoveStart={() => setIsFollowing(false)}
+      />
+      <MapTopBar>
+        <NextStopCard order={order} />
+      </MapTopBar>
+      <MapSheet
+        header={<OrderHeader order={order} />}
+        footer={<StepButton order={order} />}
+        controls={
+          <Row>
+            {!isFollowing && <RecenterButton onPress={() => setIsFollowing(true)} />}
+            <OrderOptions order={order} />
+          </Row>
+        }
+        gap="sm"
+        maxHeightFraction={MAX_SHEET_FRACTION}
+        onHeightChange={setSheetHeight}
+      >
+        <OrderInstructions order={order} />
+      </MapSheet>
+    </Column>
+  );
+}

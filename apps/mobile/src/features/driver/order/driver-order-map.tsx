@@ -1,0 +1,62 @@
+import {
+  CITY_CENTER,
+  type Coordinates,
+  getRoutePoints,
+  type Order,
+  type Route,
+} from '@mobility/domain';
+import { compact } from 'es-toolkit';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
+import type { MapCamera } from '../../../adapters/map/map-adapter.ts';
+import { selectStablePosition } from '../../location/location-slice.ts';
+import { RouteLine } from '../../map/route-line.tsx';
+import { ScreenMap } from '../../map/screen-map.tsx';
+import { StopMarkers } from '../../map/stop-markers.tsx';
+import { useLegProgress } from '../../orders/use-leg-progress.ts';
+import { OwnVehicleMarker } from '../own-vehicle-marker.tsx';
+import { getCurrentStop } from './order-steps.ts';
+
+const NEXT_STOP_CARD_HEIGHT = 76;
+
+function createCamera(
+  position: Coordinates | null,
+  stop: Coordinates | null,
+  route: Route | undefined,
+): MapCamera {
+  const routePoints = route ? getRoutePoints(route) : [];
+  return { type: 'fit', points: compact([position, stop ?? CITY_CENTER, ...routePoints]) };
+}
+
+interface DriverOrderMapProps {
+  order: Order;
+  sheetHeight: number;
+  /** While false, the camera stays where the driver moved it. */
+  isFollowing: boolean;
+  onMoveStart: () => void;
+}
+
+export function DriverOrderMap({
+  order,
+  isFollowing,
+  ...mapProps
+}: DriverOrderMapProps): ReactElement {
+  const position = useSelector(selectStablePosition);
+  const route = useLegProgress(order, position)?.remainingRoute;
+  const { kind, address } = getCurrentStop(order);
+  const legCamera = useMemo(
+    () => (isFollowing ? createCamera(position, address, route) : null),
+    [address, isFollowing, position, route],
+  );
+  const [camera, setCamera] = useState(() => createCamera(position, address, route));
+  if (legCamera && legCamera !== camera) {
+    setCamera(legCamera);
+  }
+  return (
+    <ScreenMap {...mapProps} camera={camera} topBarHeight={NEXT_STOP_CARD_HEIGHT}>
+      {route && <RouteLine route={route} hasCongestionColors />}
+      {kind === 'pickup' ? <StopMarkers pickup={address} /> : <StopMarkers dropoff={address} />}
+      <OwnVehicleMarker />
+    </ScreenMap>
+  );
+}

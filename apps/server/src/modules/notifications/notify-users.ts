@@ -5,7 +5,7 @@ import { sendPushMessages } from './push-delivery.ts';
 
 export type NotificationText = Record<Language, Pick<UserNotification, 'title' | 'body'>>;
 
-export interface LocalizedNotification {
+interface LocalizedNotification {
   text: NotificationText;
   data: UserNotification['data'];
 }

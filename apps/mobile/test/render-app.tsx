@@ -33,6 +33,7 @@ interface RenderOptions {
   device?: Partial<DeviceState>;
   adapters?: Partial<Adapters>;
   serverTime?: string;
+  deviceTime?: Date;
 }
 
 function createTestAdapters(device: FakeDevice, api: FakeApi): Adapters {
@@ -54,7 +55,10 @@ function createTestAdapters(device: FakeDevice, api: FakeApi): Adapters {
 /** Renders the whole app in English on fake adapters, with Jest's fake timers. */
 export async function renderApp(options: RenderOptions = {}) {
   const { route, mode = 'customer', orders = [], serverTime = DEFAULT_SERVER_TIME } = options;
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  jest.useFakeTimers({
+    now: options.deviceTime,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
   const user = buildUser({ language: 'en', ...options.user });
   const syncState = {
     orders: orders.filter((order) => isOpenState(order.state)),

@@ -1,6 +1,7 @@
 import { canChangeDestination, formatFareRange, formatMoney, type Order } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../i18n/use-language.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { Card } from '../../ui/card.tsx';
@@ -44,19 +45,24 @@ export function OrderSummary({ order }: { order: Order }): ReactElement {
 function FareCard({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  // The service details name a parcel's size.
+  const title =
+    order.service === 'delivery'
+      ? t('common.services.delivery')
+      : formatOrderVariant(t, language, order);
   return (
     <Card paddingX="md" gap="sm">
       <Row gap="md">
         <Illustration name={getOrderIllustration(order)} width={72} />
-        <Column flex={1}>
-          <Row canWrap gap="xs" justify="space-between">
-            <Text variant="label">{formatOrderVariant(t, language, order)}</Text>
-            <Text variant="label">{formatFareRange(order)}</Text>
-          </Row>
-          <Text variant="caption" color="textSecondary">
-            {formatPayment(t, order.payment)}
-          </Text>
-        </Column>
+        <Row flex={1} canWrap gap="xs" justify="space-between">
+          <Column style={styles.titles}>
+            <Text variant="label">{title}</Text>
+            <Text variant="caption" color="textSecondary">
+              {formatPayment(t, order.payment)}
+            </Text>
+          </Column>
+          <Text variant="label">{formatFareRange(order)}</Text>
+        </Row>
       </Row>
       {order.outstandingFeeAmount > 0 && (
         <Text variant="caption" color="warning">
@@ -66,3 +72,7 @@ function FareCard({ order }: { order: Order }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  titles: { flexShrink: 1 },
+});

@@ -1,6 +1,8 @@
-import type { OrderState } from '@mobility/domain';
+import type { Order, OrderState } from '@mobility/domain';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useAdapters } from '../../../adapters/adapters.ts';
+import { useAppDispatch } from '../../../api/app-thunk.ts';
+import { syncWithServer } from '../../../api/sync.ts';
 import { Divider } from '../../../ui/divider.tsx';
 import { MapSheet } from '../../../ui/map-sheet.tsx';
 import { Row } from '../../../ui/row.tsx';
@@ -29,8 +31,17 @@ function useArrivalHaptic(state: OrderState): void {
   }, [feedback, state]);
 }
 
+/** Loads a new driver's last position, so that the vehicle appears before its next report. */
+function useInitialPosition(driverId: Order['driverId']): void {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    void dispatch(syncWithServer());
+  }, [dispatch, driverId]);
+}
+
 export function ActiveSheet({ order, onHeightChange }: OrderSheetProps): ReactElement {
   useArrivalHaptic(order.state);
+  useInitialPosition(order.driverId);
   const { driver, waiting } = order;
   const hasStarted = order.state === 'in_progress';
   const vehicleCard = driver && <VehicleCard order={order} vehicle={driver.vehicle} />;

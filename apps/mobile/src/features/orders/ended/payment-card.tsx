@@ -10,6 +10,7 @@ import { Tag } from '../../../ui/tag.tsx';
 import { Text } from '../../../ui/text.tsx';
 
 const BREAKDOWN_FIELDS = ['finalFare', 'deposit', 'bonusUsed', 'outstandingFeeAmount'] as const;
+const MAX_PARTS_PER_LINE = 2;
 
 export function PaymentCard({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +32,7 @@ export function PaymentCard({ order }: { order: Order }): ReactElement {
         <DisplayAmount>{formatMoney(cashToCollect)}</DisplayAmount>
         {breakdown.length > 1 && (
           <Text variant="caption" color="textSecondary" align="center">
-            {breakdown.join(' · ')}
+            {breakdown.join(breakdown.length > MAX_PARTS_PER_LINE ? '\n' : ' · ')}
           </Text>
         )}
       </Column>

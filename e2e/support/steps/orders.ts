@@ -1,0 +1,37 @@
+import type { TestServer } from '@mobility/server/test';
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import { setDeviceState } from '../device.ts';
+import { getButton } from './home.ts';
+
+export function getHeading(page: Page, name: string | RegExp) {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+/** Screens below the top of the stack stay in the DOM, hidden. */
+export function getVisibleText(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true });
+}
+
+/** Opens the order whose card is on Home. */
+export async function openOrder(page: Page) {
+  await page.getByTestId('order-card').click();
+}
+
+/** Advances the server's clock, and makes the app read it by reconnecting. */
+export async function advanceAppTime(
+  page: Page,
+  server: TestServer,
+  duration: Parameters<TestServer['advanceTime']>[0],
+) {
+  await setDeviceState(page, { isOnline: false });
+  await server.advanceTime(duration);
+  const syncResponse = page.waitForResponse('**/sync');
+  await setDeviceState(page, { isOnline: true });
+  await syncResponse;
+}
+
+export async function sendChatMessage(page: Page, t: TFunction, text: string) {
+  await page.getByRole('textbox', { name: t('chat.placeholder') }).fill(text);
+  await getButton(page, t('common.actions.send')).click();
+}

@@ -30,3 +30,11 @@ export function createPage<Row extends { sequence: number }, Item>(
 export function createSinglePage<Item>(items: Item[]): Page<Item> {
   return { items, nextCursor: null };
 }
+
+/** Presents a row of an append-only table, whose `sequence` is its id. */
+export function presentLogEntry<Row extends { sequence: number; createdAt: Date }>(
+  row: Row,
+): Omit<Row, 'sequence' | 'createdAt'> & { id: string; createdAt: string } {
+  const { sequence, createdAt, ...fields } = row;
+  return { id: String(sequence), ...fields, createdAt: createdAt.toISOString() };
+}

@@ -1,6 +1,6 @@
 import type { LedgerEntry, LedgerReason, Page } from '@mobility/domain';
 import type { Database } from '../../database/database.ts';
-import { createPage, type PageRequest } from '../../database/pagination.ts';
+import { createPage, type PageRequest, presentLogEntry } from '../../database/pagination.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
 import { selectOrderReference } from './order-reference.ts';
 import { publishResourceChange } from './publish-resource-change.ts';
@@ -45,9 +45,5 @@ export async function listLedgerEntries(
     .orderBy('sequence', 'desc')
     .limit(page.limit + 1)
     .execute();
-  return createPage(rows, page, ({ sequence, createdAt, ...fields }) => ({
-    id: String(sequence),
-    ...fields,
-    createdAt: createdAt.toISOString(),
-  }));
+  return createPage(rows, page, presentLogEntry);
 }

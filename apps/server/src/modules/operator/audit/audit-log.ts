@@ -1,6 +1,6 @@
 import type { Page } from '@mobility/domain';
 import type { Database } from '../../../database/database.ts';
-import { createPage, type PageRequest } from '../../../database/pagination.ts';
+import { createPage, type PageRequest, presentLogEntry } from '../../../database/pagination.ts';
 import type { UnitOfWork } from '../../../unit-of-work.ts';
 
 export const AUDIT_ACTIONS = [
@@ -64,9 +64,5 @@ export async function listAuditEntries(
     .orderBy('sequence', 'desc')
     .limit(page.limit + 1)
     .execute();
-  return createPage(rows, page, ({ sequence, createdAt, ...fields }) => ({
-    id: String(sequence),
-    ...fields,
-    createdAt: createdAt.toISOString(),
-  }));
+  return createPage(rows, page, presentLogEntry);
 }

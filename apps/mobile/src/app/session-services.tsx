@@ -4,17 +4,25 @@ import { useServerSync } from '../api/use-server-sync.ts';
 import { useChatSync } from '../features/chat/use-chat-sync.ts';
 import { DriverSession } from '../features/driver/session/driver-session.tsx';
 import { useLocationUpdates } from '../features/location/use-location-updates.ts';
+import { NotificationSession } from '../features/notifications/notification-session.tsx';
 import { useOrderNavigation } from '../features/orders/use-order-navigation.ts';
 import { useGetProfileQuery } from '../features/profile/profile-endpoints.ts';
 import { selectUser } from '../state/session-slice.ts';
+import { useMonitoringUser } from './use-monitoring-user.ts';
 
 /** Runs what must continue on every screen while a user is signed in. */
-export function SessionServices(): ReactElement | null {
+export function SessionServices(): ReactElement {
+  useMonitoringUser();
   useServerSync();
   useGetProfileQuery();
   useLocationUpdates();
   useOrderNavigation();
   useChatSync();
   const isDriver = useSelector(selectUser)?.role === 'driver';
-  return isDriver ? <DriverSession /> : null;
+  return (
+    <>
+      <NotificationSession />
+      {isDriver && <DriverSession />}
+    </>
+  );
 }

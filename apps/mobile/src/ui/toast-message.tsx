@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from './card.tsx';
+import { Column } from './column.tsx';
 import { Icon } from './icon.tsx';
 import { Row } from './row.tsx';
 import { Text } from './text.tsx';
@@ -19,10 +20,11 @@ const TONE_ICONS = { info: Info, success: CircleCheck, danger: CircleAlert };
 export interface Toast {
   message: string;
   tone: keyof typeof TONE_ICONS;
+  detail?: string;
 }
 
 /** Appears at the top, where it covers neither the primary button nor the keyboard. */
-export function ToastMessage({ message, tone }: Toast): ReactElement {
+export function ToastMessage({ message, tone, detail }: Toast): ReactElement {
   const insets = useSafeAreaInsets();
   const slideInStyle = useSlideInStyle(SLIDE_IN_OFFSET);
   return (
@@ -30,9 +32,16 @@ export function ToastMessage({ message, tone }: Toast): ReactElement {
       <Card tone="inverse" paddingY="lg" isFloating>
         <Row accessible role="alert" gap="md">
           <Icon icon={TONE_ICONS[tone]} color="onInverse" />
-          <Text variant="labelSmall" color="onInverse" flex={1}>
-            {message}
-          </Text>
+          <Column flex={1}>
+            <Text variant="labelSmall" color="onInverse">
+              {message}
+            </Text>
+            {detail !== undefined && (
+              <Text variant="caption" color="onInverse">
+                {detail}
+              </Text>
+            )}
+          </Column>
         </Row>
       </Card>
     </Animated.View>

@@ -15,7 +15,7 @@ const TOAST_DURATION_MS = 4000;
 
 interface ToastApi {
   /** Replaces the current toast. The function's identity is stable. */
-  showToast: (message: string, tone?: Toast['tone']) => void;
+  showToast: (message: string, tone?: Toast['tone'], detail?: string) => void;
 }
 
 const ToastContext = createContext<ToastApi | null>(null);
@@ -23,7 +23,7 @@ const ToastContext = createContext<ToastApi | null>(null);
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
   const api = useMemo<ToastApi>(
-    () => ({ showToast: (message, tone = 'info') => setToast({ message, tone }) }),
+    () => ({ showToast: (message, tone = 'info', detail) => setToast({ message, tone, detail }) }),
     [],
   );
 

@@ -14,10 +14,16 @@ export const SESSION_ENDED_CLOSE_CODE = 4401;
 export const SERVER_TIME_HEADER = 'X-Server-Time';
 export const IDEMPOTENCY_KEY_HEADER = 'Idempotency-Key';
 
+/**
+ * `order` tells the customer about an order and `job` tells its driver. `approach` tells the customer
+ * that the driver is near the pickup, and `account` is the review of a driver registration.
+ */
+type NotificationKind = 'order' | 'approach' | 'offer' | 'job' | 'message' | 'account';
+
 export interface UserNotification {
   title: string;
   body: string;
-  data: { kind: 'order' | 'offer' | 'message' | 'account'; orderId?: string; state?: OrderState };
+  data: { kind: NotificationKind; orderId?: string; state?: OrderState };
 }
 
 export interface DriverPosition {

@@ -7,6 +7,12 @@ const en = {
   mapUnavailable: 'The map is unavailable',
   reloadMap: 'Reload map',
   traffic: 'Traffic',
+  channels: { offers: 'Offers for drivers', orders: 'Order updates', messages: 'Chat messages' },
+  failure: {
+    title: 'Something went wrong',
+    message:
+      'Your orders are not affected. Try again, and restart your phone if this keeps happening.',
+  },
 } as const;
 
 const mn: Translation<typeof en> = {
@@ -16,6 +22,11 @@ const mn: Translation<typeof en> = {
   mapUnavailable: 'Газрын зураг ажиллахгүй байна',
   reloadMap: 'Дахин ачаалах',
   traffic: 'Түгжрэл',
+  channels: { offers: 'Жолоочийн дуудлага', orders: 'Захиалгын явц', messages: 'Чатын зурвас' },
+  failure: {
+    title: 'Алдаа гарлаа',
+    message: 'Таны захиалгад нөлөөлөхгүй. Дахин оролдоно уу. Давтагдвал утсаа унтрааж асаагаарай.',
+  },
 };
 
 export const device = { en, mn };

@@ -1,6 +1,6 @@
 import { OFFER_TIMEOUT_MS, type UserNotification } from '@mobility/domain';
 import { millisecondsToSeconds } from 'date-fns';
-import { secondsInHour } from 'date-fns/constants';
+import { secondsInHour, secondsInMinute } from 'date-fns/constants';
 import { chunk, partition, zip } from 'es-toolkit';
 import { Expo, type ExpoPushMessage } from 'expo-server-sdk';
 import type { ErrorReporter } from '../monitoring/error-reporter.ts';
@@ -27,6 +27,8 @@ type DeliveryOptions = Pick<ExpoPushMessage, 'channelId' | 'priority' | 'ttl'>;
 const DELIVERY_OPTIONS: Record<UserNotification['data']['kind'], DeliveryOptions> = {
   offer: { channelId: 'offers', priority: 'high', ttl: millisecondsToSeconds(OFFER_TIMEOUT_MS) },
   order: { channelId: 'orders', priority: 'high', ttl: secondsInHour },
+  approach: { channelId: 'orders', priority: 'high', ttl: 2 * secondsInMinute },
+  job: { channelId: 'orders', priority: 'high', ttl: secondsInHour },
   message: { channelId: 'messages', priority: 'high', ttl: secondsInHour },
   account: { channelId: 'orders', priority: 'default' },
 };

@@ -95,9 +95,10 @@ export function notifyCustomer(
   order: OrderRow,
   event: keyof typeof CUSTOMER_TEXTS,
 ): void {
+  const kind = event === 'approaching' ? 'approach' : 'order';
   notifyUsers(unit, [order.customerId], {
     text: CUSTOMER_TEXTS[event](order),
-    data: { kind: 'order', orderId: order.id, state: order.state },
+    data: { kind, orderId: order.id, state: order.state },
   });
 }
 
@@ -110,7 +111,7 @@ export function notifyDriver(
   if (order.driverId) {
     notifyUsers(unit, [order.driverId], {
       text: DRIVER_TEXTS[event](),
-      data: { kind: 'order', orderId: order.id, state: order.state },
+      data: { kind: 'job', orderId: order.id, state: order.state },
     });
   }
 }

@@ -28,7 +28,7 @@ function RentalForm({ catalog, previousOrder }: CatalogFormProps): ReactElement 
   const { t } = useTranslation();
   const previousDetails = previousOrder?.service === 'rental' ? previousOrder.details : undefined;
   const trip = useTrip();
-  const period = useRentalPeriod(trip);
+  const period = useRentalPeriod(trip, previousDetails);
   const [category, setCategory] = useState(previousDetails?.category ?? 'car');
   const [withDriver, setWithDriver] = useState(previousDetails?.withDriver ?? false);
 

@@ -12,6 +12,8 @@ import type { Trip } from '../use-trip.ts';
 
 const DEFAULT_HOURS = 24;
 
+type Period = Record<'startAt' | 'endAt', Date | string>;
+
 export interface RentalPeriod {
   now: Date;
   /** Null means now. */
@@ -27,12 +29,21 @@ export interface RentalPeriod {
   changeDuration: (hours: number) => void;
 }
 
-export function useRentalPeriod({ scheduledAt, setScheduledAt }: Trip): RentalPeriod {
+function countBilledHours({ startAt, endAt }: Period): number {
+  return Math.ceil(calculateBilledMs(new Date(startAt), new Date(endAt)) / HOUR_MS);
+}
+
+/** `previousPeriod` provides the initial duration. */
+export function useRentalPeriod(
+  { scheduledAt, setScheduledAt }: Trip,
+  previousPeriod: Period | undefined,
+): RentalPeriod {
   const now = useServerTime(MINUTE_MS);
   const startAt = new Date(scheduledAt ?? now);
-  const [endAt, setEndAt] = useState(addHours(startAt, DEFAULT_HOURS));
+  const initialHours = previousPeriod ? countBilledHours(previousPeriod) : DEFAULT_HOURS;
+  const [endAt, setEndAt] = useState(addHours(startAt, initialHours));
   const [isEndFixed, setIsEndFixed] = useState(false);
-  const billedHours = Math.ceil(calculateBilledMs(startAt, endAt) / HOUR_MS);
+  const billedHours = countBilledHours({ startAt, endAt });
 
   return {
     now,

@@ -1,14 +1,12 @@
-import { formatFareRange, plateSchema, TRANSMISSIONS } from '@mobility/domain';
+import { formatFareRange, TRANSMISSIONS } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AmountRow } from '../../../ui/amount-row.tsx';
 import { FormTextField } from '../../../ui/form-text-field.tsx';
 import { ModalSheet } from '../../../ui/modal-sheet.tsx';
-import { PlateBadge } from '../../../ui/plate-badge.tsx';
-import { Row } from '../../../ui/row.tsx';
+import { PlateConfirmation } from '../../../ui/plate-confirmation.tsx';
 import { SegmentedControl } from '../../../ui/segmented-control.tsx';
-import { Text } from '../../../ui/text.tsx';
 import { formatPayment } from '../../orders/order-labels.ts';
 import { BookButton } from '../form/book-button.tsx';
 import type { Booking } from '../use-booking.ts';
@@ -30,7 +28,7 @@ export function DriverHireSheet({
   const { t } = useTranslation();
   const { control, handleSubmit, setError } = form;
   const { field: transmissionField } = useController({ control, name: 'transmission' });
-  const parsedPlate = plateSchema(useWatch({ control, name: 'plate' }));
+  const typedPlate = useWatch({ control, name: 'plate' });
   const submitForm = handleSubmit((car) =>
     booking.submit(car, (name) => setError(name, { type: 'server' })),
   );
@@ -65,14 +63,7 @@ export function DriverHireSheet({
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      {typeof parsedPlate === 'string' && (
-        <Row accessible role="status" aria-live="polite" gap="md">
-          <PlateBadge plate={parsedPlate} />
-          <Text variant="caption" color="textSecondary" flex={1}>
-            {t('booking.driverHire.plateConfirmation')}
-          </Text>
-        </Row>
-      )}
+      <PlateConfirmation input={typedPlate} hint={t('booking.driverHire.plateConfirmation')} />
       <SegmentedControl
         label={t('booking.driverHire.transmission')}
         options={TRANSMISSIONS.map((value) => ({

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { Column } from '../../../ui/column.tsx';
 import { MapSheet } from '../../../ui/map-sheet.tsx';
@@ -23,12 +24,13 @@ import { TaxiMap } from './taxi-map.tsx';
 import { TripProblemSheet } from './trip-problem-sheet.tsx';
 import { useCustomerCarForm } from './use-customer-car-form.ts';
 
-/** The height that the sheet leaves for the top bar, the route and its callouts. */
-const MIN_MAP_HEIGHT = 250;
+/** The height that the sheet leaves below the status bar for the top bar, the route and its callouts. */
+const MIN_MAP_HEIGHT = 215;
 
 export function TaxiBookingScreen({ navigation, route }: ScreenProps<'TaxiBooking'>): ReactElement {
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const { previousOrder, rideClass: proposedClass } = route.params ?? {};
   const [chosenClass, setChosenClass] = useState(
     proposedClass ?? previousOrder?.rideClass ?? 'standard',
@@ -77,7 +79,7 @@ export function TaxiBookingScreen({ navigation, route }: ScreenProps<'TaxiBookin
       ) : (
         <MapSheet
           gap="none"
-          maxHeightFraction={1 - MIN_MAP_HEIGHT / windowHeight}
+          maxHeightFraction={1 - (insets.top + MIN_MAP_HEIGHT) / windowHeight}
           onHeightChange={setSheetHeight}
           header={
             !error && (

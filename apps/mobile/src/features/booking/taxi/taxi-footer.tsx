@@ -45,15 +45,17 @@ export function TaxiFooter({
       : { label: bookLabel, onPress: booking.submit };
 
   return (
-    <Column gap="xs">
-      {scheduledAt !== null && (
-        <Notice
-          icon={CalendarClock}
-          color="accent"
-          message={`${t('booking.pickupTime')}: ${formatDateTime(scheduledAt, now)}`}
-        />
-      )}
-      <PriceNotices booking={booking} />
+    <Column>
+      <Column gap="xs">
+        {scheduledAt !== null && (
+          <Notice
+            icon={CalendarClock}
+            color="accent"
+            message={`${t('booking.pickupTime')}: ${formatDateTime(scheduledAt, now)}`}
+          />
+        )}
+        <PriceNotices booking={booking} />
+      </Column>
       <Row justify="space-between">
         <PaymentPicker value={booking.payment} onChange={booking.setPayment} />
         <NoteButton booking={booking} />

@@ -1,0 +1,123 @@
+import type { Catalog } from '@mobility/domain';
+import { createCustomer } from '@mobility/server/test';
+import { captureScreen } from '../support/capture-screen.ts';
+import { setDeviceState } from '../support/device.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { failRequests, holdRequests } from '../support/intercept-requests.ts';
+import {
+  chooseCity,
+  chooseTimeTomorrow,
+  closeSheet,
+  getOption,
+  getPicker,
+  getTextField,
+} from '../support/steps/booking.ts';
+import { choosePlace, getButton, openService } from '../support/steps/home.ts';
+
+const LONGEST_NAME = 'Лувсандамбадаржаагийн Энхбаярсайханбаатар Мөнхцэцэгмаа Оюуна';
+
+test('delivery and rental', async ({ server, openApp, t }) => {
+  const page = await openApp(await createCustomer(server));
+  await openService(page, t, 'rental');
+  await expect(getButton(page, t('common.actions.book'))).toBeEnabled();
+  await captureScreen(page, 'rental');
+  await getOption(page, t('common.vehicleCategories.xl')).click();
+  await page.getByRole('switch', { name: t('services.rental.withDriver') }).click();
+  await chooseTimeTomorrow(page, t, t('services.rental.start'), '10');
+  await chooseTimeTomorrow(page, t, t('services.rental.end'), '08');
+  await captureScreen(page, 'rental-date-error');
+  await getButton(page, t('common.actions.back')).click();
+
+  const sendButton = getButton(page, t('services.delivery.book'));
+  await openService(page, t, 'delivery');
+  await choosePlace(page, 'Chinggis Khaan International Airport');
+  await expect(sendButton).toBeEnabled();
+  await captureScreen(page, 'delivery');
+  await sendButton.click();
+  await expect(page.getByText(t('services.delivery.recipientNameError'))).toBeVisible();
+  await captureScreen(page, 'delivery-field-errors');
+
+  await getTextField(page, t('services.delivery.recipientName')).fill(LONGEST_NAME);
+  await getTextField(page, t('services.delivery.recipientPhone')).fill('+976 9911 2233');
+  await failRequests(page, '/orders');
+  const releaseOrders = await holdRequests(page, '/orders');
+  await sendButton.click();
+  await captureScreen(page, 'delivery-submitting');
+  releaseOrders();
+  await expect(page.getByText(t('errors.internal_error'))).toBeVisible();
+  await captureScreen(page, 'delivery-could-not-save');
+});
+
+test('freight', async ({ server, openApp, t }) => {
+  const page = await openApp(await createCustomer(server));
+  const weightField = getTextField(page, t('services.freight.weight'));
+  const requestButton = getButton(page, t('services.freight.book'));
+  await openService(page, t, 'freight');
+  await expect(weightField).toBeVisible();
+  await captureScreen(page, 'freight-empty');
+
+  await getOption(page, t('common.freightScopes.intercity')).click();
+  await getPicker(page, t('common.dropoff')).click();
+  await captureScreen(page, 'freight-cities');
+  await getTextField(page, t('services.freight.citySearch')).fill('Paris');
+  await captureScreen(page, 'freight-no-cities');
+  await closeSheet(page, t('common.actions.close'));
+  await chooseCity(page, t, 'darhan');
+  await chooseTimeTomorrow(page, t, t('booking.pickupTime'), '09');
+
+  await weightField.fill('25000');
+  await getTextField(page, t('services.freight.cargo')).fill('Буйдан, хөргөгч, 12 хайрцаг');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'freight-weight-error');
+
+  await page.getByRole('switch', { name: t('services.freight.loaders') }).click();
+  await weightField.fill('900');
+  await expect(requestButton).toBeEnabled();
+  await captureScreen(page, 'freight');
+
+  await weightField.fill('12,000');
+  await expect(requestButton).toBeEnabled();
+  await captureScreen(page, 'freight-several-loads');
+});
+
+test('roadside services, loading and failures', async ({ server, openApp, t }) => {
+  const page = await openApp(await createCustomer(server));
+  const retryButton = getButton(page, t('common.actions.retry'));
+  const restoreCatalogs = await failRequests(page, '/catalog');
+  const releaseCatalogs = await holdRequests(page, '/catalog');
+  await openService(page, t, 'service');
+  await captureScreen(page, 'catalog-skeleton');
+  releaseCatalogs();
+  await expect(retryButton).toBeVisible();
+  await captureScreen(page, 'catalog-error');
+  await restoreCatalogs();
+
+  const restoreEstimates = await failRequests(page, '/estimate');
+  const releaseEstimates = await holdRequests(page, '/estimate');
+  await retryButton.click();
+  await expect(getButton(page, t('services.roadside.book'))).toBeDisabled();
+  await captureScreen(page, 'price-skeleton');
+  releaseEstimates();
+  await expect(retryButton).toBeVisible();
+  await captureScreen(page, 'price-error');
+  await restoreEstimates();
+  await retryButton.click();
+  await expect(getButton(page, t('services.roadside.book'))).toBeEnabled();
+  await captureScreen(page, 'roadside');
+
+  await setDeviceState(page, { isOnline: false });
+  await captureScreen(page, 'offline');
+  await setDeviceState(page, { isOnline: true, position: { lat: 48.2, lng: 106.4 } });
+  await expect(page.getByText(t('errors.outside_service_area'))).toBeVisible();
+  await captureScreen(page, 'outside-service-area');
+
+  await getButton(page, t('common.actions.back')).click();
+  await page.route('**/catalog', async (route) => {
+    const response = await route.fetch();
+    const catalog = (await response.json()) as Catalog;
+    await route.fulfill({ response, json: { ...catalog, serviceTypes: [] } });
+  });
+  await openService(page, t, 'service');
+  await expect(page.getByText(t('services.roadside.emptyTitle'))).toBeVisible();
+  await captureScreen(page, 'roadside-empty');
+});

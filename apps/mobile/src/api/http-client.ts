@@ -73,6 +73,11 @@ export class HttpClient {
       }
     }
 
+    // ky reads an object that this hook returns as new request options, so it must return nothing.
+    function reportRetry({ error }: { error: unknown }): void {
+      onRetry(createRequestError(error));
+    }
+
     try {
       const responseText = await this.#ky(path, {
         ...options,
@@ -82,7 +87,7 @@ export class HttpClient {
         },
         hooks: {
           afterResponse: [readServerTime],
-          beforeRetry: [({ error }) => onRetry(createRequestError(error))],
+          beforeRetry: [reportRetry],
         },
       }).text();
       return { data: responseText === '' ? null : JSON.parse(responseText) };

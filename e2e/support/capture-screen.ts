@@ -7,7 +7,9 @@ export const SCREENSHOT_DIRECTORY = join(import.meta.dirname, '../../screenshots
 /** Writes `screenshots/<configuration>/<area>/<name>.png`. The area is the capture file's name. */
 export async function captureScreen(page: Page, name: string) {
   await expect(page.locator('[data-testid=map][aria-busy=true]:visible')).toHaveCount(0);
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => image.complete || !image.checkVisibility()),
+  );
   const { project, titlePath } = test.info();
   const area = titlePath[0]?.replace('.capture.ts', '') ?? '';
   await page.screenshot({

@@ -1,23 +1,28 @@
-import {
-  type FareLine,
-  formatMoney,
-  formatSignedMoney,
-  type Language,
-  toCityTime,
-} from '@mobility/domain';
-import { format } from 'date-fns';
+import { lightFormat } from 'date-fns';
 import { compact } from 'es-toolkit';
 import { match, P } from 'ts-pattern';
-import type { OrderRow } from '../../database/tables/order-tables.ts';
+import { formatMoney, formatSignedMoney } from '../format/format-number.ts';
+import type { Order } from '../orders/order.ts';
+import type { ServiceSelection } from '../orders/service-details.ts';
+import type { FareLine } from '../pricing/fare-lines.ts';
+import { toCityTime } from '../time/city-time.ts';
+import type { Language } from '../users/user.ts';
 import { RECEIPT_TEXTS, type ReceiptText } from './receipt-texts.ts';
 
-interface ReceiptRow {
+/** An Order fits, and so does the server's order row with its `selection`. */
+type ReceiptOrder = ServiceSelection &
+  Pick<Order, 'id' | 'state' | 'pickup' | 'dropoff' | 'fareLines' | 'finalFare' | 'rewardAmount'> &
+  Pick<Order, 'outstandingFeeAmount' | 'deposit' | 'bonusUsed' | 'cashToCollect'> & {
+    endedAt: Date | string | null;
+  };
+
+export interface ReceiptRow {
   label: string;
   value: string;
 }
 
 /** Names no driver, so a queued receipt holds only the data of its customer. */
-interface Receipt {
+export interface Receipt {
   orderId: string;
   service: string;
   endTime: string;
@@ -53,7 +58,7 @@ function presentFareLine(line: FareLine, text: ReceiptText): ReceiptRow {
   };
 }
 
-function presentPayments(order: OrderRow, text: ReceiptText): ReceiptRow[] {
+function presentPayments(order: ReceiptOrder, text: ReceiptText): ReceiptRow[] {
   return [
     { label: text.outstandingFee, amount: order.outstandingFeeAmount },
     { label: text.deposit, amount: order.deposit },
@@ -64,8 +69,9 @@ function presentPayments(order: OrderRow, text: ReceiptText): ReceiptRow[] {
     .map(({ label, amount }) => ({ label, value: formatMoney(amount) }));
 }
 
-export function presentReceipt(order: OrderRow, language: Language): Receipt {
-  const { selection, pickup, dropoff, finalFare, endedAt, rewardAmount } = order;
+/** Returns the receipt of a completed order, as the app displays it and the server mails it. */
+export function presentReceipt(order: ReceiptOrder, language: Language): Receipt {
+  const { pickup, dropoff, finalFare, endedAt, rewardAmount } = order;
   if (finalFare === null || endedAt === null) {
     throw new Error(`orderId=${order.id} in state=${order.state} has no receipt`);
   }
@@ -73,10 +79,10 @@ export function presentReceipt(order: OrderRow, language: Language): Receipt {
   return {
     orderId: order.id,
     service:
-      selection.service === 'service'
-        ? selection.details.serviceTypeName[language]
-        : text.services[selection.service],
-    endTime: format(toCityTime(endedAt), 'yyyy.MM.dd HH:mm'),
+      order.service === 'service'
+        ? order.details.serviceTypeName[language]
+        : text.services[order.service],
+    endTime: lightFormat(toCityTime(endedAt), 'yyyy.MM.dd HH:mm'),
     total: formatMoney(finalFare),
     stopRows: compact([
       pickup && { label: text.pickup, value: pickup.label || text.unnamedPoint },

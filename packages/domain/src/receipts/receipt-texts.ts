@@ -1,8 +1,9 @@
-import type { FareLine, Language, Service } from '@mobility/domain';
+import type { Service } from '../catalog/services.ts';
+import type { FareLine } from '../pricing/fare-lines.ts';
+import type { Language } from '../users/user.ts';
 
 const en = {
   title: 'Your receipt',
-  thanks: 'Thank you for choosing Mobility.',
   pickup: 'Pickup',
   dropoff: 'Drop-off',
   unnamedPoint: 'Point on the map',
@@ -13,7 +14,6 @@ const en = {
   cash: 'Paid in cash',
   reward: 'Bonus earned',
   order: 'Order',
-  footer: 'To stop receiving receipts, remove your email address in Settings.',
   units: { kilometers: 'km', minutes: 'min', hours: 'h' },
   services: {
     taxi: 'Taxi',
@@ -33,8 +33,8 @@ const en = {
     loaders: 'Loaders',
     surge: 'High demand',
     lateReturn: 'Late return',
-    minimum: 'Minimum fare adjustment',
-    cap: 'Fare cap discount',
+    minimum: 'Top-up to the minimum fare',
+    cap: 'Price limit discount',
     rounding: 'Rounding',
     operatorFare: 'Fare set by support',
   } satisfies Record<FareLine['kind'], string>,
@@ -44,18 +44,16 @@ export type ReceiptText = typeof en;
 
 const mn: ReceiptText = {
   title: 'Таны баримт',
-  thanks: 'Биднээр үйлчлүүлсэнд баярлалаа.',
   pickup: 'Авах хаяг',
   dropoff: 'Очих газар',
   unnamedPoint: 'Газрын зураг дээрх цэг',
   total: 'Нийт',
   outstandingFee: 'Өмнөх цуцлалтын хураамж',
   deposit: 'Ачих үед төлсөн урьдчилгаа',
-  bonus: 'Бонусоор төлсөн',
+  bonus: 'Бонусаар төлсөн',
   cash: 'Бэлнээр төлсөн',
   reward: 'Нэмэгдсэн бонус',
   order: 'Захиалга',
-  footer: 'Баримт авахаа болих бол Тохиргоо хэсгээс имэйл хаягаа устгаарай.',
   units: { kilometers: 'км', minutes: 'мин', hours: 'цаг' },
   services: { taxi: 'Такси', delivery: 'Хүргэлт', rental: 'Түрээс', freight: 'Ачаа тээвэр' },
   fareLines: {

@@ -23,6 +23,9 @@ export type VehicleColour = (typeof VEHICLE_COLOURS)[number];
 /** The body limit of `POST /photos`. `GET /photos/:id` serves the re-encoded image. */
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 
+export const MAX_VEHICLE_MODEL_LENGTH = 60;
+export const MAX_SEAT_COUNT = 20;
+
 export const licenceNumberSchema = type('string').pipe(
   (input) => removeSeparators(input).toUpperCase(),
   type(/^[\dA-ZА-ЯЁӨҮ]{5,12}$/).describe('5 to 12 letters or digits'),
@@ -30,10 +33,10 @@ export const licenceNumberSchema = type('string').pipe(
 
 export const vehicleSchema = type({
   '+': 'delete',
-  model: createLineSchema({ minLength: 1, maxLength: 60 }),
+  model: createLineSchema({ minLength: 1, maxLength: MAX_VEHICLE_MODEL_LENGTH }),
   plate: plateSchema,
   colour: createLineSchema({ minLength: 1, maxLength: 30 }),
-  seats: '1 <= number.integer <= 20',
+  seats: type('number.integer >= 1').atMost(MAX_SEAT_COUNT),
   category: type.enumerated(...VEHICLE_CATEGORIES),
   photoId: 'string.uuid',
 });

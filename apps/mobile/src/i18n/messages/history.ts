@@ -1,7 +1,115 @@
 import type { Translation } from '../translation.ts';
 
-const en = {} as const;
+const en = {
+  title: 'History',
+  allServices: 'All',
+  upcoming: 'Upcoming',
+  emptyTitle: 'No trips yet',
+  emptyMessage: 'Your rides, deliveries and their receipts will appear here.',
+  emptyAction: 'Book a ride',
+  emptyServiceMessage: 'You have no past orders of this service.',
+  emptyServiceAction: 'Show all services',
+  voided: 'Voided',
+  withFee: 'fee',
+  titles: {
+    taxi: '{{variant}} taxi',
+    delivery: '{{variant}} parcel',
+    rental: 'Rental · {{variant}}',
+    freight: 'Freight · {{variant}}',
+  },
+  detail: {
+    getHelp: 'Get help',
+    bookAgain: 'Book again',
+    shareReceipt: 'Share receipt',
+    shareFailed: 'Could not share the receipt',
+    deletedAccount: 'Deleted account',
+    anonymized: 'The customer deleted their account, so we removed the addresses and details.',
+    scheduledFor: 'Booked for {{time}}',
+    yourRating: 'Your rating',
+    noFee: 'There was no charge.',
+    feeAddedToNextOrder: 'Added to your next order',
+    feeAddedToLedger: 'Added to your balance',
+    voidedTitle: 'Our support team voided this order',
+    voidedMessage: {
+      customer: 'Any bonus you spent or earned on it and any cancellation fee were reversed.',
+      driver: 'It no longer counts towards your earnings or your balance.',
+    },
+    driverCancelCauses: {
+      customer: 'The customer cancelled this order.',
+      noShow: 'You reported that the customer didn’t come.',
+      operator: 'Our support team cancelled this order.',
+    },
+  },
+  support: {
+    title: 'How can we help?',
+    topic: 'Topic',
+    topics: {
+      lostItem: { title: 'Lost item', placeholder: 'What was left behind, and where?' },
+      fare: { title: 'Fare or payment', placeholder: 'Which amount looks wrong?' },
+      other: { title: 'Something else', placeholder: 'Tell us what happened' },
+    },
+    message: 'Your message',
+    messageError: 'Write a few words so that we can help.',
+    discardTitle: 'Discard this message?',
+    sentTitle: 'We’ve got your message',
+    sentMessage: 'Our team will look at this order and contact you on {{phone}}.',
+  },
+} as const;
 
-const mn: Translation<typeof en> = {};
+const mn: Translation<typeof en> = {
+  title: 'Захиалгын түүх',
+  allServices: 'Бүгд',
+  upcoming: 'Удахгүй',
+  emptyTitle: 'Одоогоор аялал алга',
+  emptyMessage: 'Таны аялал, хүргэлт, баримтууд энд харагдана.',
+  emptyAction: 'Унаа дуудах',
+  emptyServiceMessage: 'Та энэ үйлчилгээг хараахан аваагүй байна.',
+  emptyServiceAction: 'Бүгдийг харах',
+  voided: 'Хүчингүй',
+  withFee: 'хураамж',
+  titles: {
+    taxi: '{{variant}} такси',
+    delivery: '{{variant}} илгээмж',
+    rental: 'Түрээс · {{variant}}',
+    freight: 'Ачаа · {{variant}}',
+  },
+  detail: {
+    getHelp: 'Тусламж авах',
+    bookAgain: 'Дахин захиалах',
+    shareReceipt: 'Баримт хуваалцах',
+    shareFailed: 'Баримтыг хуваалцаж чадсангүй',
+    deletedAccount: 'Устгасан бүртгэл',
+    anonymized: 'Захиалагч бүртгэлээ устгасан тул хаяг, дэлгэрэнгүй мэдээллийг арилгасан.',
+    scheduledFor: 'Товлосон цаг: {{time}}',
+    yourRating: 'Таны үнэлгээ',
+    noFee: 'Төлбөр гараагүй.',
+    feeAddedToNextOrder: 'Дараагийн захиалгад нэмсэн',
+    feeAddedToLedger: 'Таны тооцоонд нэмсэн',
+    voidedTitle: 'Оператор энэ захиалгыг хүчингүй болгосон',
+    voidedMessage: {
+      customer: 'Зарцуулсан болон нэмэгдсэн бонус, цуцлалтын хураамжийг буцаасан.',
+      driver: 'Таны орлого, тооцоонд орохгүй.',
+    },
+    driverCancelCauses: {
+      customer: 'Захиалагч цуцалсан.',
+      noShow: 'Та захиалагч ирээгүйг мэдэгдсэн.',
+      operator: 'Манай оператор цуцалсан.',
+    },
+  },
+  support: {
+    title: 'Юугаар туслах вэ?',
+    topic: 'Сэдэв',
+    topics: {
+      lostItem: { title: 'Эд зүйл мартсан', placeholder: 'Юу, хаана үлдсэн бэ?' },
+      fare: { title: 'Үнэ, төлбөр', placeholder: 'Аль дүн зөрүүтэй байна вэ?' },
+      other: { title: 'Бусад', placeholder: 'Юу болсныг бичнэ үү' },
+    },
+    message: 'Таны хүсэлт',
+    messageError: 'Юу болсныг товч бичнэ үү.',
+    discardTitle: 'Илгээлгүй гарах уу?',
+    sentTitle: 'Хүсэлтийг хүлээн авлаа',
+    sentMessage: 'Бид захиалгыг шалгаад {{phone}} дугаараар тантай холбогдоно.',
+  },
+};
 
 export const history = { en, mn };

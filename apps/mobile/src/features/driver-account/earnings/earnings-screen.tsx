@@ -1,0 +1,60 @@
+import { fromCityTime, getCityDate, MINUTE_MS, toCityTime } from '@mobility/domain';
+import { addWeeks, startOfISOWeek } from 'date-fns';
+import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../../navigation/routes.ts';
+import { useServerTime } from '../../../state/use-server-time.ts';
+import { Column } from '../../../ui/column.tsx';
+import { ListRow } from '../../../ui/list-row.tsx';
+import { Screen } from '../../../ui/screen.tsx';
+import { useGetEarningsQuery } from '../../driver/driver-endpoints.ts';
+import { QueryErrorState } from '../../lists/query-error-state.tsx';
+import { LedgerBalanceRow } from './ledger-balance-row.tsx';
+import { WeekSelector } from './week-selector.tsx';
+import { WeekSummary, WeekSummarySkeleton } from './week-summary.tsx';
+
+export function EarningsScreen({ navigation }: ScreenProps<'Earnings'>): ReactElement {
+  const { t } = useTranslation();
+  const now = useServerTime(MINUTE_MS);
+  const [weekOffset, setWeekOffset] = useState(0);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const weekStart = fromCityTime(addWeeks(startOfISOWeek(toCityTime(now)), weekOffset));
+  // The current week has no argument, so that it shares its cache entry with Driver home.
+  const query = useGetEarningsQuery(weekOffset === 0 ? undefined : getCityDate(weekStart));
+
+  async function refreshEarnings(): Promise<void> {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  function renderWeek(): ReactElement {
+    if (query.currentData) {
+      return <WeekSummary key={weekOffset} days={query.currentData.days} now={now} />;
+    }
+    return query.isError ? <QueryErrorState query={query} isCompact /> : <WeekSummarySkeleton />;
+  }
+
+  return (
+    <Screen
+      title={t('driverAccount.earnings.title')}
+      onBack={() => navigation.goBack()}
+      onRefresh={() => void refreshEarnings()}
+      isRefreshing={isRefreshing}
+    >
+      <WeekSelector weekStart={weekStart} weekOffset={weekOffset} onChange={setWeekOffset} />
+      {renderWeek()}
+      <Column>
+        {query.data && <LedgerBalanceRow owedAmount={query.data.owedAmount} />}
+        <ListRow
+          icon={ReceiptTextIcon}
+          title={t('driverAccount.trips.title')}
+          subtitle={t('driverAccount.earnings.tripsHint')}
+          hasChevron
+          onPress={() => navigation.navigate('DriverTrips')}
+        />
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { type DailyEarnings, formatMoney, getCityDate, getCityDayStart } from '@mobility/domain';
+import { maxBy, sumBy } from 'es-toolkit';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../../i18n/use-formatters.ts';
+import { Card } from '../../../ui/card.tsx';
+import { Column } from '../../../ui/column.tsx';
+import { DisplayAmount } from '../../../ui/display-amount.tsx';
+import { EmptyState } from '../../../ui/empty-state.tsx';
+import { ListRow } from '../../../ui/list-row.tsx';
+import { Skeleton } from '../../../ui/skeleton.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { WeekChart } from '../../driver/week-chart.tsx';
+
+export function WeekSummary({ days, now }: { days: DailyEarnings[]; now: Date }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDayHeading } = useFormatters();
+  const [selectedDate, setSelectedDate] = useState(() => getCityDate(now));
+  const selectedDay =
+    days.find(({ date }) => date === selectedDate) ?? maxBy(days, (day) => day.amount);
+  const totalAmount = sumBy(days, (day) => day.amount);
+
+  if (!selectedDay || totalAmount === 0) {
+    return (
+      <Column paddingY="xl">
+        <EmptyState
+          isCompact
+          illustration="emptyWallet"
+          title={t('driverAccount.earnings.emptyTitle')}
+          message={t('driverAccount.earnings.emptyMessage')}
+        />
+      </Column>
+    );
+  }
+
+  return (
+    <Column gap="lg">
+      <Column>
+        <DisplayAmount align="center">{formatMoney(totalAmount)}</DisplayAmount>
+        <Text color="textSecondary" align="center">
+          {t('common.units.trips', { count: sumBy(days, (day) => day.tripCount) })}
+        </Text>
+      </Column>
+      <WeekChart
+        days={days}
+        selectedDate={selectedDay.date}
+        onSelect={({ date }) => setSelectedDate(date)}
+      />
+      <Card paddingY="xs">
+        <ListRow
+          title={formatDayHeading(getCityDayStart(selectedDay.date), now)}
+          subtitle={t('common.units.trips', { count: selectedDay.tripCount })}
+          value={formatMoney(selectedDay.amount)}
+        />
+      </Card>
+    </Column>
+  );
+}
+
+export function WeekSummarySkeleton(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Column accessible role="progressbar" aria-label={t('common.loading')} gap="lg" align="center">
+      <Skeleton width="55%" height={44} />
+      <Skeleton width="20%" height={16} />
+      <Skeleton height={154} radius="control" />
+      <Skeleton height={68} radius="control" />
+    </Column>
+  );
+}

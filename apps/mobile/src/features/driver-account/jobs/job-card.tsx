@@ -1,0 +1,52 @@
+import { formatFareRange, type ScheduledJob } from '@mobility/domain';
+import { compact } from 'es-toolkit';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../../i18n/use-formatters.ts';
+import { useLanguage } from '../../../i18n/use-language.ts';
+import { Card } from '../../../ui/card.tsx';
+import { Column } from '../../../ui/column.tsx';
+import { Icon } from '../../../ui/icon.tsx';
+import { Illustration } from '../../../ui/illustration.tsx';
+import { Row } from '../../../ui/row.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { formatOrderTitle } from '../../history/format-order-title.ts';
+import { getOrderIllustration } from '../../orders/order-labels.ts';
+import { formatAddress } from '../../places/format-address.ts';
+
+export function JobCard({
+  job,
+  onPress,
+}: {
+  job: ScheduledJob;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const language = useLanguage();
+  const stopNames = compact([job.pickup, job.dropoff]).map((stop) => formatAddress(t, stop));
+
+  return (
+    <Column paddingY="xs">
+      <Card tone={job.isClaimed ? 'accent' : 'neutral'} gap="xs" onPress={onPress}>
+        <Row>
+          <Column flex={1}>
+            <Text variant="heading">{formatTime(job.scheduledAt)}</Text>
+            <Text variant="labelSmall">{formatOrderTitle(t, language, job)}</Text>
+          </Column>
+          <Illustration name={getOrderIllustration(job)} width={96} />
+        </Row>
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          {stopNames.join(' → ')}
+        </Text>
+        <Row justify="space-between">
+          <Text variant="label" color="accent">
+            {formatFareRange(job)}
+          </Text>
+          <Icon icon={ChevronRight} color="textSecondary" />
+        </Row>
+      </Card>
+    </Column>
+  );
+}

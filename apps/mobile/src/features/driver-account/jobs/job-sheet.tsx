@@ -1,0 +1,63 @@
+import { formatFareRange, MINUTE_MS, SCHEDULE_LEAD_MS, type ScheduledJob } from '@mobility/domain';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../../i18n/use-formatters.ts';
+import { useLanguage } from '../../../i18n/use-language.ts';
+import { Banner } from '../../../ui/banner.tsx';
+import { Card } from '../../../ui/card.tsx';
+import { Column } from '../../../ui/column.tsx';
+import { DisplayAmount } from '../../../ui/display-amount.tsx';
+import { ModalSheet } from '../../../ui/modal-sheet.tsx';
+import { RouteStops } from '../../../ui/route-stops.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { formatOrderTitle } from '../../history/format-order-title.ts';
+import { RoutePreview } from '../../map/route-preview.tsx';
+import { formatPayment } from '../../orders/order-labels.ts';
+import { ServiceDetails } from '../../orders/service-details.tsx';
+import { formatAddress } from '../../places/format-address.ts';
+import { JobAction } from './job-action.tsx';
+
+interface JobSheetProps {
+  job: ScheduledJob;
+  now: Date;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function JobSheet({ job, now, isOpen, onClose }: JobSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime, formatDistance, formatDuration } = useFormatters();
+  const language = useLanguage();
+  const { pickup, dropoff } = job;
+  const tripLength = `${formatDistance(job.distanceKm)} · ${formatDuration(job.durationMin)}`;
+
+  return (
+    <ModalSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={formatDateTime(job.scheduledAt, now)}
+      subtitle={formatOrderTitle(t, language, job)}
+      footer={<JobAction job={job} onDone={onClose} />}
+    >
+      <Card>
+        <DisplayAmount size="medium">{formatFareRange(job)}</DisplayAmount>
+        <Text variant="caption" color="textSecondary">
+          {formatPayment(t, job.payment)}
+        </Text>
+      </Card>
+      <Column>
+        <RouteStops
+          pickup={{ title: formatAddress(t, pickup) }}
+          dropoff={dropoff && { title: formatAddress(t, dropoff), subtitle: tripLength }}
+        />
+        <ServiceDetails order={job} />
+      </Column>
+      <Banner
+        icon={Clock}
+        message={t('driverAccount.jobs.hint', { minutes: SCHEDULE_LEAD_MS / MINUTE_MS })}
+      />
+      <RoutePreview pickup={pickup} dropoff={dropoff} />
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,106 @@
+import Camera from 'lucide-react-native/icons/camera';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useAdapters } from '../../../adapters/adapters.ts';
+import type {
+  PhotoSource,
+  PhotoSubject,
+} from '../../../adapters/photo-picker/photo-picker-adapter.ts';
+import { useErrorMessage } from '../../../api/use-error-message.ts';
+import { useSheet } from '../../../navigation/use-sheet.ts';
+import { Banner } from '../../../ui/banner.tsx';
+import { Column } from '../../../ui/column.tsx';
+import { FieldError } from '../../../ui/field-error.tsx';
+import { ListRow } from '../../../ui/list-row.tsx';
+import { ModalSheet } from '../../../ui/modal-sheet.tsx';
+import { usePhotoSource } from '../../orders/use-photo-source.ts';
+import { PhotoCard } from './photo-card.tsx';
+import { usePhotoUpload } from './use-photo-upload.ts';
+import { PHOTO_FIELD_NAMES, type RegistrationControl } from './use-registration-form.ts';
+
+interface PhotoFieldProps {
+  control: RegistrationControl;
+  subject: PhotoSubject;
+}
+
+/** Picks a photo and uploads it at once. The field's value is the id of the uploaded photo. */
+export function PhotoField({ control, subject }: PhotoFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const sheet = useSheet();
+  const { field, fieldState } = useController({ control, name: PHOTO_FIELD_NAMES[subject] });
+  const { upload, isCameraDenied, pickPhoto, sendPhoto } = usePhotoUpload(subject, field.onChange);
+  const storedSource = usePhotoSource(field.value);
+  const status = upload?.status ?? (storedSource ? 'uploaded' : 'empty');
+
+  function chooseSource(source: PhotoSource): void {
+    sheet.close();
+    void pickPhoto(source);
+  }
+
+  return (
+    <Column gap="sm">
+      <PhotoCard
+        subject={subject}
+        status={status}
+        source={upload ? { uri: upload.uri } : storedSource}
+        isInvalid={fieldState.invalid}
+        onPress={sheet.open}
+      />
+      {fieldState.invalid && status === 'empty' && (
+        <FieldError message={t('driverAccount.photos.required')} />
+      )}
+      {fieldState.invalid && status === 'uploading' && (
+        <FieldError message={t('driverAccount.photos.stillUploading')} />
+      )}
+      {upload?.status === 'failed' && (
+        <Banner
+          tone="danger"
+          title={t('driverAccount.photos.uploadFailed')}
+          message={getErrorMessage(upload.error)}
+          action={{ label: t('common.actions.retry'), onPress: () => void sendPhoto(upload.uri) }}
+        />
+      )}
+      {isCameraDenied && <CameraDeniedBanner />}
+      <ModalSheet
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        title={t(`driverAccount.photos.${subject}.title`)}
+        subtitle={t(`driverAccount.photos.${subject}.hint`)}
+        gap="none"
+      >
+        <ListRow
+          icon={Camera}
+          title={t('driverAccount.photos.camera')}
+          onPress={() => chooseSource('camera')}
+        />
+        <ListRow
+          icon={Images}
+          title={t('driverAccount.photos.gallery')}
+          onPress={() => chooseSource('gallery')}
+        />
+      </ModalSheet>
+    </Column>
+  );
+}
+
+function CameraDeniedBanner(): ReactElement {
+  const { t } = useTranslation();
+  const { linking, monitoring } = useAdapters();
+
+  return (
+    <Banner
+      tone="warning"
+      icon={CameraOff}
+      title={t('driverAccount.photos.deniedTitle')}
+      message={t('driverAccount.photos.deniedMessage')}
+      action={{
+        label: t('common.actions.openSettings'),
+        onPress: () => void linking.openSettings().catch(monitoring.reportError),
+      }}
+    />
+  );
+}

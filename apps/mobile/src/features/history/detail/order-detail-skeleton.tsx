@@ -1,0 +1,30 @@
+import { range } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '../../../ui/column.tsx';
+import { Divider } from '../../../ui/divider.tsx';
+import { Row } from '../../../ui/row.tsx';
+import { Skeleton } from '../../../ui/skeleton.tsx';
+import { ROUTE_PREVIEW_HEIGHT } from '../../map/route-preview.tsx';
+
+const FARE_ROW_COUNT = 4;
+
+export function OrderDetailSkeleton(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Column accessible role="progressbar" aria-label={t('common.loading')} gap="lg">
+      <Skeleton height={ROUTE_PREVIEW_HEIGHT} radius="control" />
+      <Skeleton width="50%" height={28} />
+      <Skeleton width="75%" height={20} />
+      <Skeleton width="60%" height={20} />
+      <Divider marginY="sm" />
+      {range(FARE_ROW_COUNT).map((index) => (
+        <Row key={index} justify="space-between">
+          <Skeleton width="45%" height={16} />
+          <Skeleton width={64} height={16} />
+        </Row>
+      ))}
+    </Column>
+  );
+}

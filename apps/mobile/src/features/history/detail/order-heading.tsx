@@ -1,0 +1,43 @@
+import type { Order, OrderRole } from '@mobility/domain';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../../i18n/use-formatters.ts';
+import { useLanguage } from '../../../i18n/use-language.ts';
+import { Column } from '../../../ui/column.tsx';
+import { Illustration } from '../../../ui/illustration.tsx';
+import { Row } from '../../../ui/row.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { getOrderIllustration } from '../../orders/order-labels.ts';
+import { formatOrderTitle } from '../format-order-title.ts';
+
+function listCounterpartFacts(t: TFunction, order: Order, role: OrderRole): string[] {
+  if (role === 'driver') {
+    return [order.customer?.name ?? t('history.detail.deletedAccount')];
+  }
+  if (order.driver) {
+    return [order.driver.name, order.driver.vehicle.plate];
+  }
+  return order.driverId ? [t('history.detail.deletedAccount')] : [];
+}
+
+export function OrderHeading({ order, role }: { order: Order; role: OrderRole }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const language = useLanguage();
+  const date = formatDate(order.startedAt ?? order.createdAt);
+
+  return (
+    <Row>
+      <Column flex={1}>
+        <Text role="heading" variant="heading">
+          {formatOrderTitle(t, language, order)}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {[date, ...listCounterpartFacts(t, order, role)].join(' · ')}
+        </Text>
+      </Column>
+      <Illustration name={getOrderIllustration(order)} width={88} />
+    </Row>
+  );
+}

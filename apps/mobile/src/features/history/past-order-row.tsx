@@ -1,0 +1,59 @@
+import { formatMoney, type Order } from '@mobility/domain';
+import { compact } from 'es-toolkit';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { useLanguage } from '../../i18n/use-language.ts';
+import { useAppNavigation } from '../../navigation/routes.ts';
+import { ListRow } from '../../ui/list-row.tsx';
+import { Text } from '../../ui/text.tsx';
+import { Thumbnail } from '../../ui/thumbnail.tsx';
+import { getOrderIllustration } from '../orders/order-labels.ts';
+import { formatAddress } from '../places/format-address.ts';
+import { formatOrderTitle } from './format-order-title.ts';
+
+function formatOutcome(t: TFunction, { isVoided, state }: Order): string | null {
+  if (isVoided) {
+    return t('history.voided');
+  }
+  return state === 'completed' ? null : t(`common.orderStates.${state}`);
+}
+
+function getChargedAmount({ isVoided, finalFare, cancelFee }: Order): number {
+  return isVoided ? 0 : (finalFare ?? cancelFee);
+}
+
+export function PastOrderRow({ order, now }: { order: Order; now: Date }): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime, formatDateTime } = useFormatters();
+  const navigation = useAppNavigation();
+  const orderTitle = formatOrderTitle(t, useLanguage(), order);
+  const { pickup, dropoff, scheduledAt, createdAt } = order;
+  const amount = getChargedAmount(order);
+  const outcome = formatOutcome(t, order);
+  const time = scheduledAt ? formatDateTime(scheduledAt, now) : formatTime(createdAt);
+  const description = dropoff ? orderTitle : pickup?.label;
+
+  const subtitle = outcome ? (
+    <>
+      <Text variant="caption" color="danger">
+        {outcome}
+      </Text>
+      {` · ${amount > 0 ? t('history.withFee') : time}`}
+    </>
+  ) : (
+    compact([time, description]).join(' · ')
+  );
+
+  return (
+    <ListRow
+      leading={<Thumbnail illustration={getOrderIllustration(order)} />}
+      title={dropoff ? formatAddress(t, dropoff) : orderTitle}
+      subtitle={subtitle}
+      subtitleLineCount={2}
+      value={amount > 0 ? formatMoney(amount) : undefined}
+      onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+    />
+  );
+}

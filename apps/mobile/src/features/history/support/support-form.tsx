@@ -1,0 +1,115 @@
+import { arktypeResolver } from '@hookform/resolvers/arktype';
+import { MAX_SUPPORT_MESSAGE_LENGTH, SUPPORT_TOPICS, supportRequestSchema } from '@mobility/domain';
+import { compact } from 'es-toolkit';
+import Backpack from 'lucide-react-native/icons/backpack';
+import Banknote from 'lucide-react-native/icons/banknote';
+import MessageCircleMore from 'lucide-react-native/icons/message-circle-more';
+import type { ReactElement } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useWriteErrorToast } from '../../../api/use-error-message.ts';
+import { useFormatters } from '../../../i18n/use-formatters.ts';
+import { useLanguage } from '../../../i18n/use-language.ts';
+import { useAppNavigation } from '../../../navigation/routes.ts';
+import { Button } from '../../../ui/button.tsx';
+import { Card } from '../../../ui/card.tsx';
+import { Column } from '../../../ui/column.tsx';
+import { FormTextField } from '../../../ui/form-text-field.tsx';
+import { Illustration } from '../../../ui/illustration.tsx';
+import { ListRow } from '../../../ui/list-row.tsx';
+import { RadioRow } from '../../../ui/radio-row.tsx';
+import { Screen } from '../../../ui/screen.tsx';
+import { DiscardSheet } from '../../booking/form/discard-sheet.tsx';
+import { useDiscardPrompt } from '../../booking/use-discard-prompt.ts';
+import { useGetOrderQuery } from '../../orders/order-endpoints.ts';
+import { getOrderIllustration } from '../../orders/order-labels.ts';
+import { formatOrderTitle } from '../format-order-title.ts';
+import { useRequestSupportMutation } from '../history-endpoints.ts';
+
+const TOPIC_ICONS = { lostItem: Backpack, fare: Banknote, other: MessageCircleMore };
+
+interface SupportFormProps {
+  orderId: string;
+  onSent: () => void;
+}
+
+export function SupportForm({ orderId, onSent }: SupportFormProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const showWriteError = useWriteErrorToast();
+  const [requestSupport, { isLoading }] = useRequestSupportMutation();
+  const { control, handleSubmit } = useForm({
+    resolver: arktypeResolver(supportRequestSchema),
+    defaultValues: { topic: SUPPORT_TOPICS[0], message: '' },
+  });
+  const { field: topicField } = useController({ control, name: 'topic' });
+  const discardPrompt = useDiscardPrompt(useWatch({ control, name: 'message' }).trim() !== '');
+  const submitRequest = handleSubmit((request) =>
+    requestSupport({ orderId, ...request })
+      .unwrap()
+      .then(onSent, showWriteError),
+  );
+
+  return (
+    <Screen
+      title={t('history.support.title')}
+      onBack={() => navigation.goBack()}
+      footer={
+        <Button
+          label={t('common.actions.send')}
+          isLoading={isLoading}
+          onPress={() => void submitRequest()}
+        />
+      }
+    >
+      <OrderReferenceRow orderId={orderId} />
+      <Column role="radiogroup" aria-label={t('history.support.topic')}>
+        {SUPPORT_TOPICS.map((topic) => (
+          <RadioRow
+            key={topic}
+            icon={TOPIC_ICONS[topic]}
+            title={t(`history.support.topics.${topic}.title`)}
+            isSelected={topic === topicField.value}
+            onPress={() => topicField.onChange(topic)}
+          />
+        ))}
+      </Column>
+      <FormTextField
+        control={control}
+        name="message"
+        label={t('history.support.message')}
+        placeholder={t(`history.support.topics.${topicField.value}.placeholder`)}
+        errorMessage={t('history.support.messageError')}
+        maxLength={MAX_SUPPORT_MESSAGE_LENGTH}
+        multiline
+        hasCounter
+      />
+      <DiscardSheet {...discardPrompt} title={t('history.support.discardTitle')} />
+    </Screen>
+  );
+}
+
+function OrderReferenceRow({ orderId }: { orderId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const language = useLanguage();
+  // Order detail has just loaded the order.
+  const { currentData: order } = useGetOrderQuery(orderId, { refetchOnMountOrArgChange: false });
+  if (!order) {
+    return null;
+  }
+
+  return (
+    <Card paddingY="xs">
+      <ListRow
+        title={formatOrderTitle(t, language, order)}
+        subtitle={compact([
+          formatDate(order.startedAt ?? order.createdAt),
+          order.dropoff?.label,
+        ]).join(' · ')}
+        subtitleLineCount={2}
+        trailing={<Illustration name={getOrderIllustration(order)} width={80} />}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,62 @@
+import { COUNTRY_CALLING_CODE, formatPhone } from '@mobility/domain';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { selectUser } from '../../state/session-slice.ts';
+import { Column } from '../../ui/column.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { SectionTitle } from '../../ui/section-title.tsx';
+import { ModeCard } from '../menu/mode-card.tsx';
+import { DeleteAccountRow } from './delete-account-row.tsx';
+import { LanguageRow } from './language-row.tsx';
+import { NotificationSetting } from './notification-setting.tsx';
+import { ProfileFieldRow } from './profile-field-row.tsx';
+import { SignOutRow } from './sign-out-row.tsx';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement | null {
+  const { t } = useTranslation();
+  const user = useSelector(selectUser);
+  if (!user) {
+    return null;
+  }
+
+  const isDriver = user.role === 'driver';
+  return (
+    <Screen
+      title={t('settings.title')}
+      subtitle={`${COUNTRY_CALLING_CODE} ${formatPhone(user.phone)}`}
+      onBack={() => navigation.goBack()}
+      gap="sm"
+    >
+      <ModeCard isRegisteredDriver={isDriver} />
+      <Column>
+        <ProfileFieldRow field="name" value={user.name} />
+        <ProfileFieldRow field="email" value={user.email} placeholder={t('settings.email.empty')} />
+
+        <SectionTitle>{t('settings.preferences')}</SectionTitle>
+        <LanguageRow />
+        <NotificationSetting isEnabled={user.notificationsEnabled} />
+        <ListRow
+          icon={Star}
+          title={t('home.menu.SavedPlaces')}
+          hasChevron
+          onPress={() => navigation.navigate('SavedPlaces')}
+        />
+
+        <SectionTitle>{t('settings.account')}</SectionTitle>
+        <ListRow
+          icon={ShieldCheck}
+          title={t('auth.privacy.title')}
+          hasChevron
+          onPress={() => navigation.navigate('PrivacyNotice')}
+        />
+        <SignOutRow isDriver={isDriver} />
+        <DeleteAccountRow isDriver={isDriver} />
+      </Column>
+    </Screen>
+  );
+}

@@ -15,6 +15,14 @@ import { TrafficAheadScreen } from '../features/booking/traffic/traffic-ahead-sc
 import { ChatScreen } from '../features/chat/chat-screen.tsx';
 import { DriverHomeScreen } from '../features/driver/home/driver-home-screen.tsx';
 import { DriverOrderScreen } from '../features/driver/order/driver-order-screen.tsx';
+import { DriverTripsScreen } from '../features/driver-account/driver-trips-screen.tsx';
+import { DriverLedgerScreen } from '../features/driver-account/earnings/driver-ledger-screen.tsx';
+import { EarningsScreen } from '../features/driver-account/earnings/earnings-screen.tsx';
+import { ScheduledJobsScreen } from '../features/driver-account/jobs/scheduled-jobs-screen.tsx';
+import { DriverRegistrationScreen } from '../features/driver-account/registration/driver-registration-screen.tsx';
+import { OrderDetailScreen } from '../features/history/detail/order-detail-screen.tsx';
+import { HistoryScreen } from '../features/history/history-screen.tsx';
+import { SupportScreen } from '../features/history/support/support-screen.tsx';
 import { HomeScreen } from '../features/home/home-screen.tsx';
 import { ChangeDestinationScreen } from '../features/orders/change-destination-screen.tsx';
 import { OrderScreen } from '../features/orders/order-screen.tsx';
@@ -22,6 +30,7 @@ import { EditSavedPlaceScreen } from '../features/places/edit-saved-place-screen
 import { MapPinScreen } from '../features/places/map-pin-screen.tsx';
 import { PlaceSearchScreen } from '../features/places/place-search-screen.tsx';
 import { SavedPlacesScreen } from '../features/places/saved-places-screen.tsx';
+import { SettingsScreen } from '../features/settings/settings-screen.tsx';
 import { WalletScreen } from '../features/wallet/wallet-screen.tsx';
 import type { RouteParams } from '../navigation/routes.ts';
 import { selectMode, selectUser } from '../state/session-slice.ts';
@@ -72,6 +81,15 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
             <Screen name="Order" component={OrderScreen} />
             <Screen name="ChangeDestination" component={ChangeDestinationScreen} />
             <Screen name="Chat" component={ChatScreen} />
+            <Screen name="History" component={HistoryScreen} />
+            <Screen name="OrderDetail" component={OrderDetailScreen} />
+            <Screen name="Support" component={SupportScreen} />
+            <Screen name="Settings" component={SettingsScreen} />
+            <Screen name="DriverRegistration" component={DriverRegistrationScreen} />
+            <Screen name="Earnings" component={EarningsScreen} />
+            <Screen name="DriverLedger" component={DriverLedgerScreen} />
+            <Screen name="DriverTrips" component={DriverTripsScreen} />
+            <Screen name="ScheduledJobs" component={ScheduledJobsScreen} />
           </Group>
         )}
         {user && <Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />}

@@ -18,7 +18,7 @@ const en = {
   },
   notices: {
     approximate: 'Approximate price: live traffic is unavailable',
-    surge: 'High demand: the price includes ×{{factor}}',
+    surge: 'High demand: prices are ×{{factor}}',
     outstandingFee: 'Plus {{amount}} in cash for an earlier cancellation',
     deposit: 'Includes a {{amount}} cash deposit, paid at loading',
   },

@@ -1,0 +1,265 @@
+import type { ForecastSlot } from '@mobility/domain';
+import { buildEstimate, buildEstimateOption, buildOrder } from '@mobility/domain/test';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { createErrorResponse, createPage } from '../../../../test/fake-api.ts';
+import { advanceTime } from '../../../../test/render-app.tsx';
+import { selectBookingDraft } from '../booking-draft-slice.ts';
+import { pasteText, pressButton, pressOption, renderBooking } from '../test/render-booking.ts';
+
+/** Longer than the HTTP client's retries. */
+const RETRY_PERIOD_MS = 3000;
+
+const REFRESHED_ESTIMATE = buildEstimate({
+  id: '00000000-0000-4000-8000-000000000022',
+  expiresAt: '2027-01-11T04:10:00.000Z',
+  options: [buildEstimateOption({ estimateMin: 15_000, estimateMax: 18_400 })],
+});
+
+async function renderFailedBooking() {
+  const app = await renderBooking('TaxiBooking', {
+    responses: { 'POST /orders': createErrorResponse('server_unavailable') },
+  });
+  await pressButton('Book Standard');
+  await advanceTime(RETRY_PERIOD_MS);
+  return app;
+}
+
+describe('TaxiBookingScreen', () => {
+  it('books the chosen class', async () => {
+    const { api } = await renderBooking('TaxiBooking');
+
+    await pressOption(/^Premium/);
+    await pressButton('Book Premium');
+
+    expect(api.listRequests('POST /orders')).toMatchObject([{ body: { rideClass: 'premium' } }]);
+  });
+
+  it('books with the default payment method of the profile', async () => {
+    const { api } = await renderBooking('TaxiBooking', { user: { defaultPayment: 'bonus' } });
+
+    await pressButton('Book Standard');
+
+    expect(api.listRequests('POST /orders')).toMatchObject([{ body: { payment: 'bonus' } }]);
+  });
+
+  it('books with the chosen payment method', async () => {
+    const { api } = await renderBooking('TaxiBooking', { user: { defaultPayment: 'bonus' } });
+
+    await pressButton(/^Payment/);
+    await pressOption(/^Cash/);
+    await pressButton('Book Standard');
+
+    expect(api.listRequests('POST /orders')).toMatchObject([{ body: { payment: 'cash' } }]);
+  });
+
+  it('keeps the note when its sheet is dismissed', async () => {
+    const { api } = await renderBooking('TaxiBooking');
+
+    await pressButton('Note');
+    await userEvent.paste(screen.getByPlaceholderText(/^Entrance/), 'Entrance 2');
+    await pressButton('Close');
+    await pressButton('Book Standard');
+
+    expect(api.listRequests('POST /orders')).toMatchObject([{ body: { note: 'Entrance 2' } }]);
+  });
+
+  it('plays a haptic after booking', async () => {
+    const { device } = await renderBooking('TaxiBooking');
+
+    await pressButton('Book Standard');
+    await screen.findByText('Finding your driver');
+
+    expect(device.state.haptics).toEqual(['success']);
+  });
+
+  it('clears the draft after booking', async () => {
+    const { store } = await renderBooking('TaxiBooking');
+
+    await pressButton('Book Standard');
+    await screen.findByText('Finding your driver');
+
+    expect(selectBookingDraft(store.getState())).toEqual({
+      pickup: null,
+      dropoff: null,
+      scheduledAt: null,
+    });
+  });
+
+  it('preselects the proposed class instead of that of the previous order', async () => {
+    await renderBooking('TaxiBooking', {
+      params: { previousOrder: buildOrder({ rideClass: 'premium' }), rideClass: 'eco' },
+    });
+
+    expect(await screen.findByRole('radio', { name: /^Eco/ })).toBeChecked();
+  });
+
+  it('displays the pickup time of each class that has a driver', async () => {
+    const supply = {
+      isInServiceArea: true,
+      vehicles: [],
+      pickupMinutesByService: {},
+      pickupMinutesByClass: { basic: 4 },
+    };
+    await renderBooking('TaxiBooking', { responses: { 'GET /supply': supply } });
+
+    expect(await screen.findByLabelText('Basic, 8,100–9,900₮, 4 min, 4 seats')).toBeOnTheScreen();
+    expect(screen.getByLabelText('XL, 14,800–18,100₮, No cars nearby, 6 seats')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [
+      'Approximate price: live traffic is unavailable',
+      { 'POST /estimate': buildEstimate({ isApproximate: true }) },
+    ],
+    [
+      'High demand: prices are ×1.5',
+      { 'POST /estimate': buildEstimate({ options: [buildEstimateOption({ surgeFactor: 1.5 })] }) },
+    ],
+    [
+      'Plus 1,200₮ in cash for an earlier cancellation',
+      { 'GET /wallet': { bonusBalance: 0, outstandingFeeAmount: 1200 } },
+    ],
+  ])('displays the notice "%s"', async (notice, responses) => {
+    await renderBooking('TaxiBooking', { responses });
+
+    expect(await screen.findByText(notice)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['outside_service_area', 'Choose a pickup'],
+    ['points_too_close', 'Choose a destination'],
+    ['schedule_too_soon', 'Choose a time'],
+  ] as const)('replaces Book after the error %s with "%s"', async (code, action) => {
+    await renderBooking('TaxiBooking', {
+      responses: { 'POST /estimate': createErrorResponse(code) },
+    });
+
+    expect(await screen.findByRole('button', { name: action })).toBeEnabled();
+    expect(screen.queryByRole('button', { name: 'Book Standard' })).toBeNull();
+  });
+
+  it('displays a Latin plate in Cyrillic for confirmation', async () => {
+    await renderBooking('TaxiBooking', { params: { rideClass: 'driverHire' } });
+
+    await pressButton('Add your car');
+    await pasteText('Plate number', '1234una');
+
+    expect(screen.getByText('1234 УНА')).toBeOnTheScreen();
+  });
+
+  it('disables Book while the device is offline', async () => {
+    const { device } = await renderBooking('TaxiBooking');
+    await screen.findByText('10,100–12,400₮');
+
+    await act(() => device.setState({ isOnline: false }));
+
+    expect(screen.getByRole('button', { name: 'Book Standard' })).toBeDisabled();
+  });
+
+  it('displays the new price when the estimate expires', async () => {
+    const { api } = await renderBooking('TaxiBooking', { serverTime: '2027-01-11T04:04:55.000Z' });
+    await screen.findByText('10,100–12,400₮');
+    api.responses['POST /estimate'] = REFRESHED_ESTIMATE;
+
+    await advanceTime(6000);
+
+    expect(await screen.findByText('15,000–18,400₮')).toBeOnTheScreen();
+  });
+
+  it('displays the new price without booking it when the server rejects the estimate', async () => {
+    const { api } = await renderBooking('TaxiBooking', {
+      responses: {
+        'POST /orders': createErrorResponse('estimate_expired', { field: 'estimateId' }),
+      },
+    });
+    await screen.findByText('10,100–12,400₮');
+    api.responses['POST /estimate'] = REFRESHED_ESTIMATE;
+
+    await pressButton('Book Standard');
+
+    expect(await screen.findByText('15,000–18,400₮')).toBeOnTheScreen();
+    expect(api.listRequests('POST /orders')).toHaveLength(1);
+  });
+});
+
+describe('TaxiBookingScreen after a booking with an unknown outcome', () => {
+  it('opens the order when the WebSocket delivers it', async () => {
+    const { api } = await renderFailedBooking();
+
+    await act(() => api.sendEvent({ type: 'order', order: buildOrder() }));
+
+    expect(await screen.findByText('Finding your driver')).toBeOnTheScreen();
+  });
+
+  it('repeats the booking with the same idempotency key if no order exists', async () => {
+    const { api } = await renderFailedBooking();
+    Object.assign(api.responses, { 'GET /orders': createPage([]), 'POST /orders': buildOrder() });
+
+    await pressButton('Book Standard');
+    await screen.findByText('Finding your driver');
+
+    const keys = api.listRequests('POST /orders').map((request) => request.idempotencyKey);
+    expect(new Set(keys).size).toBe(1);
+  });
+
+  it('sends no further booking while the lookup of the first one fails', async () => {
+    const { api } = await renderFailedBooking();
+    const attemptCount = api.listRequests('POST /orders').length;
+    api.responses['GET /orders'] = createErrorResponse('server_unavailable');
+
+    await pressButton('Book Standard');
+    await advanceTime(RETRY_PERIOD_MS);
+
+    expect(api.listRequests('POST /orders')).toHaveLength(attemptCount);
+  });
+});
+
+describe('TrafficAheadScreen', () => {
+  function buildSlot(
+    departureAt: string,
+    durationMin: number,
+    isSchedulable: boolean,
+  ): ForecastSlot {
+    return {
+      departureAt,
+      durationMin,
+      isSchedulable,
+      congestion: 'medium',
+      options: [buildEstimateOption()],
+    };
+  }
+
+  function renderForecast(recommendedDepartureAt: string | null) {
+    const slots = [
+      buildSlot('2027-01-11T04:00:00.000Z', 22, false),
+      buildSlot('2027-01-11T04:30:00.000Z', 27, false),
+      buildSlot('2027-01-11T05:00:00.000Z', 14, true),
+    ];
+    return renderBooking('TrafficAhead', {
+      params: { rideClass: 'standard' },
+      responses: {
+        [`GET /estimate/${buildEstimate().id}/forecast`]: { slots, recommendedDepartureAt },
+      },
+    });
+  }
+
+  it('states the time that the recommended departure saves', async () => {
+    await renderForecast('2027-01-11T05:00:00.000Z');
+
+    expect(await screen.findByText('Leave at 13:00, save 8 min')).toBeOnTheScreen();
+  });
+
+  it('advises leaving now without a recommendation', async () => {
+    await renderForecast(null);
+
+    expect(await screen.findByText('Now is a good time to go')).toBeOnTheScreen();
+  });
+
+  it('disables scheduling for a departure that is too soon', async () => {
+    await renderForecast(null);
+
+    await pressOption(/^12:30/);
+
+    expect(screen.getByRole('button', { name: 'Too soon to schedule' })).toBeDisabled();
+  });
+});

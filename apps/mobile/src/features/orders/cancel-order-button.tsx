@@ -1,10 +1,10 @@
 import { calculateCancelFee, formatMoney, type Order } from '@mobility/domain';
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { toRequestError } from '../../api/request-error.ts';
 import { useErrorMessage } from '../../api/use-error-message.ts';
+import { useSheet } from '../../navigation/use-sheet.ts';
 import { selectClockOffsetMs } from '../../state/clock-slice.ts';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
@@ -16,11 +16,10 @@ import { useTransitionOrderMutation } from './order-endpoints.ts';
 /** Unmounting it closes its confirmation, so that one never outlives the state that it describes. */
 export function CancelOrderButton({ order, flex }: { order: Order; flex?: number }): ReactElement {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const getErrorMessage = useErrorMessage();
   const clockOffsetMs = useSelector(selectClockOffsetMs);
   const [transitionOrder, { isLoading, error, reset }] = useTransitionOrderMutation();
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useSheet();
   // Only a 409 changes the fee of an open confirmation, so a tap cannot confirm an unseen amount.
   const [expectedCancelFee, setExpectedCancelFee] = useState(0);
   const hasFee = expectedCancelFee > 0;
@@ -29,7 +28,7 @@ export function CancelOrderButton({ order, flex }: { order: Order; flex?: number
   function openConfirmation(): void {
     reset();
     setExpectedCancelFee(calculateCancelFee(order.waiting, new Date(Date.now() + clockOffsetMs)));
-    setIsOpen(true);
+    sheet.open();
   }
 
   async function cancelOrder(): Promise<void> {
@@ -53,8 +52,8 @@ export function CancelOrderButton({ order, flex }: { order: Order; flex?: number
         onPress={openConfirmation}
       />
       <ConfirmSheet
-        isOpen={isOpen && isFocused}
-        onClose={() => setIsOpen(false)}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
         title={t('orders.cancel.title')}
         message={t(hasFee ? 'orders.cancel.feeMessage' : 'orders.cancel.freeMessage')}
         confirmLabel={

@@ -1,4 +1,9 @@
-import type { Order, OrderRoutes, TransitionRequest } from '@mobility/domain';
+import {
+  isOpenState,
+  type Order,
+  type OrderRoutes,
+  type TransitionRequest,
+} from '@mobility/domain';
 import { noop } from 'es-toolkit';
 import { api } from '../../api/api.ts';
 import type { AppDispatch } from '../../api/app-thunk.ts';
@@ -19,7 +24,14 @@ export const { useGetOrderQuery, useGetOrderRoutesQuery, useTransitionOrderMutat
       getOrder: build.query<Order, string>({
         query: (orderId) => ({ path: `/orders/${orderId}` }),
         providesTags: ['History'],
-        onQueryStarted: storeOrderResponse,
+        onQueryStarted(_orderId, { dispatch, queryFulfilled }) {
+          // Receiving an ended order invalidates History, which would repeat this query without end.
+          queryFulfilled.then(({ data: order }) => {
+            if (isOpenState(order.state)) {
+              dispatch(receiveOrder(order));
+            }
+          }, noop);
+        },
       }),
       getOrderRoutes: build.query<OrderRoutes, string>({
         query: (orderId) => ({ path: `/orders/${orderId}/route` }),

@@ -68,6 +68,26 @@ describe('cancellation', () => {
     ]);
   });
 
+  it('retries after a server error with the same idempotency key', async () => {
+    const { api } = await renderOrder(buildOrder(), {
+      responses: { [TRANSITION_ROUTE]: createErrorResponse('internal_error') },
+    });
+
+    await pressButton('Cancel');
+    await pressButton('Cancel order');
+    await screen.findByText(
+      'Something went wrong on our side. Please try again.',
+      {},
+      { timeout: 5000 },
+    );
+
+    const idempotencyKeys = api
+      .listRequests(TRANSITION_ROUTE)
+      .map((request) => request.idempotencyKey);
+    expect(idempotencyKeys).toHaveLength(3);
+    expect(new Set(idempotencyKeys).size).toBe(1);
+  });
+
   it('splits the fee into its bonus and cash parts', async () => {
     await renderOrder(buildCancelledOrder({ cancelFee: 1200, bonusUsed: 500 }));
 

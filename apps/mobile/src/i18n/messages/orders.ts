@@ -49,7 +49,10 @@ const en = {
     service: 'Help has arrived',
   },
   waiting: {
-    free: { title: 'Free waiting', feeHint: 'Then cancelling or a no-show costs {{amount}}' },
+    free: {
+      title: 'Free waiting',
+      feeHint: 'After that, a cancellation or a no-show costs {{amount}}',
+    },
     ended: {
       title: 'Free waiting has ended',
       feeHint: 'Cancelling or a no-show now costs {{amount}}',
@@ -103,7 +106,7 @@ const en = {
     action: 'Cancel',
     title: 'Cancel this order?',
     freeMessage: 'Cancelling now is free.',
-    feeMessage: 'Your driver has waited longer than the free time.',
+    feeMessage: 'The free waiting time has ended.',
     fee: 'Cancellation fee',
     feePayment: {
       cash: 'You’ll pay it in cash with your next order.',

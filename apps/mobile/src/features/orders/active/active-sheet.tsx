@@ -1,5 +1,6 @@
-import type { Order, OrderState } from '@mobility/domain';
+import { getNextState, type Order, type OrderState } from '@mobility/domain';
 import { type ReactElement, useEffect, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useAdapters } from '../../../adapters/adapters.ts';
 import { useAppDispatch } from '../../../api/app-thunk.ts';
 import { syncWithServer } from '../../../api/sync.ts';
@@ -17,8 +18,10 @@ import { StalePositionTag } from './stale-position-tag.tsx';
 import { VehicleCard } from './vehicle-card.tsx';
 import { WaitingCard } from './waiting-card.tsx';
 
-/** Leaves enough of the map for the vehicle and its route. */
-const MAX_HEIGHT_FRACTION = 0.6;
+/** These heights display the stops and leave the map room for the route. The rest scrolls. */
+const APPROACH_HEIGHT = 472;
+const DEFAULT_HEIGHT = 526;
+const MAX_HEIGHT_FRACTION = 0.68;
 
 function useArrivalHaptic(state: OrderState): void {
   const { feedback } = useAdapters();
@@ -42,14 +45,15 @@ function useInitialPosition(driverId: Order['driverId']): void {
 export function ActiveSheet({ order, onHeightChange }: OrderSheetProps): ReactElement {
   useArrivalHaptic(order.state);
   useInitialPosition(order.driverId);
+  const { height: windowHeight } = useWindowDimensions();
   const { driver, waiting } = order;
-  const hasStarted = order.state === 'in_progress';
-  const vehicleCard = driver && <VehicleCard order={order} vehicle={driver.vehicle} />;
+  const canCancel = getNextState(order.state, 'customer', 'cancel') !== undefined;
+  const maxHeight = order.state === 'accepted' ? APPROACH_HEIGHT : DEFAULT_HEIGHT;
 
   return (
     <MapSheet
       gap="sm"
-      maxHeightFraction={MAX_HEIGHT_FRACTION}
+      maxHeightFraction={Math.min(MAX_HEIGHT_FRACTION, maxHeight / windowHeight)}
       onHeightChange={onHeightChange}
       header={
         <>
@@ -60,16 +64,15 @@ export function ActiveSheet({ order, onHeightChange }: OrderSheetProps): ReactEl
       footer={
         <Row>
           <ShareTripButton orderId={order.id} />
-          {!hasStarted && <CancelOrderButton key={order.driverId} order={order} flex={1} />}
+          {canCancel && <CancelOrderButton key={order.driverId} order={order} flex={1} />}
         </Row>
       }
     >
       {waiting && <WaitingCard waiting={waiting} />}
-      {!hasStarted && vehicleCard}
+      {driver && <VehicleCard order={order} vehicle={driver.vehicle} />}
       {driver && <DriverRow driver={driver} trailing={<ContactButtons order={order} />} />}
       <Divider />
       <OrderSummary order={order} />
-      {hasStarted && vehicleCard}
     </MapSheet>
   );
 }

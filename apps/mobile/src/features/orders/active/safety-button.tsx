@@ -1,12 +1,12 @@
 import type { Coordinates, Order } from '@mobility/domain';
-import { useIsFocused } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import Shield from 'lucide-react-native/icons/shield';
 import Siren from 'lucide-react-native/icons/siren';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useSheet } from '../../../navigation/use-sheet.ts';
 import { Button } from '../../../ui/button.tsx';
 import { Card } from '../../../ui/card.tsx';
 import { IconButton } from '../../../ui/icon-button.tsx';
@@ -29,9 +29,8 @@ const COORDINATE_DECIMALS = 4;
 
 export function SafetyButton({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const callPhone = usePhoneCall();
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useSheet();
   return (
     <>
       <IconButton
@@ -39,11 +38,11 @@ export function SafetyButton({ order }: { order: Order }): ReactElement {
         label={t('orders.safety.title')}
         variant="floating"
         color="accent"
-        onPress={() => setIsOpen(true)}
+        onPress={sheet.open}
       />
       <ModalSheet
-        isOpen={isOpen && isFocused}
-        onClose={() => setIsOpen(false)}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
         title={t('orders.safety.title')}
         subtitle={t('orders.safety.subtitle')}
         gap="sm"

@@ -21,8 +21,19 @@ function getVehicleIllustration({ order, vehicle }: VehicleCardProps): Illustrat
   return vehicle.category === 'car' ? 'basic' : vehicle.category;
 }
 
+/** Large while the customer looks for the vehicle, and one row after Start. */
 export function VehicleCard({ order, vehicle }: VehicleCardProps): ReactElement {
   const { t } = useTranslation();
+  if (order.state === 'in_progress') {
+    return (
+      <Row gap="md" paddingY="xs">
+        <PlateBadge plate={vehicle.plate} />
+        <Text variant="bodySmall" numberOfLines={2} flex={1}>
+          {formatVehicle(t, vehicle)}
+        </Text>
+      </Row>
+    );
+  }
   return (
     <Card>
       <Row>

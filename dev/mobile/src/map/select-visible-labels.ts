@@ -9,6 +9,7 @@ import {
 import type { Coordinates } from '@mobility/domain';
 
 const POLYLINE_CLEARANCE_PIXELS = 4;
+const MAX_INTERCITY_ZOOM = 8;
 
 /** Applies the separating axis test on x, y and the segment's normal. */
 function isSegmentNearBox(from: Point, to: Point, box: Box): boolean {
@@ -45,6 +46,7 @@ export function selectVisibleLabels(
       return false;
     }
     // Towns stay, because they name the ends of an intercity route.
-    return label.kind === 'town' || !lines.some((line) => isLabelCovered(label, line));
+    const isIntercityTown = label.kind === 'town' && frame.zoom <= MAX_INTERCITY_ZOOM;
+    return isIntercityTown || !lines.some((line) => isLabelCovered(label, line));
   });
 }

@@ -1,14 +1,9 @@
-import type { Language } from '@mobility/domain';
-import { getLocales } from 'expo-localization';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { createI18n } from '../i18n/create-i18n.ts';
+import { getDeviceLanguage } from '../i18n/get-device-language.ts';
 import { selectChosenLanguage } from '../state/session-slice.ts';
-
-function getDeviceLanguage(): Language {
-  return getLocales()[0].languageCode === 'mn' ? 'mn' : 'en';
-}
 
 export function LanguageProvider({ children }: { children: ReactNode }): ReactElement {
   const language = useSelector(selectChosenLanguage) ?? getDeviceLanguage();

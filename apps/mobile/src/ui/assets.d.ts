@@ -3,3 +3,13 @@ declare module '*.svg' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.wav' {
+  const assetId: number;
+  export default assetId;
+}

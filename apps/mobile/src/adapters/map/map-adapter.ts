@@ -27,7 +27,7 @@ export interface MapViewProps {
   onMoveEnd?: (center: Coordinates) => void;
   /** The map failed to load or exceeded its load timeout. */
   onLoadError: () => void;
-  /** Polylines and markers of the same adapter, also inside other components. */
+  /** Polylines and markers of the same adapter, also inside other components, but not inside a View. */
   children?: ReactNode;
 }
 
@@ -43,7 +43,7 @@ export interface MapMarkerProps {
   /** The point of `children` that lies on `position`, as fractions of its size. Default: centre. */
   anchor?: { x: number; y: number };
   zIndex?: number;
-  /** A static view: a native map draws a snapshot of it. */
+  /** A static view with JSON props: a native map draws a new snapshot of it when they change. */
   children: ReactElement;
 }
 

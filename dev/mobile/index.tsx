@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createDevelopmentAdapters } from './src/create-development-adapters.ts';
-import { PhoneScreen } from './src/preview/phone-screen.tsx';
+import { BrowserPreview } from './src/preview/browser-preview.tsx';
 
 const device = new FakeDevice(globalThis.previewSettings?.device);
 const adapters = createDevelopmentAdapters(device);
@@ -13,11 +13,14 @@ globalThis.fakeDevice = device;
 
 function DevelopmentApp(): ReactElement {
   const app = <App adapters={adapters} />;
-  return (
-    <SafeAreaProvider>
-      {Platform.OS === 'web' ? <PhoneScreen>{app}</PhoneScreen> : app}
-    </SafeAreaProvider>
-  );
+  if (Platform.OS === 'web') {
+    return (
+      <BrowserPreview device={device} serverUrl={adapters.serverUrl}>
+        {app}
+      </BrowserPreview>
+    );
+  }
+  return <SafeAreaProvider>{app}</SafeAreaProvider>;
 }
 
 registerRootComponent(DevelopmentApp);

@@ -3,9 +3,12 @@ import { noop } from 'es-toolkit';
 import { sql } from 'kysely';
 import pg from 'pg';
 import { connectClient } from '../src/database/connect-client.ts';
-import { createDatabase, createPool } from '../src/database/database.ts';
+import { createDatabase, createPool, type Database } from '../src/database/database.ts';
 import { migrateDatabase } from '../src/database/migrate-database.ts';
-import { importStarterData } from '../src/modules/operator/import-starter-data.ts';
+import {
+  importStarterData,
+  importStarterDataIfEmpty,
+} from '../src/modules/operator/import-starter-data.ts';
 
 export const DEVELOPMENT_DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/mobility';
@@ -45,6 +48,19 @@ export async function createDatabaseIfAbsent(databaseUrl: string): Promise<boole
   return true;
 }
 
+/** Creates, migrates and seeds the development database as needed, and returns its URL. */
+export async function prepareDevelopmentDatabase(): Promise<string> {
+  await createDatabaseIfAbsent(DEVELOPMENT_DATABASE_URL);
+  await migrateDatabase(DEVELOPMENT_DATABASE_URL);
+
+  await using db = createDatabase(createPool(DEVELOPMENT_DATABASE_URL, noop));
+  await importStarterDataIfEmpty(db);
+  // Simulated drivers sign in at every start, so restarts would exhaust their code limits.
+  await db.deleteFrom('rateLimits').execute();
+  await db.deleteFrom('signInCodes').execute();
+  return DEVELOPMENT_DATABASE_URL;
+}
+
 /**
  * Names the temporary databases of one test run, for this process and its children. Returns a
  * function that drops them.
@@ -80,6 +96,25 @@ export function getTestDatabaseUrl(name: string): string {
   return replaceDatabaseName(DEVELOPMENT_DATABASE_URL, `${prefix}_${name}`);
 }
 
+/** DELETE is several times faster than TRUNCATE on small tables. */
+async function deleteAllRows(db: Database): Promise<void> {
+  const { rows } = await sql<{ name: string }>`
+    SELECT tablename AS name FROM pg_tables
+    WHERE schemaname = 'public' AND tablename NOT LIKE 'kysely%'
+  `.execute(db);
+  // One statement, so that foreign keys are checked only after every table is empty.
+  const deletions = rows.map(
+    ({ name }) => sql`${sql.id(`${name}_rows`)} AS (DELETE FROM ${sql.id(name)})`,
+  );
+  await sql`
+    ALTER TABLE bonus_transactions DISABLE TRIGGER append_only;
+    ALTER TABLE driver_ledger_entries DISABLE TRIGGER append_only;
+    WITH ${sql.join(deletions)} SELECT;
+    ALTER TABLE bonus_transactions ENABLE TRIGGER append_only;
+    ALTER TABLE driver_ledger_entries ENABLE TRIGGER append_only;
+  `.execute(db);
+}
+
 /** Returns the URL of the temporary database `name`, reset to the starter data. */
 export async function prepareTestDatabase(name: string): Promise<string> {
   const databaseUrl = getTestDatabaseUrl(name);
@@ -88,17 +123,8 @@ export async function prepareTestDatabase(name: string): Promise<string> {
   }
 
   await using db = createDatabase(createPool(databaseUrl, noop));
-  const { rows: usedTables } = await sql<{ name: string }>`
-    SELECT tablename AS name FROM pg_tables
-    WHERE schemaname = 'public' AND tablename NOT LIKE 'kysely%'
-      AND pg_relation_size(format('%I.%I', schemaname, tablename)) > 0
-  `.execute(db);
   await db.transaction().execute(async (transaction) => {
-    if (usedTables.length > 0) {
-      await sql`TRUNCATE ${sql.join(usedTables.map((table) => sql.id(table.name)))} CASCADE`.execute(
-        transaction,
-      );
-    }
+    await deleteAllRows(transaction);
     await importStarterData(transaction);
   });
   return databaseUrl;

@@ -25,7 +25,7 @@ const requireLoopback: Middleware = async (ctx, next) => {
 
 export function registerDevelopmentRoutes(router: Router, server: TestServer): void {
   router.get('/dev/latest-code', requireLoopback, (ctx) => {
-    ctx.body = server.codeSender.messages.at(-1) ?? null;
+    ctx.body = server.codeSender.messages.at(-1) ?? {};
   });
 
   router.get('/dev/codes/:phone', requireLoopback, (ctx) => {

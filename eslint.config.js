@@ -9,6 +9,11 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 const REACT_FILES = ['{apps,dev}/mobile/**/*.{ts,tsx}'];
 const HERMES_FILES = ['{apps,dev}/mobile/{index.tsx,src/**}', 'packages/domain/src/**'];
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
+const BARREL_IMPORTS = ['date-fns', 'lucide-react-native'].map((name) => ({
+  name,
+  allowTypeImports: true,
+  message: 'Import the submodule. The barrel slows start-up and enlarges the bundle.',
+}));
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/test-results', 'screenshots']),
@@ -45,6 +50,7 @@ export default defineConfig(
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
       '@typescript-eslint/no-import-type-side-effects': 'error',
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+      'no-restricted-imports': ['error', { paths: BARREL_IMPORTS }],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-duplicates': 'error',
       'import-x/no-relative-packages': 'error',
@@ -82,13 +88,7 @@ export default defineConfig(
       'no-restricted-imports': [
         'error',
         {
-          paths: [
-            {
-              name: 'lucide-react-native',
-              allowTypeImports: true,
-              message: 'Import from lucide-react-native/icons/<name>; the barrel adds 2 MB.',
-            },
-          ],
+          paths: BARREL_IMPORTS,
           patterns: [
             {
               group: ['**/test', '**/test/**'],

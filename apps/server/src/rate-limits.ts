@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@mobility/domain';
-import { addMilliseconds, differenceInSeconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { sql } from 'kysely';
 import { ApiError } from './api-error.ts';
 import type { ServerContext } from './server-context.ts';

@@ -1,6 +1,6 @@
 import { formatPhone, type Page, toCityTime } from '@mobility/domain';
 import Table from 'cli-table3';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { flattenObject, unzip } from 'es-toolkit';
 import { sanitizeText } from './terminal-text.ts';
 

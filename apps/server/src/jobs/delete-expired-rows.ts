@@ -1,4 +1,5 @@
-import { subDays, subHours } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import type { ServerContext } from '../server-context.ts';
 
 /** An expired estimate or code stays this long, so that its use is answered with the cause. */

@@ -1,4 +1,6 @@
-import { addMilliseconds, type Duration, milliseconds } from 'date-fns';
+import type { Duration } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { milliseconds } from 'date-fns/milliseconds';
 import type { TestServer } from '../start-server.ts';
 import { bookOrder, type OrderOptions, TAXI_REQUEST } from './orders.ts';
 import { createCustomer, createDriver } from './users.ts';

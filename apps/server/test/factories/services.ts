@@ -1,6 +1,6 @@
 import type { EstimateRequest } from '@mobility/domain';
 import { NARANTUUL_MARKET, STATE_DEPARTMENT_STORE } from '@mobility/domain/test';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import type { TestServer } from '../start-server.ts';
 import { type BookingOptions, TAXI_REQUEST } from './orders.ts';
 import type { DriverOptions } from './users.ts';

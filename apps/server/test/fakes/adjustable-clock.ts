@@ -1,4 +1,5 @@
-import { type Duration, milliseconds } from 'date-fns';
+import type { Duration } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 import type { Clock } from '../../src/adapters/clock.ts';
 
 /** The time of `baseClock` plus an offset. */

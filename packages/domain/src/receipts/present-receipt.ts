@@ -1,4 +1,4 @@
-import { lightFormat } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 import { compact } from 'es-toolkit';
 import { match, P } from 'ts-pattern';
 import { formatMoney, formatSignedMoney } from '../format/format-number.ts';

@@ -1,4 +1,5 @@
-import { format, setHours } from 'date-fns';
+import { format } from 'date-fns/format';
+import { setHours } from 'date-fns/setHours';
 import { describe, expect, it } from 'vitest';
 import { fromCityTime, getCityDate, getCityDayStart, toCityTime } from './city-time.ts';
 

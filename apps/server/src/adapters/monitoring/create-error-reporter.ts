@@ -1,5 +1,5 @@
 import * as Sentry from '@sentry/node';
-import { isSameMinute } from 'date-fns';
+import { isSameMinute } from 'date-fns/isSameMinute';
 import type { Logger } from 'pino';
 import type { Clock } from '../clock.ts';
 import type { ErrorReporter } from './error-reporter.ts';

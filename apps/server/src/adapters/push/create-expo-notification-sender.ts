@@ -1,5 +1,5 @@
 import { OFFER_TIMEOUT_MS, type UserNotification } from '@mobility/domain';
-import { millisecondsToSeconds } from 'date-fns';
+import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds';
 import { secondsInHour, secondsInMinute } from 'date-fns/constants';
 import { chunk, partition, zip } from 'es-toolkit';
 import { Expo, type ExpoPushMessage } from 'expo-server-sdk';

@@ -6,7 +6,8 @@ import {
   type RouteSegment,
   type TravelTime,
 } from '@mobility/domain';
-import { differenceInSeconds, getUnixTime } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import { chunk, sumBy } from 'es-toolkit';
 import type { Clock } from '../clock.ts';
 import { createProviderClient, type ProviderSettings } from '../create-provider-client.ts';

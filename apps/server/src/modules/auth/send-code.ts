@@ -1,6 +1,9 @@
 import { randomInt } from 'node:crypto';
 import { CODE_LENGTH, CODE_RESEND_SECONDS, type CodeRequest, HOUR_MS } from '@mobility/domain';
-import { addMinutes, addSeconds, differenceInSeconds, subSeconds } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { addSeconds } from 'date-fns/addSeconds';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { subSeconds } from 'date-fns/subSeconds';
 import { ApiError } from '../../api-error.ts';
 import { consumeRateLimit, RATE_LIMITS } from '../../rate-limits.ts';
 import type { ServerContext } from '../../server-context.ts';

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { difference } from 'es-toolkit';
 import { sql } from 'kysely';
 import { ApiError } from '../../api-error.ts';

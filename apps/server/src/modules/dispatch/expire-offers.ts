@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { Database } from '../../database/database.ts';
 import type { OrderRow } from '../../database/tables/order-tables.ts';
 

@@ -4,7 +4,7 @@ import {
   METERS_PER_LATITUDE_DEGREE,
   type Service,
 } from '@mobility/domain';
-import { subSeconds } from 'date-fns';
+import { subSeconds } from 'date-fns/subSeconds';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database, Tables } from '../../database/database.ts';
 import type { OrderRow } from '../../database/tables/order-tables.ts';

@@ -1,5 +1,7 @@
 import { OFFER_TIMEOUT_MS, SEQUENTIAL_OFFER_COUNT } from '@mobility/domain';
-import { addMilliseconds, differenceInMilliseconds, min } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { min } from 'date-fns/min';
 import type { OfferRow, OrderRow } from '../../database/tables/order-tables.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { runInTransaction, type UnitOfWork } from '../../unit-of-work.ts';

@@ -1,4 +1,6 @@
-import { addMinutes, areIntervalsOverlapping, type Interval } from 'date-fns';
+import type { Interval } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { areIntervalsOverlapping } from 'date-fns/areIntervalsOverlapping';
 import { ApiError } from '../../api-error.ts';
 import type { OrderRow } from '../../database/tables/order-tables.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';

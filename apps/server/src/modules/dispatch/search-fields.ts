@@ -1,5 +1,6 @@
 import { SEARCH_TIMEOUT_MS } from '@mobility/domain';
-import { addMilliseconds, max } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { max } from 'date-fns/max';
 
 /** How long one instance owns a dispatch step. If it crashes, another repeats the step after this. */
 export const DISPATCH_LEASE_MS = 2000;

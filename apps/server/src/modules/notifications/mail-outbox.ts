@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import type { Mail } from '../../adapters/mail/mail-sender.ts';
 import type { ServerContext } from '../../server-context.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';

@@ -1,4 +1,5 @@
-import { subHours, subMinutes } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { PushMessage } from '../../adapters/push/notification-sender.ts';
 import type { ServerContext } from '../../server-context.ts';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { type CreateOrderRequest, type Order, SCHEDULE_LEAD_MS } from '@mobility/domain';
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { pick } from 'es-toolkit';
 import type { Insertable } from 'kysely';
 import { match } from 'ts-pattern';

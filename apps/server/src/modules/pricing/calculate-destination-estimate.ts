@@ -7,7 +7,7 @@ import {
   roundTripMeasurement,
   type Route,
 } from '@mobility/domain';
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { pick } from 'es-toolkit';
 import type { OrderRow } from '../../database/tables/order-tables.ts';
 import type { ServerContext } from '../../server-context.ts';

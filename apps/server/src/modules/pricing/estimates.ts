@@ -7,7 +7,7 @@ import {
   type RideClass,
   type Route,
 } from '@mobility/domain';
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { ApiError } from '../../api-error.ts';
 import type { EstimateRow, PricedOption } from '../../database/tables/order-tables.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';

@@ -4,7 +4,8 @@ import {
   getCongestion,
   type TrafficForecast,
 } from '@mobility/domain';
-import { addMinutes, roundToNearestMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { range } from 'es-toolkit';
 import { ApiError } from '../../api-error.ts';
 import type { EstimateRow } from '../../database/tables/order-tables.ts';

@@ -1,5 +1,6 @@
 import { fromCityTime, toCityTime } from '@mobility/domain';
-import { startOfHour, subHours } from 'date-fns';
+import { startOfHour } from 'date-fns/startOfHour';
+import { subHours } from 'date-fns/subHours';
 import { range } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../server-context.ts';

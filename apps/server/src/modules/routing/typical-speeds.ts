@@ -1,5 +1,7 @@
 import { HOUR_MS, toCityTime } from '@mobility/domain';
-import { addHours, isWeekend, subMilliseconds } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { isWeekend } from 'date-fns/isWeekend';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { Database } from '../../database/database.ts';
 import type { CatalogTables, DayType } from '../../database/tables/catalog-tables.ts';
 

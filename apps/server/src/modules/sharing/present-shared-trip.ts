@@ -5,7 +5,9 @@ import {
   VEHICLE_COLOURS,
   type VehicleCategory,
 } from '@mobility/domain';
-import { addSeconds, differenceInMilliseconds, format } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { format } from 'date-fns/format';
 import { compact } from 'es-toolkit';
 import type { OrderWithParties } from '../orders/present-order.ts';
 import type { TripProgress } from './get-trip-progress.ts';

@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { ApiError } from '../../api-error.ts';
 import type { ServerContext } from '../../server-context.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';

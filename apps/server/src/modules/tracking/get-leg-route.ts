@@ -5,7 +5,7 @@ import {
   OFF_ROUTE_METERS,
   type Route,
 } from '@mobility/domain';
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { RouteRequest } from '../../adapters/routing/routing-provider.ts';
 import type { OrderRow, RouteLeg } from '../../database/tables/order-tables.ts';
 import type { ServerContext } from '../../server-context.ts';

@@ -4,7 +4,7 @@ import {
   type LocationFix,
   type Route,
 } from '@mobility/domain';
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { Database } from '../../database/database.ts';
 import { downsamplePath } from './downsample-path.ts';
 

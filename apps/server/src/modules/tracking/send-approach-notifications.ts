@@ -5,7 +5,8 @@ import {
   OFF_ROUTE_METERS,
   STALE_POSITION_MS,
 } from '@mobility/domain';
-import { addSeconds, subMilliseconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { NotNull } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { RouteLeg } from '../../database/tables/order-tables.ts';

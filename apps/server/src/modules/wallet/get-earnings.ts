@@ -1,5 +1,6 @@
 import { type Earnings, fromCityTime, getCityDate, toCityTime } from '@mobility/domain';
-import { addDays, startOfISOWeek } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { groupBy, range, sumBy } from 'es-toolkit';
 import type { NotNull } from 'kysely';
 import type { Database } from '../../database/database.ts';

@@ -4,7 +4,7 @@ import {
   MINUTE_MS,
   SCHEDULE_LEAD_MS,
 } from '@mobility/domain';
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { ReactElement } from 'react';
 import { useServerTime } from '../../../state/use-server-time.ts';
 import { DateTimeSheet } from '../../../ui/date-time-sheet.tsx';

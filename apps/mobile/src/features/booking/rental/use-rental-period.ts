@@ -5,7 +5,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from '@mobility/domain';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { useState } from 'react';
 import { useServerTime } from '../../../state/use-server-time.ts';
 import type { Trip } from '../use-trip.ts';

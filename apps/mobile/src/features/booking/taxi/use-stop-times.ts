@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@mobility/domain';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useServerTime } from '../../../state/use-server-time.ts';
 

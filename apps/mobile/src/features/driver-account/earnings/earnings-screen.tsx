@@ -1,5 +1,6 @@
 import { fromCityTime, getCityDate, MINUTE_MS, toCityTime } from '@mobility/domain';
-import { addWeeks, startOfISOWeek } from 'date-fns';
+import { addWeeks } from 'date-fns/addWeeks';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';

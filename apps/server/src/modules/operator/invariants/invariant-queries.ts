@@ -1,4 +1,4 @@
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { type RawBuilder, sql } from 'kysely';
 import { IS_ORDER_ACTIVE } from '../../drivers/driver-queries.ts';
 

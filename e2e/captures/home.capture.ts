@@ -102,7 +102,10 @@ test('Home with orders', async ({ server, openApp, t }) => {
   await driver.transitionOrder(order.id, 'arrive');
   await driver.transitionOrder(order.id, 'start');
   await server.advanceTime({ minutes: 20 });
+  await getButton(page, t('common.actions.retry')).waitFor();
   await driver.transitionOrder(order.id, 'complete');
+  // An order that ends opens its own screen. After a restart, Home displays a card for it.
+  await page.reload();
   await expect(page.getByText(t('home.orders.rate'))).toBeVisible();
   await captureScreen(page, 'orders-ended');
 });

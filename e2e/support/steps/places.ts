@@ -3,7 +3,7 @@ import type { SavePlaceRequest } from '@mobility/domain';
 import type { UserClient } from '@mobility/server/test';
 import type { Page } from '@playwright/test';
 
-/** Darkhan, 180 km north of the nearest zone. */
+/** Darkhan, far north of every zone. */
 export const OUTSIDE_POSITION = { lat: 49.487, lng: 105.923 };
 
 export const HOME_PLACE = {

@@ -16,6 +16,7 @@ import { FormTextField } from '../../ui/form-text-field.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useEndSessionMutation } from '../settings/settings-endpoints.ts';
 import { useCompleteProfileMutation } from './auth-endpoints.ts';
 
 const formSchema = completeProfileSchema.pick('name');
@@ -26,6 +27,7 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
   const language = useLanguage();
   const showWriteError = useWriteErrorToast();
   const [completeProfile, { isLoading }] = useCompleteProfileMutation();
+  const [endSession, { isLoading: isSigningOut }] = useEndSessionMutation();
   const { control, handleSubmit } = useForm({
     resolver: arktypeResolver(formSchema),
     defaultValues: { name: '' },
@@ -33,6 +35,12 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
   const submitProfile = handleSubmit(({ name }) =>
     completeProfile({ name, language }).unwrap().catch(showWriteError),
   );
+
+  async function signOut(): Promise<void> {
+    // The account holds no data yet, so a failed request does not block the sign-out.
+    await endSession({ isDriver: false });
+    dispatch(signedOut('requested'));
+  }
 
   return (
     <Screen
@@ -43,7 +51,8 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
           variant="text"
           size="small"
           label={t('auth.code.changeNumber')}
-          onPress={() => dispatch(signedOut('requested'))}
+          isLoading={isSigningOut}
+          onPress={() => void signOut()}
         />
       }
       gap="xl"

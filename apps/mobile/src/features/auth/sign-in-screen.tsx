@@ -6,7 +6,7 @@ import {
   SIGNUP_BONUS,
 } from '@mobility/domain';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import type { ScreenProps } from '../../navigation/routes.ts';
@@ -14,8 +14,8 @@ import { selectIsOnline } from '../../state/connection-slice.ts';
 import { selectHasSessionExpired } from '../../state/session-slice.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
+import { FormTextField } from '../../ui/form-text-field.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { TextField } from '../../ui/text-field.tsx';
 import { formatPhoneInput } from './format-phone-input.ts';
 import { SignInHero } from './sign-in-hero.tsx';
 import { useCodeRequest } from './use-code-request.ts';
@@ -53,25 +53,19 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         />
       }
     >
-      <Controller
+      <FormTextField
         control={control}
         name="phone"
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            label={t('auth.signIn.phone')}
-            isLabelHidden
-            placeholder={t('auth.signIn.phone')}
-            prefix={COUNTRY_CALLING_CODE}
-            size="large"
-            inputMode="tel"
-            autoComplete="tel"
-            value={field.value}
-            error={fieldState.invalid ? t('auth.signIn.phoneError') : null}
-            onChangeText={(text) => field.onChange(formatPhoneInput(text))}
-            onSubmitEditing={() => void submitPhone()}
-          />
-        )}
+        label={t('auth.signIn.phone')}
+        isLabelHidden
+        placeholder={t('auth.signIn.phone')}
+        errorMessage={t('auth.signIn.phoneError')}
+        prefix={COUNTRY_CALLING_CODE}
+        size="large"
+        inputMode="tel"
+        autoComplete="tel"
+        formatText={formatPhoneInput}
+        onSubmitEditing={() => void submitPhone()}
       />
       {hasSessionExpired ? (
         <Banner message={t('errors.unauthenticated')} />

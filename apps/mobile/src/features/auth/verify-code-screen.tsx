@@ -86,7 +86,7 @@ export function VerifyCodeScreen({ navigation, route }: ScreenProps<'VerifyCode'
         error={verification.isError ? getErrorMessage(verification.error) : null}
         onChangeText={changeCode}
       />
-      {delivery.status !== 'sent' && (
+      {delivery.status !== 'sent' && !verification.isError && (
         <Banner
           tone="warning"
           title={t('auth.code.tryLater')}

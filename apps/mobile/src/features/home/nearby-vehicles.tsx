@@ -1,6 +1,7 @@
 import type { NearbyVehicle } from '@mobility/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useAdapters } from '../../adapters/adapters.ts';
+import { assignMarkerKeys } from './assign-marker-keys.ts';
 
 export function NearbyVehicles({
   vehicles,
@@ -8,14 +9,17 @@ export function NearbyVehicles({
   vehicles: NearbyVehicle[] | undefined;
 }): ReactElement {
   const { map } = useAdapters();
+  const [displayedVehicles, setDisplayedVehicles] = useState(vehicles);
+  const [markers, setMarkers] = useState(() => assignMarkerKeys(vehicles ?? [], []));
+  if (vehicles !== displayedVehicles) {
+    setDisplayedVehicles(vehicles);
+    setMarkers(assignMarkerKeys(vehicles ?? [], markers));
+  }
+
   return (
     <>
-      {vehicles?.map((vehicle) => (
-        <map.VehicleMarker
-          key={`${vehicle.lat},${vehicle.lng}`}
-          position={vehicle}
-          heading={vehicle.heading}
-        />
+      {markers.map((marker) => (
+        <map.VehicleMarker key={marker.key} position={marker} heading={marker.heading} />
       ))}
     </>
   );

@@ -1,21 +1,17 @@
-import { MAX_SCHEDULE_AHEAD_MS, MINUTE_MS, SCHEDULE_LEAD_MS } from '@mobility/domain';
 import Clock from 'lucide-react-native/icons/clock';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useServerTime } from '../../state/use-server-time.ts';
+import { useSheet } from '../../navigation/use-sheet.ts';
 import { Card } from '../../ui/card.tsx';
 import { Chip } from '../../ui/chip.tsx';
-import { DateTimeSheet } from '../../ui/date-time-sheet.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Row } from '../../ui/row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SIZES, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/touchable.tsx';
-
-/** Keeps the earliest time valid while the user completes the booking. */
-const BOOKING_MARGIN_MS = 5 * MINUTE_MS;
+import { ScheduleSheet } from '../booking/form/schedule-sheet.tsx';
 
 interface WhereToBarProps {
   isDisabled: boolean;
@@ -25,8 +21,7 @@ interface WhereToBarProps {
 
 export function WhereToBar({ isDisabled, onStart }: WhereToBarProps): ReactElement {
   const { t } = useTranslation();
-  const now = useServerTime(MINUTE_MS);
-  const [isScheduling, setIsScheduling] = useState(false);
+  const scheduleSheet = useSheet();
   return (
     <Card paddingX="sm" paddingY="none">
       <Row>
@@ -42,19 +37,15 @@ export function WhereToBar({ isDisabled, onStart }: WhereToBarProps): ReactEleme
           label={t('calendar.now')}
           aria-label={t('home.scheduleRide')}
           isDisabled={isDisabled}
-          onPress={() => setIsScheduling(true)}
+          onPress={scheduleSheet.open}
         />
       </Row>
-      <DateTimeSheet
-        isOpen={isScheduling}
-        onClose={() => setIsScheduling(false)}
+      <ScheduleSheet
+        isOpen={scheduleSheet.isOpen}
+        onClose={scheduleSheet.close}
         title={t('home.pickupTime')}
         value={null}
-        min={new Date(now.getTime() + SCHEDULE_LEAD_MS + BOOKING_MARGIN_MS)}
-        max={new Date(now.getTime() + MAX_SCHEDULE_AHEAD_MS)}
-        now={now}
-        onChange={(time) => onStart(time.toISOString())}
-        onSelectNow={() => onStart(null)}
+        onChange={onStart}
       />
     </Card>
   );

@@ -1,26 +1,22 @@
 import { arktypeResolver } from '@hookform/resolvers/arktype';
-import {
-  MAX_ENTRANCE_NOTE_LENGTH,
-  MAX_SAVED_PLACE_NAME_LENGTH,
-  savedPlaceSchema,
-  type SavePlaceRequest,
-} from '@mobility/domain';
-import { type ReactElement, useState } from 'react';
+import { savedPlaceSchema, type SavePlaceRequest } from '@mobility/domain';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { useWriteErrorToast } from '../../api/use-error-message.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { Button } from '../../ui/button.tsx';
-import { FormTextField } from '../../ui/form-text-field.tsx';
+import { ConfirmSheet } from '../../ui/confirm-sheet.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SelectField } from '../../ui/select-field.tsx';
-import { Text } from '../../ui/text.tsx';
 import { useToast } from '../../ui/toast.tsx';
+import { useDiscardPrompt } from '../booking/use-discard-prompt.ts';
 import { DeletePlaceButton } from './delete-place-button.tsx';
 import { formatAddress } from './format-address.ts';
 import { useListSavedPlacesQuery, useSavePlaceMutation } from './place-endpoints.ts';
 import { PointPreview } from './point-preview.tsx';
+import { SavedPlaceFields } from './saved-place-fields.tsx';
 
 const formSchema = savedPlaceSchema.narrow(
   ({ kind, name }, context) =>
@@ -41,7 +37,7 @@ export function EditSavedPlaceScreen({
   const [savePlace, { isLoading }] = useSavePlaceMutation();
   const [id] = useState(() => savedPlaceId ?? createUuid());
   const savedPlace = useListSavedPlacesQuery().data?.find((place) => place.id === savedPlaceId);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: arktypeResolver(formSchema),
     defaultValues: {
       kind,
@@ -49,12 +45,19 @@ export function EditSavedPlaceScreen({
       address: { entranceNote: '', ...address },
     },
   });
+  const [isFinished, setIsFinished] = useState(false);
+  const discardPrompt = useDiscardPrompt(formState.isDirty && !isFinished);
+
+  // An effect, so that the discard prompt is disabled before the screen closes.
+  useEffect(() => {
+    if (isFinished) {
+      navigation.goBack();
+    }
+  }, [isFinished, navigation]);
 
   function closeWithToast(message: string): void {
     showToast(message, 'success');
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    setIsFinished(true);
   }
 
   async function submitPlace(values: SavePlaceRequest): Promise<void> {
@@ -97,29 +100,13 @@ export function EditSavedPlaceScreen({
           navigation.push('PlaceSearch', { purpose: { type: 'savedPlace', kind, savedPlaceId } })
         }
       />
-      {kind === 'other' && (
-        <FormTextField
-          control={control}
-          name="name"
-          label={t('places.saved.name')}
-          placeholder={t('places.saved.namePlaceholder')}
-          errorMessage={t('places.saved.nameError')}
-          maxLength={MAX_SAVED_PLACE_NAME_LENGTH}
-        />
-      )}
-      <FormTextField
-        control={control}
-        name="address.entranceNote"
-        label={t('places.saved.entranceNote')}
-        placeholder={t('places.saved.entranceNotePlaceholder')}
-        errorMessage={t('errors.validation_failed')}
-        maxLength={MAX_ENTRANCE_NOTE_LENGTH}
-        multiline
-        hasCounter
+      <SavedPlaceFields kind={kind} control={control} />
+      <ConfirmSheet
+        {...discardPrompt}
+        title={t('places.saved.discardTitle')}
+        confirmLabel={t('places.saved.discard')}
+        isDestructive
       />
-      <Text variant="caption" color="textSecondary">
-        {t('places.saved.entranceNoteHint')}
-      </Text>
     </Screen>
   );
 }

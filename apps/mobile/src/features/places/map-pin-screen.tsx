@@ -1,5 +1,4 @@
 import { CITY_CENTER, type Coordinates } from '@mobility/domain';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +14,7 @@ import { MapTopBar } from '../../ui/map-top-bar.tsx';
 import { selectBookingDraft } from '../booking/booking-draft-slice.ts';
 import { selectStablePosition } from '../location/location-slice.ts';
 import { CityMap } from '../map/city-map.tsx';
+import { MapBackButton } from '../map/map-back-button.tsx';
 import { selectIsMapAvailable } from '../map/map-slice.ts';
 import { MapUnavailable } from '../map/map-unavailable.tsx';
 import { CenterPin } from './center-pin.tsx';
@@ -81,16 +81,7 @@ export function MapPinScreen({ navigation, route }: ScreenProps<'MapPin'>): Reac
           mapPadding={padding}
         />
       )}
-      <MapTopBar
-        leading={
-          <IconButton
-            icon={ArrowLeft}
-            label={t('common.actions.back')}
-            variant="floating"
-            onPress={() => navigation.goBack()}
-          />
-        }
-      />
+      <MapTopBar leading={<MapBackButton />} />
       <MapSheet
         isCollapsible={false}
         onHeightChange={setSheetHeight}

@@ -1,6 +1,5 @@
 import type { Coordinates } from '@mobility/domain';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PlacePurpose } from '../../navigation/routes.ts';
@@ -33,8 +32,8 @@ export function PinConfirmation({ purpose, point, isMoving }: PinConfirmationPro
         <ListSkeleton rowCount={1} />
       ) : (
         <ListRow
-          icon={isInvalid ? TriangleAlert : MapPin}
-          iconTone={isInvalid ? 'warning' : 'accent'}
+          icon={MapPin}
+          iconTone={isInvalid ? 'neutral' : 'accent'}
           title={formatAddress(t, address)}
           titleLineCount={1}
           subtitle={t(isInvalid ? 'places.pin.tooClose' : 'places.pin.hint')}

@@ -48,18 +48,24 @@ export function PlaceResults({ query, onSelect }: PlaceResultsProps): ReactEleme
   }
 
   if (search.isError) {
-    return <QueryErrorState query={search} isCompact />;
+    return (
+      <Column paddingY="xl">
+        <QueryErrorState query={search} isCompact />
+      </Column>
+    );
   }
   if (places.length === 0) {
     return search.isFetching ? (
       <ListSkeleton />
     ) : (
-      <EmptyState
-        isCompact
-        illustration="noResults"
-        title={t('places.search.noResultsTitle')}
-        message={t('places.search.noResultsMessage')}
-      />
+      <Column paddingY="xl">
+        <EmptyState
+          isCompact
+          illustration="noResults"
+          title={t('places.search.noResultsTitle')}
+          message={t('places.search.noResultsMessage')}
+        />
+      </Column>
     );
   }
   return (

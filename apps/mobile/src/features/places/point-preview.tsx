@@ -8,7 +8,7 @@ import { CityMap } from '../map/city-map.tsx';
 import { selectIsMapAvailable } from '../map/map-slice.ts';
 import { StopMarkers } from '../map/stop-markers.tsx';
 
-const PREVIEW_ZOOM = 16;
+const PREVIEW_ZOOM = 15;
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
 export function PointPreview({ point }: { point: Coordinates }): ReactElement | null {

@@ -1,11 +1,11 @@
 import { MAX_SAVED_PLACE_COUNT, type SavedPlace } from '@mobility/domain';
-import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Column } from '../../ui/column.tsx';
 import { Divider } from '../../ui/divider.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { AddPlaceRow } from './add-place-row.tsx';
 import { formatAddress } from './format-address.ts';
@@ -21,7 +21,7 @@ function SavedPlaceRow({ place }: { place: SavedPlace }): ReactElement {
       icon={SAVED_PLACE_ICONS[kind]}
       iconTone="accent"
       title={formatSavedPlaceName(t, place)}
-      subtitle={compact([formatAddress(t, address), address.entranceNote]).join(' · ')}
+      subtitle={formatAddress(t, address)}
       subtitleLineCount={2}
       hasChevron
       onPress={() => navigation.navigate('EditSavedPlace', { kind, savedPlaceId: id, address })}
@@ -49,6 +49,13 @@ export function SavedPlaceList({ places }: { places: SavedPlace[] }): ReactEleme
         ))}
         <AddPlaceRow kind="other" isDisabled={isFull} />
       </Column>
+      {places.length === 0 && (
+        <EmptyState
+          illustration="noTrips"
+          title={t('places.saved.emptyTitle')}
+          message={t('places.saved.emptyMessage')}
+        />
+      )}
     </>
   );
 }

@@ -4,7 +4,7 @@ const en = {
   language: 'Language',
   languageNames: { mn: 'Монгол', en: 'English' },
   signIn: {
-    title: 'Every ride in the city, in one app',
+    title: 'Every ride in the city,\nin one app',
     subtitle: 'Enter your number and we’ll text you a code.',
     phone: 'Phone number',
     phoneError: 'Enter your 8-digit mobile number.',
@@ -32,7 +32,7 @@ const en = {
     nameError: 'Enter your name.',
     consent: 'By continuing, you agree that we use your details as the privacy notice describes.',
   },
-  bonus: { title: 'Bonus received', message: '{{amount}} is in your wallet for your first rides.' },
+  bonus: { title: 'Bonus received', message: '{{amount}} is ready for your first ride.' },
   privacy: {
     title: 'Privacy notice',
     subtitle: 'What we keep, who sees it and how to delete it.',
@@ -63,7 +63,7 @@ const mn: Translation<typeof en> = {
   language: 'Хэл',
   languageNames: { mn: 'Монгол', en: 'English' },
   signIn: {
-    title: 'Хотын бүх унаа нэг аппад',
+    title: 'Хотын бүх унаа\nнэг аппад',
     subtitle: 'Дугаараа оруулбал бид код илгээнэ.',
     phone: 'Утасны дугаар',
     phoneError: '8 оронтой гар утасны дугаараа оруулна уу.',
@@ -91,7 +91,7 @@ const mn: Translation<typeof en> = {
     nameError: 'Нэрээ оруулна уу.',
     consent: 'Үргэлжлүүлснээр та мэдээллээ нууцлалын бодлогын дагуу ашиглуулахыг зөвшөөрнө.',
   },
-  bonus: { title: 'Бонус авлаа', message: 'Таны хэтэвчинд {{amount}} орлоо. Аялалдаа ашиглаарай.' },
+  bonus: { title: 'Бонус авлаа', message: 'Таны хэтэвчинд {{amount}} орлоо.' },
   privacy: {
     title: 'Нууцлалын бодлого',
     subtitle: 'Бид юу хадгалдаг, хэн хардаг, яаж устгах тухай.',

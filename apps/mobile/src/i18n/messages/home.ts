@@ -13,7 +13,7 @@ const en = {
   outsideAreaMessage: 'Taxis and couriers pick up in Ulaanbaatar and at the airport.',
   locationDeniedTitle: 'Location is off',
   locationDeniedMessage: 'We can’t see where you are, so tell us where to pick you up.',
-  offlineMessage: 'You can book again as soon as you’re back online.',
+  offlineMessage: 'You can book once you’re back online.',
   orders: {
     rate: 'Rate your driver',
     driverConfirmed: 'Driver confirmed',

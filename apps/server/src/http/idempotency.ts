@@ -3,6 +3,7 @@ import { IDEMPOTENCY_KEY_HEADER } from '@mobility/domain';
 import { addHours } from 'date-fns';
 import type { Context } from 'koa';
 import { ApiError } from '../api-error.ts';
+import type { Database } from '../database/database.ts';
 import { lockSession } from '../modules/auth/sessions.ts';
 import type { ServerContext } from '../server-context.ts';
 import { runInTransaction, type UnitOfWork } from '../unit-of-work.ts';
@@ -18,9 +19,23 @@ type WriteRequest = Pick<Context, 'get' | 'method' | 'url' | 'request'> & {
 /** Resolves to the response body. Without one, Koa answers 204. */
 type Write = (unit: UnitOfWork) => Promise<object | null> | Promise<void>;
 
+/** Returns `response` without the data that `callerId` may no longer see. */
+type Redaction = (db: Database, callerId: string, response: object) => Promise<object>;
+
 interface ScopedKey {
   callerId: string;
   key: string;
+}
+
+function parseScopedKey(ctx: WriteRequest): ScopedKey | null {
+  const key = ctx.get(IDEMPOTENCY_KEY_HEADER);
+  if (key.length > MAX_KEY_LENGTH) {
+    throw new ApiError(
+      'validation_failed',
+      `${IDEMPOTENCY_KEY_HEADER} must have at most ${MAX_KEY_LENGTH} characters (was ${key.length})`,
+    );
+  }
+  return key === '' ? null : { callerId: ctx.state.userId ?? OPERATOR_CALLER_ID, key };
 }
 
 function hashRequest({ method, url, request }: WriteRequest): string {
@@ -49,23 +64,25 @@ async function claimKey(
   return claimedKey !== undefined;
 }
 
-async function getStoredResponse(
-  { db }: UnitOfWork,
+/** Rejects if the key belongs to a different request. */
+async function findStoredKey(
+  { db, now }: Pick<UnitOfWork, 'db' | 'now'>,
   scopedKey: ScopedKey,
   requestHash: string,
-): Promise<object | null> {
+): Promise<{ response: object | null } | undefined> {
   const storedKey = await db
     .selectFrom('idempotencyKeys')
     .select(['requestHash', 'response'])
     .where((eb) => eb.and(scopedKey))
-    .executeTakeFirstOrThrow();
-  if (storedKey.requestHash !== requestHash) {
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+  if (storedKey && storedKey.requestHash !== requestHash) {
     throw new ApiError(
       'idempotency_key_reused',
       `${IDEMPOTENCY_KEY_HEADER}=${scopedKey.key} was used for a different request`,
     );
   }
-  return storedKey.response;
+  return storedKey;
 }
 
 /** Locks the caller's session first, so that no write commits after their account's deletion. */
@@ -90,23 +107,20 @@ export async function runIdempotentWrite(
   context: ServerContext,
   ctx: WriteRequest,
   write: Write,
+  redactResponse?: Redaction,
 ): Promise<object | null> {
-  const key = ctx.get(IDEMPOTENCY_KEY_HEADER);
-  if (key === '') {
+  const scopedKey = parseScopedKey(ctx);
+  if (!scopedKey) {
     return runInSession(context, ctx, async (unit) => (await write(unit)) ?? null);
   }
-  if (key.length > MAX_KEY_LENGTH) {
-    throw new ApiError(
-      'validation_failed',
-      `${IDEMPOTENCY_KEY_HEADER} must have at most ${MAX_KEY_LENGTH} characters (was ${key.length})`,
-    );
-  }
 
-  const scopedKey = { callerId: ctx.state.userId ?? OPERATOR_CALLER_ID, key };
   const requestHash = hashRequest(ctx);
   return runInSession(context, ctx, async (unit) => {
     if (!(await claimKey(unit, scopedKey, requestHash))) {
-      return getStoredResponse(unit, scopedKey, requestHash);
+      const storedResponse = (await findStoredKey(unit, scopedKey, requestHash))?.response ?? null;
+      return storedResponse && redactResponse
+        ? redactResponse(unit.db, scopedKey.callerId, storedResponse)
+        : storedResponse;
     }
     const response = (await write(unit)) ?? null;
     await unit.db
@@ -116,4 +130,23 @@ export async function runIdempotentWrite(
       .execute();
     return response;
   });
+}
+
+/**
+ * As `runIdempotentWrite`, for a write that needs work outside its transaction, such as a rate limit
+ * or a provider call. A repeated request skips `prepareWrite`, which could fail the second time.
+ */
+export async function runPreparedWrite(
+  context: ServerContext,
+  ctx: WriteRequest,
+  prepareWrite: () => Promise<Write>,
+): Promise<object | null> {
+  const { db, clock } = context;
+  const scopedKey = parseScopedKey(ctx);
+  const storedKey =
+    scopedKey && (await findStoredKey({ db, now: clock.getTime() }, scopedKey, hashRequest(ctx)));
+  if (storedKey) {
+    return storedKey.response;
+  }
+  return runIdempotentWrite(context, ctx, await prepareWrite());
 }

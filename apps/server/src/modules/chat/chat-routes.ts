@@ -1,7 +1,7 @@
 import { sendMessageSchema } from '@mobility/domain';
 import { pageRequestSchema } from '../../database/pagination.ts';
 import type { UserRouter } from '../../http/authentication.ts';
-import { runIdempotentWrite } from '../../http/idempotency.ts';
+import { runIdempotentWrite, runPreparedWrite } from '../../http/idempotency.ts';
 import { parseBody, parseId, parseQuery } from '../../http/validation.ts';
 import { consumeRateLimit, RATE_LIMITS } from '../../rate-limits.ts';
 import type { ServerContext } from '../../server-context.ts';
@@ -17,10 +17,10 @@ export function registerChatRoutes(router: UserRouter, context: ServerContext): 
   router.post('/orders/:id/messages', async (ctx) => {
     const orderId = parseId(ctx);
     const request = parseBody(ctx, sendMessageSchema);
-    await consumeRateLimit(context, RATE_LIMITS.messages, ctx.state.userId);
-    ctx.body = await runIdempotentWrite(context, ctx, (unit) =>
-      sendMessage(unit, ctx.state.userId, orderId, request),
-    );
+    ctx.body = await runPreparedWrite(context, ctx, async () => {
+      await consumeRateLimit(context, RATE_LIMITS.messages, ctx.state.userId);
+      return (unit) => sendMessage(unit, ctx.state.userId, orderId, request);
+    });
   });
 
   router.post('/orders/:id/messages/read', async (ctx) => {

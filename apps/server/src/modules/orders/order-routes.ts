@@ -9,7 +9,7 @@ import {
 import { ApiError } from '../../api-error.ts';
 import { pageRequestSchema } from '../../database/pagination.ts';
 import type { UserRouter } from '../../http/authentication.ts';
-import { runIdempotentWrite } from '../../http/idempotency.ts';
+import { runIdempotentWrite, runPreparedWrite } from '../../http/idempotency.ts';
 import { parseBody, parseId, parseQuery } from '../../http/validation.ts';
 import { consumeRateLimit, RATE_LIMITS } from '../../rate-limits.ts';
 import type { ServerContext } from '../../server-context.ts';
@@ -18,6 +18,7 @@ import { changeDestination, estimateDestinationChange } from './change-destinati
 import { createOrder } from './create-order.ts';
 import { getOrder, listOrders } from './order-queries.ts';
 import { rateOrder } from './rate-order.ts';
+import { redactStoredOrder } from './redact-stored-order.ts';
 import { reportStepConflict } from './report-step-conflict.ts';
 import { transitionOrder } from './transition-order.ts';
 
@@ -44,8 +45,11 @@ export function registerOrderRoutes(router: UserRouter, context: ServerContext):
     const orderId = parseId(ctx);
     const request = parseBody(ctx, transitionSchema);
     try {
-      ctx.body = await runIdempotentWrite(context, ctx, (unit) =>
-        transitionOrder(unit, userId, orderId, request),
+      ctx.body = await runIdempotentWrite(
+        context,
+        ctx,
+        (unit) => transitionOrder(unit, userId, orderId, request),
+        redactStoredOrder,
       );
     } catch (error) {
       if (error instanceof ApiError && error.code === 'order_cancelled') {
@@ -58,16 +62,21 @@ export function registerOrderRoutes(router: UserRouter, context: ServerContext):
   router.post('/orders/:id/destination/estimate', async (ctx) => {
     const orderId = parseId(ctx);
     const { dropoff } = parseBody(ctx, destinationEstimateSchema);
-    await consumeRateLimit(context, RATE_LIMITS.estimates, ctx.state.userId);
-    const estimate = await estimateDestinationChange(context, ctx.state.userId, orderId, dropoff);
-    ctx.body = await runIdempotentWrite(context, ctx, (unit) => saveEstimate(unit, estimate));
+    ctx.body = await runPreparedWrite(context, ctx, async () => {
+      await consumeRateLimit(context, RATE_LIMITS.estimates, ctx.state.userId);
+      const estimate = await estimateDestinationChange(context, ctx.state.userId, orderId, dropoff);
+      return (unit) => saveEstimate(unit, estimate);
+    });
   });
 
   router.put('/orders/:id/destination', async (ctx) => {
     const orderId = parseId(ctx);
     const { estimateId } = parseBody(ctx, changeDestinationSchema);
-    ctx.body = await runIdempotentWrite(context, ctx, (unit) =>
-      changeDestination(unit, ctx.state.userId, orderId, estimateId),
+    ctx.body = await runIdempotentWrite(
+      context,
+      ctx,
+      (unit) => changeDestination(unit, ctx.state.userId, orderId, estimateId),
+      redactStoredOrder,
     );
   });
 

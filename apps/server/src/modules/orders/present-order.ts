@@ -34,7 +34,7 @@ function addBookingDetails<Selection extends ServiceSelection>(
   return { ...selection, details: { ...selection.details, ...bookingDetails } };
 }
 
-function removeEntranceNote(address: Address | null): Address | null {
+export function removeEntranceNote(address: Address | null): Address | null {
   return address && omit(address, ['entranceNote']);
 }
 

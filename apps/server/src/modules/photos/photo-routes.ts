@@ -1,6 +1,6 @@
 import { MAX_PHOTO_BYTES } from '@mobility/domain';
 import type { UserRouter } from '../../http/authentication.ts';
-import { runIdempotentWrite } from '../../http/idempotency.ts';
+import { runPreparedWrite } from '../../http/idempotency.ts';
 import { readRawBody } from '../../http/read-raw-body.ts';
 import { parseId } from '../../http/validation.ts';
 import { consumeRateLimit, RATE_LIMITS } from '../../rate-limits.ts';
@@ -10,11 +10,12 @@ import { getPhoto, savePhoto } from './photo-queries.ts';
 
 export function registerPhotoRoutes(router: UserRouter, context: ServerContext): void {
   router.post('/photos', async (ctx) => {
-    await consumeRateLimit(context, RATE_LIMITS.photos, ctx.state.userId);
-    const jpeg = await encodePhoto(await readRawBody(ctx, MAX_PHOTO_BYTES));
-    ctx.body = await runIdempotentWrite(context, ctx, (unit) =>
-      savePhoto(unit, ctx.state.userId, jpeg),
-    );
+    const upload = await readRawBody(ctx, MAX_PHOTO_BYTES);
+    ctx.body = await runPreparedWrite(context, ctx, async () => {
+      await consumeRateLimit(context, RATE_LIMITS.photos, ctx.state.userId);
+      const jpeg = await encodePhoto(upload);
+      return (unit) => savePhoto(unit, ctx.state.userId, jpeg);
+    });
   });
 
   router.get('/photos/:id', async (ctx) => {

@@ -1,6 +1,6 @@
 import { supportRequestSchema } from '@mobility/domain';
 import type { UserRouter } from '../../http/authentication.ts';
-import { runIdempotentWrite } from '../../http/idempotency.ts';
+import { runPreparedWrite } from '../../http/idempotency.ts';
 import { parseBody, parseId } from '../../http/validation.ts';
 import { consumeRateLimit, RATE_LIMITS } from '../../rate-limits.ts';
 import type { ServerContext } from '../../server-context.ts';
@@ -10,9 +10,9 @@ export function registerSupportRoutes(router: UserRouter, context: ServerContext
   router.post('/orders/:id/support', async (ctx) => {
     const orderId = parseId(ctx);
     const request = parseBody(ctx, supportRequestSchema);
-    await consumeRateLimit(context, RATE_LIMITS.supportRequests, ctx.state.userId);
-    ctx.body = await runIdempotentWrite(context, ctx, (unit) =>
-      createSupportRequest(unit, ctx.state.userId, orderId, request),
-    );
+    ctx.body = await runPreparedWrite(context, ctx, async () => {
+      await consumeRateLimit(context, RATE_LIMITS.supportRequests, ctx.state.userId);
+      return (unit) => createSupportRequest(unit, ctx.state.userId, orderId, request);
+    });
   });
 }

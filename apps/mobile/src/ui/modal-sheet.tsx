@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import { type ReactElement, type ReactNode, use, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -29,6 +30,15 @@ interface ModalSheetProps {
   footer?: ReactNode;
 }
 
+/** The sheet would cover a screen that opens by itself, such as a driver's accepted order. */
+function useCloseOnBlur({ isOpen, onClose }: ModalSheetProps): void {
+  const navigation = use(NavigationContext);
+  useEffect(
+    () => (isOpen ? navigation?.addListener('blur', onClose) : undefined),
+    [isOpen, navigation, onClose],
+  );
+}
+
 export function ModalSheet(props: ModalSheetProps): ReactElement | null {
   // The sheet stays mounted after isOpen turns false, until its closing animation ends.
   const [isMounted, setIsMounted] = useState(props.isOpen);
@@ -36,6 +46,8 @@ export function ModalSheet(props: ModalSheetProps): ReactElement | null {
   if (props.isOpen && !isMounted) {
     setIsMounted(true);
   }
+
+  useCloseOnBlur(props);
 
   if (!isMounted) {
     return null;

@@ -7,7 +7,7 @@ const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57|25P03|55000)/;
 
 /** pg reports socket and pool failures as plain errors, which only their message identifies. */
 const CONNECTION_FAILURE_PATTERN =
-  /ECONNREFUSED|ECONNRESET|EPIPE|Connection terminated|connection error|timeout exceeded when trying to connect/;
+  /ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|Connection terminated|connection error|timeout exceeded when trying to connect/;
 
 /** Returns the name of the unique constraint that `error` reports, if it reports one. */
 export function getViolatedConstraint(error: unknown): string | undefined {

@@ -1,4 +1,3 @@
-import { bodyParser } from '@koa/bodyparser';
 import { SERVER_TIME_HEADER } from '@mobility/domain';
 import Koa, { type Middleware } from 'koa';
 import { ApiError } from '../api-error.ts';
@@ -7,9 +6,7 @@ import type { ServerContext } from '../server-context.ts';
 import { createRouters } from './create-routers.ts';
 import { createErrorHandler } from './error-handler.ts';
 import type { Metrics } from './metrics.ts';
-import { RAW_BODY_PATHS } from './read-raw-body.ts';
-
-const MAX_JSON_BODY_BYTES = 100 * 1024;
+import { parseJsonBody } from './parse-json-body.ts';
 
 function setResponseHeaders({ clock }: ServerContext): Middleware {
   return async (ctx, next) => {
@@ -30,13 +27,6 @@ function rejectWhenOverloaded({ isOverloaded }: ServerContext): Middleware {
   };
 }
 
-function parseJsonBody(): Middleware {
-  const parse = bodyParser({ enableTypes: ['json'], jsonLimit: MAX_JSON_BODY_BYTES });
-  return async (ctx, next) => {
-    await (RAW_BODY_PATHS.has(ctx.path) ? next() : parse(ctx, next));
-  };
-}
-
 export function createApp(
   context: ServerContext,
   positionBuffer: PositionBuffer,
@@ -51,7 +41,7 @@ export function createApp(
   app.use(setResponseHeaders(context));
   app.use(createErrorHandler(context));
   app.use(rejectWhenOverloaded(context));
-  app.use(parseJsonBody());
+  app.use(parseJsonBody);
   for (const middleware of context.middleware ?? []) {
     app.use(middleware);
   }

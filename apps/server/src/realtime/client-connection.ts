@@ -1,11 +1,17 @@
 import { clientMessageSchema, SESSION_ENDED_CLOSE_CODE, type ServerEvent } from '@mobility/domain';
 import type { WebSocket } from 'ws';
 import { ApiError } from '../api-error.ts';
+import { assertJsonDepth } from '../http/assert-json-depth.ts';
 import { parseValue } from '../http/validation.ts';
 import type { Session } from '../modules/auth/sessions.ts';
 import { assertCanReportPositions } from '../modules/positions/driver-positions.ts';
 import type { PositionBuffer } from '../modules/positions/position-buffer.ts';
 import type { ServerContext } from '../server-context.ts';
+
+/** A driver sends about ten, and more while it uploads the fixes of an offline period. */
+const MAX_FRAMES_PER_HEARTBEAT = 1000;
+const MAX_UNSENT_BYTES = 1024 * 1024;
+const POLICY_VIOLATION_CLOSE_CODE = 1008;
 
 function parseFrame(frame: Buffer): unknown {
   try {
@@ -23,6 +29,7 @@ export class ClientConnection {
   readonly #positionBuffer: PositionBuffer;
   #hasAnsweredPing = true;
   #canReportPositions = false;
+  #frameCount = 0;
 
   constructor(
     socket: WebSocket,
@@ -35,7 +42,14 @@ export class ClientConnection {
     this.#context = context;
     this.#positionBuffer = positionBuffer;
 
-    socket.on('message', (frame: Buffer) => void this.#handleFrame(frame));
+    socket.on('message', (frame: Buffer) => {
+      this.#countFrame();
+      // A client that ignores the close frame can keep sending until the handshake times out.
+      if (socket.readyState === socket.OPEN) {
+        void this.#handleFrame(frame);
+      }
+    });
+    socket.on('ping', () => this.#countFrame());
     socket.on('pong', () => {
       this.#hasAnsweredPing = true;
     });
@@ -43,7 +57,12 @@ export class ClientConnection {
     socket.on('error', () => context.logger.debug('A WebSocket client violated the protocol'));
   }
 
+  /** Terminates the socket of a client that does not read its events. It resyncs on reconnection. */
   sendEvent(event: ServerEvent): void {
+    if (this.#socket.bufferedAmount > MAX_UNSENT_BYTES) {
+      this.#socket.terminate();
+      return;
+    }
     this.#socket.send(JSON.stringify(event));
   }
 
@@ -54,6 +73,7 @@ export class ClientConnection {
       return;
     }
     this.#hasAnsweredPing = false;
+    this.#frameCount = 0;
     this.#socket.ping();
     this.sendServerTime();
   }
@@ -66,10 +86,19 @@ export class ClientConnection {
     this.#socket.close(SESSION_ENDED_CLOSE_CODE, 'Session ended');
   }
 
+  #countFrame(): void {
+    this.#frameCount += 1;
+    if (this.#frameCount > MAX_FRAMES_PER_HEARTBEAT) {
+      this.#socket.close(POLICY_VIOLATION_CLOSE_CODE, 'Frame rate limit exceeded');
+    }
+  }
+
   async #handleFrame(frame: Buffer): Promise<void> {
     let requestId: number | undefined;
     try {
-      const message = parseValue(parseFrame(frame), clientMessageSchema);
+      const json = parseFrame(frame);
+      assertJsonDepth(json);
+      const message = parseValue(json, clientMessageSchema);
       requestId = message.requestId;
       if (!this.#canReportPositions) {
         await this.#authorizePositionReports();

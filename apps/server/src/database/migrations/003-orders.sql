@@ -118,7 +118,8 @@ CREATE TABLE trip_fixes (
   order_id uuid NOT NULL,
   recorded_at timestamptz NOT NULL,
   lat double precision NOT NULL,
-  lng double precision NOT NULL,
-  PRIMARY KEY (order_id, recorded_at)
+  lng double precision NOT NULL
 );
+CREATE UNIQUE INDEX trip_fixes_one_per_second
+  ON trip_fixes (order_id, date_trunc('second', recorded_at AT TIME ZONE 'UTC'));
 CREATE INDEX ON trip_fixes USING brin (recorded_at);

@@ -5,12 +5,15 @@ import { type DriverFix, savePositions } from './save-positions.ts';
 
 const FLUSH_INTERVAL_MS = 250;
 const MAX_PENDING_FIX_COUNT = 50_000;
+/** Keeps one driver from filling the buffer of all drivers. */
+const MAX_PENDING_FIXES_PER_DRIVER = 2000;
 
 /** Collects the fixes of all drivers and writes them in batches, one batch at a time. */
 export class PositionBuffer {
   readonly #context: ServerContext;
   readonly #flushTimer: NodeJS.Timeout;
   readonly #pendingFixes: DriverFix[] = [];
+  readonly #pendingCountsByDriverId = new Map<string, number>();
   /** Resolves when every scheduled write has ended, successfully or not. */
   #allWrites: Promise<void> = Promise.resolve();
   /** The scheduled write that will contain `#pendingFixes`. */
@@ -28,6 +31,12 @@ export class PositionBuffer {
         retryAfterSeconds: 1,
       });
     }
+    const pendingCount = (this.#pendingCountsByDriverId.get(driverId) ?? 0) + fixes.length;
+    if (pendingCount > MAX_PENDING_FIXES_PER_DRIVER) {
+      const message = `driverId=${driverId} exceeds ${MAX_PENDING_FIXES_PER_DRIVER} unwritten fixes`;
+      throw new ApiError('rate_limited', message, { retryAfterSeconds: 1 });
+    }
+    this.#pendingCountsByDriverId.set(driverId, pendingCount);
     for (const fix of fixes) {
       this.#pendingFixes.push({ driverId, fix });
     }
@@ -57,6 +66,7 @@ export class PositionBuffer {
 
   async #writePendingFixes(): Promise<void> {
     this.#nextWrite = undefined;
+    this.#pendingCountsByDriverId.clear();
     if (this.#pendingFixes.length > 0) {
       await savePositions(this.#context, this.#pendingFixes.splice(0));
     }

@@ -1,10 +1,14 @@
 import { isPositionVisible, type LocationFix } from '@mobility/domain';
+import { addHours } from 'date-fns';
 import { sql } from 'kysely';
 import type { OrderRow } from '../../database/tables/order-tables.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { IS_ORDER_ACTIVE } from '../drivers/driver-queries.ts';
 import { CAN_REPORT_POSITIONS, type PositionRow, presentPosition } from './driver-positions.ts';
 import { getGridCell } from './grid-cells.ts';
+
+/** With one stored fix per second, this bounds a trace by the duration of its order. */
+const MAX_TRACE_LEAD_HOURS = 1;
 
 export interface DriverFix {
   driverId: string;
@@ -24,6 +28,7 @@ export async function savePositions(
   { db, clock, eventBus }: ServerContext,
   driverFixes: DriverFix[],
 ): Promise<void> {
+  const traceEnd = addHours(clock.getTime(), MAX_TRACE_LEAD_HOURS);
   const { rows } = await sql<MovedOrderRow>`
     WITH fixes AS (
       SELECT * FROM unnest(
@@ -38,7 +43,8 @@ export async function savePositions(
       INSERT INTO trip_fixes (order_id, recorded_at, lat, lng)
       SELECT orders.id, to_timestamp(epoch_seconds), lat, lng
       FROM fixes JOIN orders USING (driver_id)
-      WHERE ${IS_ORDER_ACTIVE} AND service <> 'rental' AND to_timestamp(epoch_seconds) >= accepted_at
+      WHERE ${IS_ORDER_ACTIVE} AND service <> 'rental'
+        AND to_timestamp(epoch_seconds) BETWEEN accepted_at AND ${traceEnd}
       ORDER BY orders.id, epoch_seconds
       ON CONFLICT DO NOTHING
     ), positions AS (

@@ -5,7 +5,7 @@ import {
   isTooEarlyToStart,
   measureTrip,
 } from '@mobility/domain';
-import { clamp } from 'date-fns';
+import { max, min } from 'date-fns';
 import { ApiError } from '../../api-error.ts';
 import type { OrderRow } from '../../database/tables/order-tables.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
@@ -21,7 +21,8 @@ function getPreviousStepTime(order: OrderRow): Date {
 
 /** Bounds the time that the device reports to the period between the previous step and `now`. */
 export function resolveStepTime(order: OrderRow, now: Date, occurredAt: string | undefined): Date {
-  return clamp(occurredAt ?? now, { start: getPreviousStepTime(order), end: now });
+  // The previous step takes precedence, because another instance's clock can be ahead of `now`.
+  return max([getPreviousStepTime(order), min([occurredAt ?? now, now])]);
 }
 
 export async function recordArrival(

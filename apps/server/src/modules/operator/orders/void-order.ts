@@ -85,6 +85,8 @@ export async function voidOrder(
     };
   }
   if (isOpenState(order.state)) {
+    // A booking holds the customer while a unique index waits for this order's update.
+    await lockUser(unit.db, order.customerId);
     await cancelOrder(unit, order, 'operator', 0);
   }
 

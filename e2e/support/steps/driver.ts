@@ -16,13 +16,18 @@ export async function freezeDeviceClock(context: BrowserContext, server: TestSer
   await context.clock.setFixedTime(server.clock.getTime());
 }
 
+/** Suspends the connection, because a response between the two changes would skew the app's time. */
 export async function advanceClocks(
   page: Page,
   server: TestServer,
   duration: Parameters<TestServer['advanceTime']>[0],
 ) {
+  const { isOnline } = await getDeviceState(page);
+  await setDeviceState(page, { isOnline: false });
+  await Promise.allSettled((await page.requests()).map((request) => request.response()));
   await server.advanceTime(duration);
   await freezeDeviceClock(page.context(), server);
+  await setDeviceState(page, { isOnline });
 }
 
 /** Moves the device `meters` in a straight line towards `destination`, with one fix a minute. */

@@ -3,8 +3,8 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
+import { selectActiveLocalOrder } from '../features/driver/outbox/driver-orders.ts';
 import { selectIsOnline } from '../state/connection-slice.ts';
-import { selectActiveDriverOrder } from '../state/orders-slice.ts';
 import { Column } from '../ui/column.tsx';
 import { OfflineBar } from '../ui/offline-bar.tsx';
 import { useTheme } from '../ui/theme.tsx';
@@ -18,7 +18,7 @@ export function ConnectionLayout({ children }: { children: ReactNode }): ReactEl
   const { t } = useTranslation();
   const { colorScheme } = useTheme();
   const isOnline = useSelector(selectIsOnline);
-  const isDriving = useSelector(selectActiveDriverOrder) !== undefined;
+  const isDriving = useSelector(selectActiveLocalOrder) !== undefined;
   const insets = useSafeAreaInsets();
   // The bar covers the status bar area, in the inverse colors.
   const screenInsets = useMemo(

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { Text } from './text.tsx';
 import type { ColorToken, TextVariant } from './tokens.ts';
 
+const MAX_DISPLAY_LARGE_LENGTH = '99,999₮'.length;
 const MAX_DISPLAY_LENGTH = '9,999,999₮'.length;
 const MAX_DISPLAY_SMALL_LENGTH = '10,000–99,999₮'.length;
 
-type AmountSize = 'large' | 'medium';
+type AmountSize = 'extraLarge' | 'large' | 'medium';
 
 interface DisplayAmountProps {
   children: string;
@@ -15,7 +16,10 @@ interface DisplayAmountProps {
 }
 
 function selectVariant(size: AmountSize, textLength: number): TextVariant {
-  if (size === 'large' && textLength <= MAX_DISPLAY_LENGTH) {
+  if (size === 'extraLarge' && textLength <= MAX_DISPLAY_LARGE_LENGTH) {
+    return 'displayLarge';
+  }
+  if (size !== 'medium' && textLength <= MAX_DISPLAY_LENGTH) {
     return 'display';
   }
   return textLength <= MAX_DISPLAY_SMALL_LENGTH ? 'displaySmall' : 'heading';

@@ -97,6 +97,7 @@ export const SHADOWS = {
 export const MAX_FONT_SCALE = 1.3;
 
 export const TYPOGRAPHY = {
+  displayLarge: { fontFamily: FONT_FAMILIES.bold, fontSize: 64, lineHeight: 76, letterSpacing: -2 },
   display: { fontFamily: FONT_FAMILIES.bold, fontSize: 44, lineHeight: 54, letterSpacing: -1.2 },
   displaySmall: { fontFamily: FONT_FAMILIES.bold, fontSize: 32, lineHeight: 40, letterSpacing: -1 },
   title: { fontFamily: FONT_FAMILIES.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },

@@ -6,6 +6,7 @@ import { match } from 'ts-pattern';
 import { useAdapters } from '../../../adapters/adapters.ts';
 import { useWriteErrorToast } from '../../../api/use-error-message.ts';
 import { selectIsOnline } from '../../../state/connection-slice.ts';
+import { selectActiveDriverOrder } from '../../../state/orders-slice.ts';
 import { Card } from '../../../ui/card.tsx';
 import { SwitchRow } from '../../../ui/switch-row.tsx';
 import { selectLocationPermission } from '../../location/location-slice.ts';
@@ -18,17 +19,12 @@ const APPEARANCES = {
   offline: { tone: 'neutral', title: 'offline', hint: 'offlineHint' },
 } as const;
 
-export function AvailabilityCard({
-  driver,
-  hasOrder,
-}: {
-  driver: Driver;
-  hasOrder: boolean;
-}): ReactElement {
+export function AvailabilityCard({ driver }: { driver: Driver }): ReactElement {
   const { t } = useTranslation();
   const { feedback } = useAdapters();
   const showWriteError = useWriteErrorToast();
   const [setAvailability, request] = useSetAvailabilityMutation();
+  const hasOrder = useSelector(selectActiveDriverOrder) !== undefined;
   const isConnected = useSelector(selectIsOnline);
   const isLocationDenied = useSelector(selectLocationPermission) === 'denied';
   const canReceiveOffers = isConnected && !isLocationDenied;

@@ -23,6 +23,7 @@ import { OwnVehicleMarker } from '../own-vehicle-marker.tsx';
 import { AvailabilityCard } from './availability-card.tsx';
 import { CurrentOrderCard } from './current-order-card.tsx';
 import { TodaySummarySkeleton } from './today-summary.tsx';
+import { VehicleHalo } from './vehicle-halo.tsx';
 import { WorkSummary } from './work-summary.tsx';
 
 function HomeLayout({
@@ -44,6 +45,7 @@ function HomeLayout({
         isTrafficVisible={isTrafficVisible}
         onMoveStart={stopFollowing}
       >
+        <VehicleHalo />
         <OwnVehicleMarker />
       </ScreenMap>
       <MapTopBar leading={<MenuButton />} trailing={<TrafficToggle />} />
@@ -84,7 +86,7 @@ export function DriverHomeScreen(): ReactElement {
       header={
         <>
           {orderCard}
-          <AvailabilityCard driver={driver} hasOrder={order !== undefined} />
+          <AvailabilityCard driver={driver} />
         </>
       }
     >

@@ -1,6 +1,5 @@
-import { formatMoney, getCityDate, MINUTE_MS } from '@mobility/domain';
+import { getCityDate, MINUTE_MS } from '@mobility/domain';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../navigation/routes.ts';
@@ -9,6 +8,8 @@ import { Banner } from '../../../ui/banner.tsx';
 import { Column } from '../../../ui/column.tsx';
 import { Divider } from '../../../ui/divider.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
+import { ListSkeleton } from '../../../ui/list-skeleton.tsx';
+import { LedgerBalanceRow } from '../../driver-account/earnings/ledger-balance-row.tsx';
 import { useGetEarningsQuery, useListJobsInfiniteQuery } from '../driver-endpoints.ts';
 import { TodaySummary, TodaySummarySkeleton } from './today-summary.tsx';
 
@@ -34,22 +35,6 @@ function JobsRow(): ReactElement {
   );
 }
 
-function OwedRow({ owedAmount }: { owedAmount: number | undefined }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const direction = owedAmount !== undefined && owedAmount < 0 ? 'owing' : 'owed';
-  return (
-    <ListRow
-      icon={Wallet}
-      title={t(`driver.home.${direction}`)}
-      subtitle={t(`driver.home.${direction}Hint`)}
-      value={owedAmount === undefined ? undefined : formatMoney(Math.abs(owedAmount))}
-      hasChevron
-      onPress={() => navigation.navigate('DriverLedger')}
-    />
-  );
-}
-
 export function WorkSummary(): ReactElement {
   const { t } = useTranslation();
   const today = getCityDate(useServerTime(MINUTE_MS));
@@ -70,7 +55,8 @@ export function WorkSummary(): ReactElement {
       <Column>
         <Divider marginY="xs" />
         <JobsRow />
-        <OwedRow owedAmount={earnings?.owedAmount} />
+        {earnings && <LedgerBalanceRow owedAmount={earnings.owedAmount} />}
+        {!earnings && isFetching && <ListSkeleton rowCount={1} />}
       </Column>
     </>
   );

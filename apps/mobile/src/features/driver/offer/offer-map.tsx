@@ -1,6 +1,7 @@
 import { getRoutePoints, type Offer } from '@mobility/domain';
 import { compact } from 'es-toolkit';
 import { type ReactElement, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import type { MapCamera } from '../../../adapters/map/map-adapter.ts';
 import { selectStablePosition } from '../../location/location-slice.ts';
@@ -9,6 +10,9 @@ import { ScreenMap } from '../../map/screen-map.tsx';
 import { StopMarkers } from '../../map/stop-markers.tsx';
 import { useGetOrderRoutesQuery } from '../../orders/order-endpoints.ts';
 import { OwnVehicleMarker } from '../own-vehicle-marker.tsx';
+
+const MIN_ROUTE_MAP_HEIGHT = 190;
+const PICKUP_ZOOM = 14;
 
 export function OfferMap({
   offer,
@@ -20,13 +24,17 @@ export function OfferMap({
   const { orderId, pickup, dropoff } = offer;
   const position = useSelector(selectStablePosition);
   const route = useGetOrderRoutesQuery(orderId).currentData?.tripRoute;
+  const canFitRoute = useWindowDimensions().height - sheetHeight >= MIN_ROUTE_MAP_HEIGHT;
   const camera = useMemo<MapCamera>(() => {
+    if (!canFitRoute) {
+      return { type: 'center', center: pickup, zoom: PICKUP_ZOOM };
+    }
     const routePoints = route ? getRoutePoints(route) : [];
     return { type: 'fit', points: compact([position, pickup, dropoff, ...routePoints]) };
-  }, [dropoff, pickup, position, route]);
+  }, [canFitRoute, dropoff, pickup, position, route]);
   return (
     <ScreenMap camera={camera} sheetHeight={sheetHeight} topBarHeight={0}>
-      {route && <RouteLine route={route} />}
+      {route && canFitRoute && <RouteLine route={route} />}
       <OwnVehicleMarker />
       <StopMarkers pickup={pickup} dropoff={dropoff} />
     </ScreenMap>

@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAdapters } from '../../../adapters/adapters.ts';
 import { Button } from '../../../ui/button.tsx';
 import { Column } from '../../../ui/column.tsx';
@@ -31,7 +32,8 @@ function DarkOverlay({ children }: { children: ReactNode }): ReactElement {
           role="dialog"
           aria-label={t('driver.offer.title')}
           flex={1}
-          style={{ backgroundColor: COLORS.dark.mapLand }}
+          tabIndex={-1}
+          style={styles.dialog}
         >
           {children}
         </Column>
@@ -101,3 +103,7 @@ export function OfferOverlay(): ReactElement | null {
     </DarkOverlay>
   );
 }
+
+const styles = StyleSheet.create({
+  dialog: { backgroundColor: COLORS.dark.mapLand, outlineStyle: 'solid', outlineWidth: 0 },
+});

@@ -1,4 +1,5 @@
 import { formatSignedMoney, type Order } from '@mobility/domain';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,7 @@ import { Banner } from '../../../ui/banner.tsx';
 import { Card } from '../../../ui/card.tsx';
 import { Column } from '../../../ui/column.tsx';
 import { Heading } from '../../../ui/heading.tsx';
-import { Illustration } from '../../../ui/illustration.tsx';
+import { IconBadge } from '../../../ui/icon-badge.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { selectConflictOrderId } from '../outbox/outbox-slice.ts';
 import { OrderStopsCard } from './order-stops-card.tsx';
@@ -24,7 +25,7 @@ export function CancelledView({ order }: { order: Order }): ReactElement {
   return (
     <OutcomeScreen orderId={order.id}>
       <Column align="center">
-        <Illustration name="noTrips" width={248} />
+        <IconBadge icon={UserRoundX} tone="danger" size={100} />
       </Column>
       <Heading
         title={t(`driver.cancelled.${order.cancelCause ?? 'operator'}`)}

@@ -17,7 +17,7 @@ import { useLegProgress } from '../../orders/use-leg-progress.ts';
 import { OwnVehicleMarker } from '../own-vehicle-marker.tsx';
 import { getCurrentStop } from './order-steps.ts';
 
-const NEXT_STOP_CARD_HEIGHT = 76;
+const NEXT_STOP_CARD_HEIGHT = 80;
 
 function createCamera(
   position: Coordinates | null,
@@ -42,7 +42,7 @@ export function DriverOrderMap({
   ...mapProps
 }: DriverOrderMapProps): ReactElement {
   const position = useSelector(selectStablePosition);
-  const route = useLegProgress(order, position)?.remainingRoute;
+  const route = useLegProgress(order, position ?? order.pickup)?.remainingRoute;
   const { kind, address } = getCurrentStop(order);
   const legCamera = useMemo(
     () => (isFollowing ? createCamera(position, address, route) : null),

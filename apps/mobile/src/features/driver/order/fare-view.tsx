@@ -46,7 +46,9 @@ export function FareView({ order }: { order: Order }): ReactElement {
           <Text variant="section" color="textSecondary">
             {t('driver.fare.collect')}
           </Text>
-          <DisplayAmount align="center">{cash}</DisplayAmount>
+          <DisplayAmount size="extraLarge" align="center">
+            {cash}
+          </DisplayAmount>
         </Column>
         <Text color="textSecondary" align="center">
           {t(`driver.fare.${caption}`)}

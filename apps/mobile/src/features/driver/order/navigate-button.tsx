@@ -2,10 +2,15 @@ import type { Coordinates } from '@mobility/domain';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useAdapters } from '../../../adapters/adapters.ts';
-import { Chip } from '../../../ui/chip.tsx';
+import { Icon } from '../../../ui/icon.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { useTheme } from '../../../ui/theme.tsx';
 import { useToast } from '../../../ui/toast.tsx';
+import { RADII, SIZES, SPACING } from '../../../ui/tokens.ts';
+import { Touchable } from '../../../ui/touchable.tsx';
 import { NavigationAppSheet } from './navigation-app-sheet.tsx';
 import { selectNavigationAppId } from './navigation-app-slice.ts';
 import { NAVIGATION_APPS, type NavigationAppId } from './navigation-apps.ts';
@@ -13,6 +18,7 @@ import { NAVIGATION_APPS, type NavigationAppId } from './navigation-apps.ts';
 /** Asks for the app on the first press, and again if the chosen app is not installed. */
 export function NavigateButton({ destination }: { destination: Coordinates }): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { linking } = useAdapters();
   const { showToast } = useToast();
   const chosenAppId = useSelector(selectNavigationAppId);
@@ -28,12 +34,15 @@ export function NavigateButton({ destination }: { destination: Coordinates }): R
 
   return (
     <>
-      <Chip
-        label={t('driver.order.navigate')}
-        icon={Navigation}
-        tone="accent"
+      <Touchable
         onPress={() => (chosenAppId ? openApp(chosenAppId) : setIsSheetOpen(true))}
-      />
+        style={[styles.button, { backgroundColor: colors.accentSurface }]}
+      >
+        <Icon icon={Navigation} color="accent" />
+        <Text variant="captionStrong" color="accent">
+          {t('driver.order.navigate')}
+        </Text>
+      </Touchable>
       <NavigationAppSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
@@ -42,3 +51,13 @@ export function NavigateButton({ destination }: { destination: Coordinates }): R
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: SIZES.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.medium,
+  },
+});

@@ -23,7 +23,7 @@ export function NextStopCard({ order }: { order: Order }): ReactElement | null {
   const stopName = isReturn ? t('driver.order.returnPoint') : t(`driver.order.stops.${kind}`);
   return (
     stop && (
-      <Card isFloating paddingY="xs">
+      <Card isFloating paddingX="md" paddingY="xs">
         <ListRow
           leading={<StopSymbol kind={kind} />}
           title={formatAddress(t, stop)}

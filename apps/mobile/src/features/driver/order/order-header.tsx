@@ -1,4 +1,5 @@
 import { ACTIVE_STATES, type Order } from '@mobility/domain';
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../i18n/use-language.ts';
@@ -7,12 +8,14 @@ import { Column } from '../../../ui/column.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { SegmentedProgress } from '../../../ui/segmented-progress.tsx';
 import { ContactButtons } from '../../orders/contact-buttons.tsx';
-import { formatOrderVariant, formatPayment } from '../../orders/order-labels.ts';
+import { formatPayment } from '../../orders/order-labels.ts';
 
 export function OrderHeader({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const customerName = order.customer?.name ?? t('driver.order.customer');
+  // Unlike the other services, a service type has no detail row that names the work.
+  const serviceTypeName = order.service === 'service' && order.details.serviceTypeName[language];
   const stepLabels = [
     t('driver.order.arrived'),
     t(`driver.steps.${order.service}.started`),
@@ -29,7 +32,7 @@ export function OrderHeader({ order }: { order: Order }): ReactElement {
         leading={<Avatar name={customerName} size={40} />}
         title={customerName}
         titleLineCount={1}
-        subtitle={`${formatOrderVariant(t, language, order)} · ${formatPayment(t, order.payment)}`}
+        subtitle={compact([serviceTypeName, formatPayment(t, order.payment)]).join(' · ')}
         trailing={<ContactButtons order={order} />}
       />
     </Column>

@@ -1,5 +1,6 @@
 import { getNextState, isActiveState, isOpenState, type Order } from '@mobility/domain';
 import { createSelector } from '@reduxjs/toolkit';
+import { sortBy } from 'es-toolkit';
 import type { AppState, AppThunk } from '../../../api/app-thunk.ts';
 import { orderRemoved, selectOrder, selectOrders } from '../../../state/orders-slice.ts';
 import { selectUserId } from '../../../state/session-slice.ts';
@@ -26,11 +27,11 @@ function applyStep(
   return state ? { ...order, state, ...changesByAction[action] } : order;
 }
 
-/** The driver's orders as they will be after the undelivered steps, oldest first. */
+/** The driver's orders as they will be after the undelivered steps, in the order of acceptance. */
 const selectLocalOrders = createSelector(
   [selectOrders, selectUserId, selectQueuedSteps, selectProvisionalFares],
   (orders, userId, steps, provisionalFares) =>
-    orders
+    sortBy(orders, ['acceptedAt'])
       .filter((order) => order.driverId === userId)
       .map((serverOrder) =>
         steps
@@ -56,7 +57,7 @@ function selectIsDismissed(state: AppState, order: Order): boolean {
   return entry?.isDismissed === true && entry.fare.cashToCollect === order.cashToCollect;
 }
 
-/** The oldest order that is active or whose outcome the driver has not dismissed. */
+/** The first order that is active or whose outcome the driver has not dismissed. */
 export function selectCurrentOrder(state: AppState): Order | undefined {
   return selectLocalOrders(state).find((order) => !selectIsDismissed(state, order));
 }

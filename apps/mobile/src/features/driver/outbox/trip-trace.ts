@@ -46,6 +46,10 @@ export class TripTrace {
   /** Replaces the trace of any other order. Applies at once, and resolves when the fix is stored. */
   appendFix(orderId: string, fix: LocationFix): Promise<void> {
     const trace = this.#trace?.orderId === orderId ? this.#trace : this.#startTrace(orderId);
+    // The server keeps the first fix of an instant, and both must measure the same trace.
+    if (fix.recordedAt === trace.fixes.at(-1)?.recordedAt) {
+      return this.#pendingWrites;
+    }
     const fixIndex = trace.fixes.length;
     trace.fixes.push(fix);
     return this.#queueWrite((storage) => writeChunk(storage, trace, fixIndex));

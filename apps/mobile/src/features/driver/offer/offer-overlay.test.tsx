@@ -1,0 +1,139 @@
+import type { Offer } from '@mobility/domain';
+import { buildDriver, buildOffer } from '@mobility/domain/test';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createErrorResponse, type FakeApi } from '../../../../test/fake-api.ts';
+import { advanceTime } from '../../../../test/render-app.tsx';
+import {
+  listSentActions,
+  pressButton,
+  renderDriverApp,
+  setDeviceState,
+  TRANSITION_ROUTE,
+} from '../test/render-driver-app.ts';
+
+const SECOND_OFFER = { orderId: 'order-2', estimateMin: 5000, estimateMax: 6000 };
+
+async function sendOffer(api: FakeApi, overrides?: Partial<Offer>) {
+  await act(() => api.sendEvent({ type: 'offer', offer: buildOffer(overrides) }));
+}
+
+async function renderOffer(options?: Parameters<typeof renderDriverApp>[0]) {
+  const app = await renderDriverApp(options);
+  await sendOffer(app.api);
+  return app;
+}
+
+describe('availability', () => {
+  it('goes online with the switch', async () => {
+    const { api } = await renderDriverApp({ driver: { online: false } });
+    api.responses['PUT /driver/availability'] = buildDriver({ online: true });
+    api.responses['GET /driver'] = buildDriver({ online: true });
+
+    await fireEvent.press(screen.getByRole('switch', { name: 'Online' }));
+    await advanceTime(1000);
+
+    expect(screen.getByText('Waiting for offers')).toBeOnTheScreen();
+  });
+
+  it('stays offline when the server rejects the change', async () => {
+    await renderDriverApp({
+      driver: { online: false },
+      responses: { 'PUT /driver/availability': createErrorResponse('driver_not_approved') },
+    });
+
+    await fireEvent.press(screen.getByRole('switch', { name: 'Online' }));
+    await advanceTime(1000);
+
+    expect(screen.getByRole('switch', { name: 'Online' })).not.toBeChecked();
+  });
+
+  it('cannot go online without the location permission', async () => {
+    await renderDriverApp({ driver: { online: false }, device: { locationPermission: 'denied' } });
+
+    expect(screen.getByRole('switch', { name: 'Online' })).toBeDisabled();
+  });
+});
+
+describe('OfferOverlay', () => {
+  it('plays the alert while an offer is pending', async () => {
+    const { device } = await renderOffer();
+
+    expect(device.state.isOfferAlertPlaying).toBe(true);
+  });
+
+  it('counts down in server time', async () => {
+    await renderOffer({ serverTime: '2027-01-11T04:00:04.000Z' });
+
+    expect(screen.getByRole('timer')).toHaveTextContent('11');
+  });
+
+  it('closes and stops the alert when the offer expires', async () => {
+    const { device } = await renderOffer();
+
+    await advanceTime(16_000);
+
+    expect(screen.queryByRole('button', { name: 'Accept' })).not.toBeOnTheScreen();
+    expect(device.state.isOfferAlertPlaying).toBe(false);
+  });
+
+  it.each(['driver', 'customer'] as const)(
+    'opens the accepted order from %s mode',
+    async (mode) => {
+      await renderOffer({ mode });
+
+      await pressButton('Accept');
+
+      expect(await screen.findByRole('button', { name: 'I’ve arrived' })).toBeOnTheScreen();
+    },
+  );
+
+  it('does not queue an acceptance without a connection', async () => {
+    const { api, device } = await renderOffer();
+    await setDeviceState(device, { isOnline: false });
+
+    await pressButton('No connection');
+    await setDeviceState(device, { isOnline: true });
+    await advanceTime(10_000);
+
+    expect(listSentActions(api)).toEqual([]);
+  });
+
+  it('closes an offer that the server no longer holds', async () => {
+    await renderOffer({
+      responses: { [TRANSITION_ROUTE]: createErrorResponse('offer_unavailable') },
+    });
+
+    await pressButton('Accept');
+
+    expect(await screen.findByText('This offer is no longer available.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Accept' })).not.toBeOnTheScreen();
+  });
+
+  it('says that another driver took the offer', async () => {
+    const { api } = await renderOffer();
+
+    await act(() =>
+      api.sendEvent({ type: 'offerWithdrawn', orderId: buildOffer().orderId, reason: 'taken' }),
+    );
+
+    expect(screen.getByText('Offer taken')).toBeOnTheScreen();
+  });
+
+  it('keeps the displayed offer when a second one arrives', async () => {
+    const { api } = await renderOffer();
+
+    await sendOffer(api, SECOND_OFFER);
+
+    expect(screen.getByRole('radio', { name: '10,100–12,400₮' })).toBeChecked();
+  });
+
+  it('displays the next offer after a decline', async () => {
+    const { api } = await renderOffer();
+    await sendOffer(api, SECOND_OFFER);
+
+    await pressButton('Decline');
+
+    expect(screen.getByText('5,000–6,000₮')).toBeOnTheScreen();
+    expect(listSentActions(api)).toEqual(['decline']);
+  });
+});

@@ -18,7 +18,7 @@ export type CatalogRowCounts = Record<(typeof CATALOG_TABLES)[number], number>;
 /** Fills an empty catalog from the data directory. `db` must be a transaction. */
 export async function importStarterData(db: Database): Promise<CatalogRowCounts> {
   const zones = parseZones(await readFile(new URL('zones.geojson', DATA_DIRECTORY)));
-  const places = parsePlaces(await readFile(new URL('places.csv', DATA_DIRECTORY)));
+  const places = await parsePlaces(await readFile(new URL('places.csv', DATA_DIRECTORY)));
 
   await db.insertInto('serviceTypes').values(serviceTypes).execute();
   await db

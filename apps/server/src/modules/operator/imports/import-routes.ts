@@ -21,7 +21,7 @@ export function registerImportRoutes(router: Router, context: ServerContext): vo
   });
 
   router.put('/places', async (ctx) => {
-    const places = parsePlaces(await readRawBody(ctx, MAX_IMPORT_BYTES));
+    const places = await parsePlaces(await readRawBody(ctx, MAX_IMPORT_BYTES));
     ctx.body = await runIdempotentWrite(context, ctx, (unit) => importPlaces(unit, places));
   });
 

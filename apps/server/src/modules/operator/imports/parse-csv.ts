@@ -1,7 +1,11 @@
-import { CsvError, parse } from 'csv-parse/sync';
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
+import { CsvError, parse } from 'csv-parse';
 import { snakeCase, zipObject } from 'es-toolkit';
 import { ApiError } from '../../../api-error.ts';
 import { decodeUtf8 } from './decode-utf8.ts';
+
+const CHUNK_BYTES = 32 * 1024;
 
 export interface CsvRow {
   /** As a spreadsheet numbers it: from 1, including the header and empty rows. */
@@ -15,15 +19,25 @@ interface CsvRecord {
   fields: string[];
 }
 
-function parseRecords(text: string): CsvRecord[] {
+/** Lets other requests run between chunks. */
+async function* splitIntoChunks(bytes: Buffer): AsyncGenerator<Buffer> {
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+    await setImmediate();
+    yield bytes.subarray(offset, offset + CHUNK_BYTES);
+  }
+}
+
+async function parseRecords(text: string): Promise<CsvRecord[]> {
   try {
-    const records = parse(text, {
+    const parser = parse({
       // The header decides, because rows with decimal commas contain two candidates.
       delimiter: /[,;\t]/.exec(text)?.[0],
       recordDelimiter: ['\r\n', '\n', '\r'],
       relaxColumnCount: true,
       trim: true,
     });
+    const chunks = Readable.from(splitIntoChunks(Buffer.from(text)));
+    const records = (await chunks.pipe(parser).toArray()) as string[][];
     return records
       .map((fields, index) => ({ rowNumber: index + 1, fields }))
       .filter(({ fields }) => fields.some((field) => field !== ''));
@@ -60,8 +74,8 @@ function assertFieldCount({ rowNumber, fields }: CsvRecord, columnCount: number)
 }
 
 /** Returns the non-empty rows below the header. */
-export function parseCsv(file: Uint8Array, requiredColumns: string[]): CsvRow[] {
-  const [header, ...records] = parseRecords(decodeUtf8(file));
+export async function parseCsv(file: Uint8Array, requiredColumns: string[]): Promise<CsvRow[]> {
+  const [header, ...records] = await parseRecords(decodeUtf8(file));
   if (!header) {
     throw new ApiError('validation_failed', 'The file is empty');
   }

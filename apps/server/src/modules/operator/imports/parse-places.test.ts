@@ -36,8 +36,8 @@ describe('parsePlaces', () => {
     ['empty rows', `\n${PLACES_CSV.replace('\n', '\n,,,,,,\n\n')}\n\n`],
     ['padded fields', PLACES_CSV.replaceAll(',', ' , ')],
     ['an unknown column', PLACES_CSV.replace(/$/gm, ',extra')],
-  ])('reads a file with %s', (_name, csv) => {
-    expect(parsePlaces(Buffer.from(csv))).toEqual(EXPECTED_PLACES);
+  ])('reads a file with %s', async (_name, csv) => {
+    expect(await parsePlaces(Buffer.from(csv))).toEqual(EXPECTED_PLACES);
   });
 
   it.each([
@@ -52,25 +52,27 @@ describe('parsePlaces', () => {
     ['a truncated row', '106.895,', '106.8', /^Row 3: expected 7 fields/],
     ['a missing column', ',lng,', ',x,', /^Row 1: .+ columns: lng$/],
     ['an unclosed quote', 'Гандан', '"Гандан', /not valid CSV.+line 3/],
-  ])('rejects %s', (_name, originalText, replacement, expectedMessage) => {
+  ])('rejects %s', async (_name, originalText, replacement, expectedMessage) => {
     const file = Buffer.from(PLACES_CSV.replace(originalText, replacement));
 
-    expect(() => parsePlaces(file)).toThrow(expectedMessage);
+    await expect(parsePlaces(file)).rejects.toThrow(expectedMessage);
   });
 
-  it('counts empty rows in a row number', () => {
+  it('counts empty rows in a row number', async () => {
     const file = Buffer.from(`${PLACES_CSV}\n\n\nunnamed,,,,47.9,106.9,`);
 
-    expect(() => parsePlaces(file)).toThrow(/^Row 6: /);
+    await expect(parsePlaces(file)).rejects.toThrow(/^Row 6: /);
   });
 
-  it('rejects a file that is not UTF-8', () => {
-    expect(() => parsePlaces(Buffer.from(`\uFEFF${PLACES_CSV}`, 'utf16le'))).toThrow('not UTF-8');
+  it('rejects a file that is not UTF-8', async () => {
+    await expect(parsePlaces(Buffer.from(`\uFEFF${PLACES_CSV}`, 'utf16le'))).rejects.toThrow(
+      'not UTF-8',
+    );
   });
 
-  it('rejects a header without rows', () => {
+  it('rejects a header without rows', async () => {
     const file = Buffer.from('id,category,name_mn,name_en,lat,lng,district\n');
 
-    expect(() => parsePlaces(file)).toThrow('must have 1 to 50000 rows');
+    await expect(parsePlaces(file)).rejects.toThrow('must have 1 to 50000 rows');
   });
 });

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { MAX_LABEL_LENGTH } from '@mobility/domain';
 import Joi from 'joi';
 import { ApiError } from '../../../api-error.ts';
@@ -8,6 +9,8 @@ import { validateInput } from '../validate-input.ts';
 import { type CsvRow, parseCsv } from './parse-csv.ts';
 
 const MAX_PLACE_COUNT = 50_000;
+/** Other requests run between batches. */
+const VALIDATION_BATCH_SIZE = 200;
 const COLUMNS = ['id', 'category', 'name_mn', 'name_en', 'lat', 'lng', 'district'];
 
 type PlaceRow = Omit<CatalogPlace, 'nameMn' | 'nameEn'> & { name_mn: string; name_en: string };
@@ -46,8 +49,8 @@ function parsePlace({ rowNumber, values }: CsvRow): CatalogPlace {
 }
 
 /** Parses a CSV file. Throws `validation_failed` with the number of the first invalid row. */
-export function parsePlaces(file: Uint8Array): CatalogPlace[] {
-  const rows = parseCsv(file, COLUMNS);
+export async function parsePlaces(file: Uint8Array): Promise<CatalogPlace[]> {
+  const rows = await parseCsv(file, COLUMNS);
   if (rows.length === 0 || rows.length > MAX_PLACE_COUNT) {
     throw new ApiError(
       'validation_failed',
@@ -56,7 +59,8 @@ export function parsePlaces(file: Uint8Array): CatalogPlace[] {
   }
 
   const rowNumbersById = new Map<string, number>();
-  return rows.map((row) => {
+  const places: CatalogPlace[] = [];
+  for (const row of rows) {
     const place = parsePlace(row);
     const firstRowNumber = rowNumbersById.get(place.id);
     if (firstRowNumber !== undefined) {
@@ -66,6 +70,10 @@ export function parsePlaces(file: Uint8Array): CatalogPlace[] {
       );
     }
     rowNumbersById.set(place.id, row.rowNumber);
-    return place;
-  });
+    places.push(place);
+    if (places.length % VALIDATION_BATCH_SIZE === 0) {
+      await setImmediate();
+    }
+  }
+  return places;
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { Card } from '../../../ui/card.tsx';
 import { Column } from '../../../ui/column.tsx';
 import { FieldError } from '../../../ui/field-error.tsx';
 import { RouteStops } from '../../../ui/route-stops.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { useFormatters } from '../../../i18n/use-formatters.ts';
 import type { Booking } from '../use-booking.ts';
 import type { TripStops } from './use-trip-stops.ts';
 

@@ -90,11 +90,12 @@ test('price notices and unbookable trips', async ({ server, openApp, t }) => {
   await captureScreen(page, 'approximate-no-cars');
   await page.unroute('**/estimate');
 
-  await server.operator.put('/operator/surge', { service: 'taxi', surgeFactor: 1.5 });
-  await server.advanceTime({ minutes: 6 });
   await setDeviceState(page, { isOnline: false });
   await expect(getBookTaxiButton(page, t)).toBeDisabled();
   await captureScreen(page, 'offline');
+
+  await server.operator.put('/operator/surge', { service: 'taxi', surgeFactor: 1.5 });
+  await server.advanceTime({ minutes: 6 });
   await setDeviceState(page, { isOnline: true });
   await expect(page.getByText(t('booking.priceChanged'))).toBeVisible();
   await captureScreen(page, 'expired-estimate-surge');

@@ -19,6 +19,8 @@ interface MapSheetProps {
   /** The body, which scrolls and collapses. */
   children?: ReactNode;
   footer?: ReactNode;
+  /** Marks the edge under which a long body scrolls. */
+  hasFooterDivider?: boolean;
   /** Map controls that float above the sheet's right corner and move with it. */
   controls?: ReactNode;
   gap?: SpacingToken;
@@ -34,6 +36,7 @@ export function MapSheet({
   header,
   children,
   footer,
+  hasFooterDivider = false,
   controls,
   gap = 'md',
   maxHeightFraction = 0.7,
@@ -104,7 +107,17 @@ export function MapSheet({
             {children}
           </ScrollView>
         </Animated.View>
-        {Boolean(footer) && <View style={sheetStyles.footer}>{footer}</View>}
+        {Boolean(footer) && (
+          <View
+            style={[
+              sheetStyles.footer,
+              { borderColor: colors.border },
+              hasFooterDivider && styles.dividedFooter,
+            ]}
+          >
+            {footer}
+          </View>
+        )}
       </Animated.View>
     </View>
   );
@@ -118,6 +131,7 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     pointerEvents: 'box-none',
   },
+  dividedFooter: { borderTopWidth: 1, paddingTop: SPACING.sm },
   handleSpacer: { height: SPACING.xl },
   body: { flexShrink: 1, overflow: 'hidden' },
 });

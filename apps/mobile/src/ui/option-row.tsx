@@ -40,18 +40,20 @@ export function OptionRow({
       {...touchableProps}
     >
       <Illustration name={illustration} width={80} />
-      <Row flex={1} gap="none" justify="space-between" canWrap>
-        <Column style={styles.description}>
-          <Text variant="label">{title}</Text>
-          <Row gap="xs" canWrap>
-            <Text variant="caption" color="textSecondary">
-              {subtitle}
-            </Text>
-            {subtitleAccessory}
-          </Row>
-        </Column>
-        <Text variant="label">{value}</Text>
-      </Row>
+      <Column flex={1}>
+        <Row gap="none" justify="space-between" canWrap>
+          <Text variant="label" style={styles.title}>
+            {title}
+          </Text>
+          <Text variant="label">{value}</Text>
+        </Row>
+        <Row gap="xs" canWrap>
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+          {subtitleAccessory}
+        </Row>
+      </Column>
     </Touchable>
   );
 }
@@ -66,5 +68,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  description: { flexGrow: 1, flexBasis: 96, marginRight: SPACING.xs },
+  title: { flexGrow: 1, flexBasis: 88, marginRight: SPACING.xs },
 });

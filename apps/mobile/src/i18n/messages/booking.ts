@@ -129,9 +129,9 @@ const mn: Translation<typeof en> = {
   },
   traffic: {
     chips: { low: 'Зам чөлөөтэй', medium: 'Ачаалалтай', high: 'Түгжрэлтэй' },
-    title: 'Түгжрэлийн төлөв',
-    subtitle: '{{weekday}} гарагт энэ замд ихэвчлэн зарцуулдаг минут',
-    saveTime: '{{time}} цагт гарвал {{duration}} хэмнэнэ',
+    title: 'Замын төлөв',
+    subtitle: '{{weekday}} гарагийн дундаж, минутаар',
+    saveTime: '{{time}} цагт {{duration}} хэмнэнэ',
     loseTime: '{{time}} цагт {{duration}} илүү явна',
     sameTime: '{{time}} цагт ялгаа бага',
     goodTime: 'Одоо явахад тохиромжтой',

@@ -1,6 +1,7 @@
 import { formatMoney, type PaymentMethod } from '@mobility/domain';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSheet } from '../../../navigation/use-sheet.ts';
 import { InlineButton } from '../../../ui/inline-button.tsx';
 import { ModalSheet } from '../../../ui/modal-sheet.tsx';
 import { formatPayment } from '../../orders/order-labels.ts';
@@ -15,12 +16,12 @@ interface PaymentPickerProps {
 export function PaymentPicker({ value, onChange }: PaymentPickerProps): ReactElement {
   const { t } = useTranslation();
   const { data: wallet } = useGetWalletQuery();
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useSheet();
   const label = formatPayment(t, value);
 
   function selectPayment(payment: PaymentMethod): void {
     onChange(payment);
-    setIsOpen(false);
+    sheet.close();
   }
 
   return (
@@ -30,11 +31,11 @@ export function PaymentPicker({ value, onChange }: PaymentPickerProps): ReactEle
         iconColor={value === 'bonus' ? 'accent' : 'textPrimary'}
         label={label}
         aria-label={`${t('booking.payment')}, ${label}`}
-        onPress={() => setIsOpen(true)}
+        onPress={sheet.open}
       />
       <ModalSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
         title={t('wallet.paymentMethod')}
         subtitle={wallet && t('booking.bonusBalance', { amount: formatMoney(wallet.bonusBalance) })}
       >

@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@mobility/domain';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
+import { useSheet } from '../../../navigation/use-sheet.ts';
 import { useServerTime } from '../../../state/use-server-time.ts';
 import { SelectField } from '../../../ui/select-field.tsx';
 import { ScheduleSheet } from './schedule-sheet.tsx';
@@ -25,18 +26,18 @@ export function ScheduleField({
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const now = useServerTime(MINUTE_MS);
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useSheet();
   return (
     <>
       <SelectField
         {...fieldProps}
         label={label}
         value={value ? formatDateTime(value, now) : t('calendar.now')}
-        onPress={() => setIsOpen(true)}
+        onPress={sheet.open}
       />
       <ScheduleSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
         title={label}
         value={value}
         onChange={onChange}

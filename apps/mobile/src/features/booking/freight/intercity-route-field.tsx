@@ -1,7 +1,8 @@
 import type { City } from '@mobility/domain';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../i18n/use-language.ts';
+import { useSheet } from '../../../navigation/use-sheet.ts';
 import { ModalSheet } from '../../../ui/modal-sheet.tsx';
 import { RouteField } from '../form/route-field.tsx';
 import type { TripStop } from '../form/use-trip-stops.ts';
@@ -25,26 +26,26 @@ export function IntercityRouteField({
 }: IntercityRouteFieldProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useSheet();
   const title = city?.name[language] ?? t('services.freight.chooseCity');
   const dropoff: TripStop = {
     title,
     isPlaceholder: city === undefined,
     'aria-label': `${t('common.dropoff')}, ${title}`,
-    onPress: () => setIsOpen(true),
+    onPress: sheet.open,
   };
 
   function selectCity(cityId: string): void {
     onCityChange(cityId);
-    setIsOpen(false);
+    sheet.close();
   }
 
   return (
     <>
       <RouteField booking={booking} pickup={pickup} dropoff={dropoff} />
       <ModalSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
         title={t('services.freight.chooseCity')}
       >
         <CityList cities={cities} selectedCityId={city?.id} onSelect={selectCity} />

@@ -1,8 +1,9 @@
 import { MAX_RENTAL_MS } from '@mobility/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
+import { useSheet } from '../../../navigation/use-sheet.ts';
 import { ChipRow } from '../../../ui/chip-row.tsx';
 import { Chip } from '../../../ui/chip.tsx';
 import { Column } from '../../../ui/column.tsx';
@@ -29,7 +30,7 @@ interface RentalPeriodFieldsProps {
 export function RentalPeriodFields({ period, booking }: RentalPeriodFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const [isEndSheetOpen, setIsEndSheetOpen] = useState(false);
+  const endSheet = useSheet();
   const { now, startAt, endAt, errorCode } = period;
   const startError = booking.getFieldError('scheduledAt');
   const endError = errorCode ? t(`errors.${errorCode}`) : booking.getFieldError('details.endAt');
@@ -47,7 +48,7 @@ export function RentalPeriodFields({ period, booking }: RentalPeriodFieldsProps)
         <SelectField
           label={t('services.rental.end')}
           value={formatDateTime(endAt, now)}
-          onPress={() => setIsEndSheetOpen(true)}
+          onPress={endSheet.open}
           isInvalid={endError !== undefined}
           flex={1}
         />
@@ -64,8 +65,8 @@ export function RentalPeriodFields({ period, booking }: RentalPeriodFieldsProps)
         ))}
       </ChipRow>
       <DateTimeSheet
-        isOpen={isEndSheetOpen}
-        onClose={() => setIsEndSheetOpen(false)}
+        isOpen={endSheet.isOpen}
+        onClose={endSheet.close}
         title={t('services.rental.end')}
         value={endAt}
         min={now}

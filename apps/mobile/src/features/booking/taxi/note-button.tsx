@@ -1,7 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSheet } from '../../../navigation/use-sheet.ts';
 import { Button } from '../../../ui/button.tsx';
 import { Chip } from '../../../ui/chip.tsx';
 import { ModalSheet } from '../../../ui/modal-sheet.tsx';
@@ -11,7 +12,7 @@ import type { Booking } from '../use-booking.ts';
 /** Opens a sheet that edits the booking's note directly, so that closing it loses no text. */
 export function NoteButton({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useSheet();
   const hasNote = booking.note.trim() !== '';
   return (
     <>
@@ -19,13 +20,13 @@ export function NoteButton({ booking }: { booking: Booking }): ReactElement {
         icon={hasNote ? Check : MessageSquare}
         tone={hasNote ? 'accent' : 'neutral'}
         label={t('common.note')}
-        onPress={() => setIsOpen(true)}
+        onPress={sheet.open}
       />
       <ModalSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
         title={t('booking.noteForDriver')}
-        footer={<Button label={t('common.actions.done')} onPress={() => setIsOpen(false)} />}
+        footer={<Button label={t('common.actions.done')} onPress={sheet.close} />}
       >
         <NoteField booking={booking} isLabelHidden autoFocus />
       </ModalSheet>

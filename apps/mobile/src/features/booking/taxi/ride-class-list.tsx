@@ -1,4 +1,5 @@
 import { RIDE_CLASSES, type RideClass, type Supply } from '@mobility/domain';
+import { sortBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../../ui/column.tsx';
@@ -10,10 +11,17 @@ import { RideClassRow } from './ride-class-row.tsx';
 interface RideClassListProps {
   booking: Booking;
   supply: Supply | undefined;
+  /** Listed first, so that a preselected class is visible on a small screen. */
+  firstClass: RideClass | null;
   onSelect: (rideClass: RideClass) => void;
 }
 
-export function RideClassList({ booking, supply, onSelect }: RideClassListProps): ReactElement {
+export function RideClassList({
+  booking,
+  supply,
+  firstClass,
+  onSelect,
+}: RideClassListProps): ReactElement {
   const { t } = useTranslation();
   const { liveEstimate } = booking;
   if (liveEstimate.error) {
@@ -22,9 +30,13 @@ export function RideClassList({ booking, supply, onSelect }: RideClassListProps)
   if (!liveEstimate.estimate) {
     return <ListSkeleton rowCount={RIDE_CLASSES.length} leading="vehicle" />;
   }
+
+  const options = sortBy(liveEstimate.estimate.options, [
+    ({ rideClass }) => (rideClass === firstClass ? 0 : 1),
+  ]);
   return (
     <Column role="radiogroup" aria-label={t('common.services.taxi')}>
-      {liveEstimate.estimate.options.map(
+      {options.map(
         ({ rideClass, ...fareRange }) =>
           rideClass && (
             <RideClassRow

@@ -27,18 +27,24 @@ export function RouteSummary({ estimate, onOpenForecast }: RouteSummaryProps): R
     );
   }
 
-  const { durationMin, distanceKm, congestion } = estimate;
+  const { durationMin, distanceKm, congestion, isApproximate } = estimate;
   return (
     <Row justify="space-between" gap="xs" canWrap>
       <Text role="heading" variant="label">
         {formatDuration(durationMin)} · {formatDistance(distanceKm)}
       </Text>
-      {congestion && (
+      {congestion && !isApproximate ? (
         <Chip
           icon={ChartNoAxesColumn}
           tone={CONGESTION_TONES[congestion]}
           label={t(`booking.traffic.chips.${congestion}`)}
           aria-label={`${t('booking.traffic.title')}, ${t(`common.congestion.${congestion}`)}`}
+          onPress={onOpenForecast}
+        />
+      ) : (
+        <Chip
+          icon={ChartNoAxesColumn}
+          label={t('booking.traffic.title')}
           onPress={onOpenForecast}
         />
       )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScreenProps } from '../../../navigation/routes.ts';
+import { useSheet } from '../../../navigation/use-sheet.ts';
 import { Column } from '../../../ui/column.tsx';
 import { MapSheet } from '../../../ui/map-sheet.tsx';
 import { MapTopBar } from '../../../ui/map-top-bar.tsx';
@@ -32,11 +33,10 @@ export function TaxiBookingScreen({ navigation, route }: ScreenProps<'TaxiBookin
   const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { previousOrder, rideClass: proposedClass } = route.params ?? {};
-  const [chosenClass, setChosenClass] = useState(
-    proposedClass ?? previousOrder?.rideClass ?? 'standard',
-  );
+  const initialClass = proposedClass ?? previousOrder?.rideClass ?? null;
+  const [chosenClass, setChosenClass] = useState(initialClass ?? 'standard');
   const [sheetHeight, setSheetHeight] = useState(0);
-  const [isScheduleOpen, setIsScheduleOpen] = useState(false);
+  const scheduleSheet = useSheet();
 
   const trip = useTrip();
   const stops = useTripStops('taxi', trip);
@@ -56,7 +56,7 @@ export function TaxiBookingScreen({ navigation, route }: ScreenProps<'TaxiBookin
   const editHandlers = {
     pickup: stops.pickup.onPress,
     dropoff: stops.dropoff.onPress,
-    scheduledAt: () => setIsScheduleOpen(true),
+    scheduledAt: scheduleSheet.open,
   };
   const timing = {
     departureAt: trip.scheduledAt,
@@ -79,6 +79,7 @@ export function TaxiBookingScreen({ navigation, route }: ScreenProps<'TaxiBookin
       ) : (
         <MapSheet
           gap="none"
+          hasFooterDivider
           maxHeightFraction={1 - (insets.top + MIN_MAP_HEIGHT) / windowHeight}
           onHeightChange={setSheetHeight}
           header={
@@ -101,12 +102,17 @@ export function TaxiBookingScreen({ navigation, route }: ScreenProps<'TaxiBookin
             )
           }
         >
-          <RideClassList booking={booking} supply={supply} onSelect={setChosenClass} />
+          <RideClassList
+            booking={booking}
+            supply={supply}
+            firstClass={initialClass}
+            onSelect={setChosenClass}
+          />
         </MapSheet>
       )}
       <ScheduleSheet
-        isOpen={isScheduleOpen}
-        onClose={() => setIsScheduleOpen(false)}
+        isOpen={scheduleSheet.isOpen}
+        onClose={scheduleSheet.close}
         title={t('booking.pickupTime')}
         value={trip.scheduledAt}
         onChange={trip.setScheduledAt}

@@ -1,9 +1,10 @@
 import { MINUTE_MS, type RideClass } from '@mobility/domain';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Clock from 'lucide-react-native/icons/clock';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
+import { useSheet } from '../../../navigation/use-sheet.ts';
 import { useServerTime } from '../../../state/use-server-time.ts';
 import { Button } from '../../../ui/button.tsx';
 import { Column } from '../../../ui/column.tsx';
@@ -35,13 +36,13 @@ export function TaxiFooter({
   const { t } = useTranslation();
   const { formatDateTime, formatTime } = useFormatters();
   const now = useServerTime(MINUTE_MS);
-  const [isCarSheetOpen, setIsCarSheetOpen] = useState(false);
+  const carSheet = useSheet();
   const bookLabel = t(scheduledAt ? 'booking.taxi.schedule' : 'booking.taxi.book', {
     rideClass: t(`common.rideClasses.${rideClass}`),
   });
   const primaryAction =
     rideClass === 'driverHire'
-      ? { label: t('booking.driverHire.addCar'), onPress: () => setIsCarSheetOpen(true) }
+      ? { label: t('booking.driverHire.addCar'), onPress: carSheet.open }
       : { label: bookLabel, onPress: booking.submit };
 
   return (
@@ -70,8 +71,8 @@ export function TaxiFooter({
         <BookButton booking={booking} flex={1} {...primaryAction} />
       </Row>
       <DriverHireSheet
-        isOpen={isCarSheetOpen}
-        onClose={() => setIsCarSheetOpen(false)}
+        isOpen={carSheet.isOpen}
+        onClose={carSheet.close}
         form={carForm}
         booking={booking}
       />

@@ -1,11 +1,13 @@
 import type { ForecastSlot } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { BarChart } from '../../../ui/bar-chart.tsx';
 import { CONGESTION_COLORS } from '../../map/route-line.tsx';
 
-const MAX_BAR_HEIGHT = 104;
+/** The tallest bar's share of the window height. */
+const MAX_BAR_HEIGHT_FRACTION = 0.12;
 
 interface ForecastChartProps {
   slots: ForecastSlot[];
@@ -16,6 +18,7 @@ interface ForecastChartProps {
 export function ForecastChart({ slots, selectedSlot, onSelect }: ForecastChartProps): ReactElement {
   const { t } = useTranslation();
   const { formatDuration, formatTime } = useFormatters();
+  const { height: windowHeight } = useWindowDimensions();
   const bars = slots.map(({ departureAt, durationMin, congestion }, index) => {
     const label = index === 0 ? t('calendar.now') : formatTime(departureAt);
     return {
@@ -29,7 +32,7 @@ export function ForecastChart({ slots, selectedSlot, onSelect }: ForecastChartPr
   return (
     <BarChart
       bars={bars}
-      maxBarHeight={MAX_BAR_HEIGHT}
+      maxBarHeight={windowHeight * MAX_BAR_HEIGHT_FRACTION}
       selectedIndex={slots.indexOf(selectedSlot)}
       onSelect={(index) => onSelect(slots[index] ?? selectedSlot)}
     />

@@ -20,6 +20,12 @@ import { Row } from '../../ui/row.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { MenuButton } from '../menu/menu-button.tsx';
 
+const STATUS_ILLUSTRATIONS = {
+  pending: 'driverHire',
+  rejected: 'noResults',
+  suspended: 'error',
+} as const;
+
 /** The home screen of a driver who is not approved. Renders nothing for an approved one. */
 export function RegistrationStatus({ driver }: { driver: Driver }): ReactElement | null {
   const { t } = useTranslation();
@@ -57,7 +63,7 @@ export function RegistrationStatus({ driver }: { driver: Driver }): ReactElement
       }
     >
       <Card tone={status === 'pending' ? 'accent' : 'neutral'} align="center" paddingY="xl">
-        <Illustration name={status === 'rejected' ? 'documents' : 'driverHire'} width={232} />
+        <Illustration name={STATUS_ILLUSTRATIONS[status]} width={232} />
       </Card>
       <Heading
         variant="title"

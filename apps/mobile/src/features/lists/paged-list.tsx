@@ -69,6 +69,7 @@ export function PagedList<Item>({
 
   return (
     <LegendList
+      testID="paged-list"
       data={items}
       extraData={renderItem}
       keyExtractor={getKey}

@@ -10,7 +10,7 @@ const en = {
   emptyServiceMessage: 'You have no past orders of this service.',
   emptyServiceAction: 'Show all services',
   voided: 'Voided',
-  withFee: 'fee',
+  withFee: 'with a fee',
   titles: {
     taxi: '{{variant}} taxi',
     delivery: '{{variant}} parcel',
@@ -66,7 +66,7 @@ const mn: Translation<typeof en> = {
   emptyServiceMessage: 'Та энэ үйлчилгээг хараахан аваагүй байна.',
   emptyServiceAction: 'Бүгдийг харах',
   voided: 'Хүчингүй',
-  withFee: 'хураамж',
+  withFee: 'хураамжтай',
   titles: {
     taxi: '{{variant}} такси',
     delivery: '{{variant}} илгээмж',

@@ -46,6 +46,7 @@ export function JobSheet({ job, now, isOpen, onClose }: JobSheetProps): ReactEle
           {formatPayment(t, job.payment)}
         </Text>
       </Card>
+      <RoutePreview pickup={pickup} dropoff={dropoff} />
       <Column>
         <RouteStops
           pickup={{ title: formatAddress(t, pickup) }}
@@ -57,7 +58,6 @@ export function JobSheet({ job, now, isOpen, onClose }: JobSheetProps): ReactEle
         icon={Clock}
         message={t('driverAccount.jobs.hint', { minutes: SCHEDULE_LEAD_MS / MINUTE_MS })}
       />
-      <RoutePreview pickup={pickup} dropoff={dropoff} />
     </ModalSheet>
   );
 }

@@ -20,6 +20,7 @@ export function PersonalFields({ control }: { control: RegistrationControl }): R
         control={control}
         name="licenceNo"
         label={t('driverAccount.registration.licenceNumber')}
+        placeholder={t('driverAccount.registration.licenceNumberPlaceholder')}
         errorMessage={t('driverAccount.registration.licenceNumberError')}
         autoCapitalize="characters"
         autoCorrect={false}

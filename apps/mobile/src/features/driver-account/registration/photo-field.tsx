@@ -9,6 +9,7 @@ import type {
   PhotoSource,
   PhotoSubject,
 } from '../../../adapters/photo-picker/photo-picker-adapter.ts';
+import { toRequestError } from '../../../api/request-error.ts';
 import { useErrorMessage } from '../../../api/use-error-message.ts';
 import { useSheet } from '../../../navigation/use-sheet.ts';
 import { Banner } from '../../../ui/banner.tsx';
@@ -29,7 +30,6 @@ interface PhotoFieldProps {
 /** Picks a photo and uploads it at once. The field's value is the id of the uploaded photo. */
 export function PhotoField({ control, subject }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const sheet = useSheet();
   const { field, fieldState } = useController({ control, name: PHOTO_FIELD_NAMES[subject] });
   const { upload, isCameraDenied, pickPhoto, sendPhoto } = usePhotoUpload(subject, field.onChange);
@@ -57,12 +57,7 @@ export function PhotoField({ control, subject }: PhotoFieldProps): ReactElement 
         <FieldError message={t('driverAccount.photos.stillUploading')} />
       )}
       {upload?.status === 'failed' && (
-        <Banner
-          tone="danger"
-          title={t('driverAccount.photos.uploadFailed')}
-          message={getErrorMessage(upload.error)}
-          action={{ label: t('common.actions.retry'), onPress: () => void sendPhoto(upload.uri) }}
-        />
+        <UploadErrorBanner error={upload.error} onRetry={() => void sendPhoto(upload.uri)} />
       )}
       {isCameraDenied && <CameraDeniedBanner />}
       <ModalSheet
@@ -84,6 +79,28 @@ export function PhotoField({ control, subject }: PhotoFieldProps): ReactElement 
         />
       </ModalSheet>
     </Column>
+  );
+}
+
+function UploadErrorBanner({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const { code } = toRequestError(error);
+  const isPhotoRejected = code === 'invalid_photo' || code === 'payload_too_large';
+
+  return (
+    <Banner
+      tone="danger"
+      title={t('driverAccount.photos.uploadFailed')}
+      message={getErrorMessage(error)}
+      action={isPhotoRejected ? undefined : { label: t('common.actions.retry'), onPress: onRetry }}
+    />
   );
 }
 

@@ -14,6 +14,7 @@ const en = {
     pickup: 'Choose a pickup to see the price',
     dropoff: 'Choose a destination to see the price',
     weight: 'Enter the weight to see the price',
+    serviceArea: 'Choose a pickup inside the service area',
     invalidField: 'Fix the marked field to see the price',
   },
   notices: {
@@ -86,6 +87,7 @@ const mn: Translation<typeof en> = {
     pickup: 'Хаягаа сонгоод үнээ харна уу',
     dropoff: 'Очих газраа сонгоод үнээ харна уу',
     weight: 'Ачааны жингээ оруулаад үнээ харна уу',
+    serviceArea: 'Үйлчилгээний бүс доторх хаяг сонгоно уу',
     invalidField: 'Алдаатай талбарыг засаад үнээ харна уу',
   },
   notices: {

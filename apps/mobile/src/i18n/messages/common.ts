@@ -154,7 +154,7 @@ const mn: Translation<typeof en> = {
   vehicleCategories: {
     car: 'Суудлын машин',
     xl: 'Жийп, минивэн',
-    van: 'Жижиг фургон',
+    van: 'Фургон',
     truck1_5: '1.5 т машин',
     truck5: '5 т машин',
   },

@@ -52,7 +52,7 @@ const en = {
 } as const;
 
 const mn: Translation<typeof en> = {
-  upTo: '{{limit}} хүртэл',
+  upTo: '≤ {{limit}}',
   delivery: {
     parcelSize: 'Илгээмжийн хэмжээ',
     recipientName: 'Хүлээн авагчийн нэр',
@@ -80,7 +80,7 @@ const mn: Translation<typeof en> = {
     noCitiesMessage: 'Аймгийнх нь нэрээр хайгаад үзээрэй.',
     weight: 'Жин',
     weightUnit: 'кг',
-    weightError: '{{maxWeight}} хүртэлх жинг бүхэл тоогоор оруулна уу.',
+    weightError: '1–{{maxWeight}}, бүхэл тоо оруулна уу.',
     loadsTitle: '5 т машинаар {{loadCount}} рейс',
     loadsMessage: 'Нэг рейсээр {{capacity}} ачна. Үнэд бүх рейс багтсан.',
     cargo: 'Юу тээвэрлэх вэ?',

@@ -62,10 +62,11 @@ function PriceStatus({ booking, hint }: PriceStatusProps): ReactElement {
   const { error, isFetching, refetch } = booking.liveEstimate;
 
   if (hint !== undefined || FIELDS_WITH_OWN_ERROR.includes(error?.field ?? '')) {
+    const errorHint = error?.code === 'outside_service_area' ? 'serviceArea' : 'invalidField';
     return (
       <Column paddingY="xs">
         <Text variant="caption" color="textSecondary" align="center">
-          {hint ?? t('booking.hints.invalidField')}
+          {hint ?? t(`booking.hints.${errorHint}`)}
         </Text>
       </Column>
     );

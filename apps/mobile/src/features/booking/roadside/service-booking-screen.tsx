@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScreenProps, useAppNavigation } from '../../../navigation/routes.ts';
 import { Column } from '../../../ui/column.tsx';
-import { Divider } from '../../../ui/divider.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { BookingFormScreen } from '../form/booking-form-screen.tsx';
@@ -56,6 +55,11 @@ function ServiceForm({ catalog, previousOrder }: CatalogFormProps): ReactElement
       submitLabel={t('services.roadside.book')}
       onSubmit={booking.submit}
     >
+      <LocationField
+        label={t('services.roadside.location')}
+        pickup={pickup}
+        error={booking.getFieldError('pickup')}
+      />
       <Column role="radiogroup" aria-label={t('services.roadside.type')}>
         {serviceTypes.map((serviceType) => (
           <ServiceTypeRow
@@ -67,12 +71,6 @@ function ServiceForm({ catalog, previousOrder }: CatalogFormProps): ReactElement
           />
         ))}
       </Column>
-      <Divider />
-      <LocationField
-        label={t('services.roadside.location')}
-        pickup={pickup}
-        error={booking.getFieldError('pickup')}
-      />
       <NoteField booking={booking} placeholder={t('services.roadside.notePlaceholder')} />
     </BookingFormScreen>
   );

@@ -1,0 +1,68 @@
+import {
+  createAcceptedOrder,
+  createCustomer,
+  createDriver,
+  sendMessage,
+} from '@mobility/server/test';
+import { captureScreen } from '../support/capture-screen.ts';
+import { setDeviceState } from '../support/device.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { failRequests, holdRequests } from '../support/intercept-requests.ts';
+import { PORTRAIT } from '../support/portrait.ts';
+import { getButton } from '../support/steps/home.ts';
+import { getHeading, getVisibleText, openOrder, sendChatMessage } from '../support/steps/orders.ts';
+
+test('customer chat', async ({ server, openApp, t }) => {
+  const driver = await createDriver(server, { portrait: PORTRAIT });
+  const { customer, order } = await createAcceptedOrder(server, { driver });
+  const page = await openApp(customer);
+  const restoreMessages = await failRequests(page, /\/messages$/);
+  await openOrder(page);
+  await getButton(page, t('common.actions.message')).click();
+  await expect(getButton(page, t('common.actions.retry'))).toBeVisible();
+  await captureScreen(page, 'error');
+
+  await restoreMessages();
+  const releaseMessages = await holdRequests(page, /\/messages$/);
+  await getButton(page, t('common.actions.retry')).click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'skeleton');
+
+  releaseMessages();
+  await expect(getHeading(page, t('chat.emptyTitle'))).toBeVisible();
+  await captureScreen(page, 'empty');
+
+  await setDeviceState(page, { isOnline: false });
+  await sendMessage(driver, order.id, t('chat.quickReplies.onMyWay'));
+  await sendMessage(
+    customer,
+    order.id,
+    'Их дэлгүүрийн урд хаалга, усан оргилуурын хажууд улаан куртиктэй зогсож байна',
+  );
+  await driver.post(`/orders/${order.id}/messages/read`);
+  await sendMessage(driver, order.id, t('chat.quickReplies.arrived'));
+  await setDeviceState(page, { isOnline: true });
+  await expect(getVisibleText(page, t('chat.quickReplies.arrived'))).toBeVisible();
+  await setDeviceState(page, { isOnline: false });
+  await sendChatMessage(page, t, t('chat.quickReplies.comingOut'));
+  await expect(getButton(page, t('chat.status.failed'))).toBeVisible();
+  await captureScreen(page, 'unsent-message');
+
+  await setDeviceState(page, { isOnline: true });
+  await expect(getVisibleText(page, `· ${t('chat.status.sent')}`)).toBeVisible();
+  await customer.cancelOrder(order.id);
+  await expect(getVisibleText(page, t('chat.closedTitle'))).toBeVisible();
+  await captureScreen(page, 'closed');
+});
+
+test('driver chat', async ({ server, openApp, t }) => {
+  const name = 'Цэрэндоржийн Мөнх-Эрдэнэбаяржавхлан Лхагвасүрэнгийн Отгонбат';
+  const { driver } = await createAcceptedOrder(server, {
+    customer: await createCustomer(server, { name }),
+  });
+  const page = await openApp(driver, { mode: 'driver' });
+  await getButton(page, t('common.actions.message')).click();
+  await getButton(page, t('chat.quickReplies.onMyWay')).click();
+  await expect(getVisibleText(page, `· ${t('chat.status.sent')}`)).toBeVisible();
+  await captureScreen(page, 'driver');
+});

@@ -36,7 +36,7 @@ interface RenderOptions {
   deviceTime?: Date;
 }
 
-function createTestAdapters(device: FakeDevice, api: FakeApi): Adapters {
+export function createTestAdapters(device: FakeDevice, api: FakeApi): Adapters {
   return {
     ...createFakeDeviceAdapters(device),
     serverUrl: 'http://server.test',

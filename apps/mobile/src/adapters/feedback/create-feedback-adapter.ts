@@ -45,7 +45,7 @@ export function createFeedbackAdapter({ reportError }: MonitoringAdapter): Feedb
       try {
         return startOfferAlert();
       } catch (error) {
-        // iOS refuses to activate the audio session during a phone call.
+        // An audio failure must not keep the offer from being displayed.
         reportError(error);
         return () => Vibration.cancel();
       }

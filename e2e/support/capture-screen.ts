@@ -1,8 +1,8 @@
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
+import { expectLabelledControls } from './expect-labelled-controls.ts';
 import { expect, test } from './fixtures.ts';
-
-export const SCREENSHOT_DIRECTORY = join(import.meta.dirname, '../../screenshots');
+import { SCREENSHOT_DIRECTORY } from './screenshot-directory.ts';
 
 /** Writes `screenshots/<configuration>/<area>/<name>.png`. The area is the capture file's name. */
 export async function captureScreen(page: Page, name: string) {
@@ -16,4 +16,5 @@ export async function captureScreen(page: Page, name: string) {
     path: join(SCREENSHOT_DIRECTORY, project.name, area, `${name}.png`),
     animations: 'disabled',
   });
+  await expectLabelledControls(page);
 }

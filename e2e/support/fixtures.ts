@@ -9,6 +9,7 @@ import {
 } from '@mobility/server/test';
 import { test as base, expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { expectLabelledControls } from './expect-labelled-controls.ts';
 import { type LaunchOptions, launchApp } from './launch-app.ts';
 
 /** Friday 8 January 2027, 17:42 in Ulaanbaatar. */
@@ -55,6 +56,7 @@ export const test = base.extend<AppOptions & AppFixtures, { city: City }>({
       return page;
     });
     expect(uncaughtErrors).toEqual([]);
+    await Promise.all(context.pages().map(expectLabelledControls));
   },
 });
 

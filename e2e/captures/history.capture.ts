@@ -9,6 +9,7 @@ import {
   createFreightBooking,
   createLateCancellation,
   createRentalBooking,
+  createStartedOrder,
   DELIVERY_BOOKING,
   DELIVERY_DRIVER,
   DRIVER_HIRE_BOOKING,
@@ -39,9 +40,16 @@ const LONG_ADDRESS = {
 test('history and the receipt of each service', async ({ server, openApp, t }) => {
   test.slow();
   const customer = await createCustomer(server);
-  async function completeOrder(booking: BookingOptions, driverOptions: DriverOptions) {
+  async function completeOrder(
+    booking: BookingOptions,
+    driverOptions: DriverOptions,
+    durationMin?: number,
+  ) {
     const driver = await createDriver(server, driverOptions);
-    await createCompletedOrder(server, { customer, driver, ...booking });
+    const { order } = await createStartedOrder(server, { customer, driver, ...booking });
+    // Without a trace, the receipt shows the planned route.
+    server.clock.advanceTime({ minutes: durationMin ?? order.durationMin });
+    await driver.transitionOrder(order.id, 'complete');
   }
   const freight = createFreightBooking({
     scope: 'intercity',
@@ -55,9 +63,13 @@ test('history and the receipt of each service', async ({ server, openApp, t }) =
     services: ['freight'],
     vehicle: { category: 'truck5' },
   });
-  await completeOrder(createRentalBooking(server, { hours: 27, withDriver: true }), RENTAL_DRIVER);
+  await completeOrder(
+    createRentalBooking(server, { hours: 27, withDriver: true }),
+    RENTAL_DRIVER,
+    29 * 60,
+  );
   await completeOrder(DRIVER_HIRE_BOOKING, DRIVER_HIRE_DRIVER);
-  await completeOrder(JUMP_START_BOOKING, JUMP_START_DRIVER);
+  await completeOrder(JUMP_START_BOOKING, JUMP_START_DRIVER, 12);
   await createLateCancellation(server, { customer });
   await server.advanceTime({ days: 2 });
   await completeOrder(

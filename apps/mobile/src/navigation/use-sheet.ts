@@ -1,5 +1,4 @@
-import { useEffect, useState } from 'react';
-import { useAppNavigation } from './routes.ts';
+import { useState } from 'react';
 
 interface Sheet {
   isOpen: boolean;
@@ -7,12 +6,8 @@ interface Sheet {
   close: () => void;
 }
 
-/** The state of a modal sheet. It closes when its screen loses focus, or it would cover the next. */
+/** Whether a modal sheet is open. */
 export function useSheet(): Sheet {
-  const navigation = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
-
-  useEffect(() => navigation.addListener('blur', () => setIsOpen(false)), [navigation]);
-
   return { isOpen, open: () => setIsOpen(true), close: () => setIsOpen(false) };
 }

@@ -39,7 +39,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
         key={service}
         role="customer"
         service={service}
-        header={<UpcomingOrders orders={upcomingOrders} />}
+        header={upcomingOrders.length > 0 ? <UpcomingOrders orders={upcomingOrders} /> : undefined}
         emptyState={
           upcomingOrders.length === 0 ? (
             <EmptyState illustration="noTrips" title={t('history.emptyTitle')} {...emptyHint} />
@@ -80,11 +80,8 @@ function ServiceFilter({ value, onChange }: ServiceFilterProps): ReactElement {
   );
 }
 
-function UpcomingOrders({ orders }: { orders: Order[] }): ReactElement | null {
+function UpcomingOrders({ orders }: { orders: Order[] }): ReactElement {
   const { t } = useTranslation();
-  if (orders.length === 0) {
-    return null;
-  }
 
   return (
     <Column gap="sm">

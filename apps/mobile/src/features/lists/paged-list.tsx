@@ -59,7 +59,7 @@ export function PagedList<Item>({
 
   function renderFooter(): ReactElement | null {
     if (query.isError) {
-      return <QueryErrorState query={query} isCompact />;
+      return <QueryErrorState query={query} isCompact={header !== undefined || items.length > 0} />;
     }
     if (!pages || query.hasNextPage) {
       return <ListSkeleton rowCount={pages ? 1 : 4} leading={skeletonLeading} />;

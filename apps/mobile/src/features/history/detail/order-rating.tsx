@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useSheet } from '../../../navigation/use-sheet.ts';
 import { Button } from '../../../ui/button.tsx';
 import { Card } from '../../../ui/card.tsx';
+import { Column } from '../../../ui/column.tsx';
+import { Divider } from '../../../ui/divider.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { ModalSheet } from '../../../ui/modal-sheet.tsx';
 import { StarRating } from '../../../ui/star-rating.tsx';
@@ -37,12 +39,13 @@ export function OrderRating({ order }: { order: Order }): ReactElement {
           />
         </Card>
       ) : (
-        <Card gap="xs">
+        <Column gap="xs">
+          <Divider marginY="sm" />
           <Text variant="label" align="center">
             {question}
           </Text>
           <StarRating value={0} onChange={startRating} />
-        </Card>
+        </Column>
       )}
       <ModalSheet
         isOpen={sheet.isOpen}

@@ -4,7 +4,7 @@ import { AppState as NativeAppState } from 'react-native';
 import { useStore } from 'react-redux';
 import { useAdapters } from '../../adapters/adapters.ts';
 import type { AppState } from '../../api/app-thunk.ts';
-import { useAppNavigation } from '../../navigation/routes.ts';
+import { useNavigationContainer } from '../../navigation/use-navigation-container.ts';
 import { serverEventReceived } from '../../state/connection-slice.ts';
 import { useActionListener } from '../../state/use-action-listener.ts';
 import { useToast } from '../../ui/toast.tsx';
@@ -13,7 +13,7 @@ import { findNotificationTarget } from './notification-target.ts';
 /** Displays a notification from the WebSocket as a toast, unless its own screen is in front. */
 export function useInAppNotifications(): void {
   const store = useStore<AppState>();
-  const navigation = useAppNavigation();
+  const navigationContainer = useNavigationContainer();
   const { feedback } = useAdapters();
   const { showToast } = useToast();
 
@@ -22,7 +22,7 @@ export function useInAppNotifications(): void {
       return true;
     }
     const target = findNotificationTarget(store.getState(), data);
-    const route = navigation.getState().routes.at(-1);
+    const route = navigationContainer.getCurrentRoute();
     const isTargetInFront = route?.name === target?.name && isEqual(route?.params, target?.params);
     return target !== null && !isTargetInFront;
   }

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'react-redux';
 import type { AppState } from '../../api/app-thunk.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
+import { useNavigationContainer } from '../../navigation/use-navigation-container.ts';
 import { orderReceived, selectCustomerOrders } from '../../state/orders-slice.ts';
 import { selectUserId } from '../../state/session-slice.ts';
 import { useActionListener } from '../../state/use-action-listener.ts';
@@ -17,9 +18,10 @@ function shouldReopen({ state, service, scheduledAt }: Order): boolean {
 export function useOrderNavigation(): void {
   const store = useStore<AppState>();
   const navigation = useAppNavigation();
+  const navigationContainer = useNavigationContainer();
 
   function openFromHome(order: Order): void {
-    if (navigation.getState().routes.at(-1)?.name === 'Home') {
+    if (navigationContainer.getCurrentRoute()?.name === 'Home') {
       navigation.navigate('Order', { orderId: order.id });
     }
   }

@@ -27,15 +27,16 @@ export type RequestResult = { data: unknown; error?: undefined } | { error: Requ
 
 export class HttpClient {
   readonly #ky: KyInstance;
+  readonly #fetch: typeof fetch;
   readonly #createUuid: () => string;
   /** By path: the latest write whose outcome is unknown. */
   readonly #unresolvedWrites = new Map<string, { request: ApiRequest; idempotencyKey: string }>();
 
   constructor({ serverUrl, network, createUuid }: Adapters) {
+    this.#fetch = network.fetch;
     this.#createUuid = createUuid;
     this.#ky = ky.create({
       prefix: serverUrl,
-      fetch: network.fetch,
       timeout: REQUEST_TIMEOUT_MS,
       retry: {
         limit: RETRY_LIMIT,
@@ -66,12 +67,15 @@ export class HttpClient {
     { path, idempotencyKey, ...options }: ApiRequest,
     { token, onServerTime, onRetry }: RequestContext,
   ): Promise<RequestResult> {
-    function readServerTime({ response }: { response: Response }): void {
+    // An `afterResponse` hook would clone the response, which makes Expo stream it through JavaScript.
+    const fetchWithServerTime: typeof fetch = async (input, init) => {
+      const response = await this.#fetch(input, init);
       const serverTime = response.headers.get(SERVER_TIME_HEADER);
       if (serverTime) {
         onServerTime(serverTime);
       }
-    }
+      return response;
+    };
 
     // ky reads an object that this hook returns as new request options, so it must return nothing.
     function reportRetry({ error }: { error: unknown }): void {
@@ -85,10 +89,8 @@ export class HttpClient {
           Authorization: token ? `Bearer ${token}` : undefined,
           [IDEMPOTENCY_KEY_HEADER]: idempotencyKey,
         },
-        hooks: {
-          afterResponse: [readServerTime],
-          beforeRetry: [reportRetry],
-        },
+        fetch: fetchWithServerTime,
+        hooks: { beforeRetry: [reportRetry] },
       }).text();
       return { data: responseText === '' ? null : JSON.parse(responseText) };
     } catch (error) {

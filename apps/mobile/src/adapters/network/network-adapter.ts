@@ -12,7 +12,7 @@ export interface Socket {
 }
 
 export interface NetworkAdapter {
-  /** Rejects with `TypeError('Network request failed')` on a network failure, which ky retries. */
+  /** Rejects with `TypeError('Network request failed')` on a network failure. */
   fetch: typeof fetch;
   openSocket: (url: string, protocols: string[], listeners: SocketListeners) => Socket;
   /** Calls `listener` with the current state and with each change. */

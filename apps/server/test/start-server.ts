@@ -10,7 +10,7 @@ import { FakeCodeSender, FakeMailSender, FakeNotificationSender } from './fakes/
 /** Friday 8 January 2027, 12:00 in Ulaanbaatar. */
 const FROZEN_TIME = new Date('2027-01-08T04:00:00Z');
 
-const DEFAULT_CONFIG: Omit<ServerConfig, 'databaseUrl'> = {
+export const DEFAULT_CONFIG: Omit<ServerConfig, 'databaseUrl'> = {
   host: '127.0.0.1',
   port: 0,
   publicUrl: null,

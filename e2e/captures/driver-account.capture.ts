@@ -40,6 +40,7 @@ test('registration and its statuses', async ({ server, openApp, t }) => {
   await captureScreen(page, 'uploading');
   releaseUploads();
   await expect(page.getByText(t('driverAccount.photos.uploadFailed'))).toBeVisible();
+  await expect(page.getByText(t('device.retryingWrite'))).toBeHidden();
   await captureScreen(page, 'upload-failed');
   await restoreUploads();
   await getButton(page, t('common.actions.retry')).click();
@@ -165,6 +166,7 @@ test('scheduled jobs and empty lists', async ({ server, openApp, t }) => {
   await page.getByRole('button', { name: '12:30' }).click();
   await pressSheetButton(page, t('driverAccount.jobs.claim.action'));
   await expect(page.getByText(t('errors.claim_overlaps'))).toBeVisible();
+  await expect(page.getByText(t('driverAccount.jobs.claim.done'))).toBeHidden();
   await captureScreen(page, 'job-overlap');
   await pressSheetButton(page, t('common.actions.close'));
   await claimedTab.click();

@@ -30,6 +30,7 @@ test('settings', async ({ server, openApp, t }) => {
   await failRequests(page, '/auth/sign-out');
   await pressSheetButton(page, t('settings.signOut.action'));
   await expect(page.getByText(t('settings.signOut.failed'))).toBeVisible();
+  await expect(page.getByText(t('device.retryingWrite'))).toBeHidden();
   await captureScreen(page, 'sign-out-failed');
   await closeSheet();
 

@@ -36,6 +36,7 @@ export function RegistrationStatus({ driver }: { driver: Driver }): ReactElement
     return null;
   }
 
+  const isPending = status === 'pending';
   const footer = (
     <>
       {status === 'rejected' && (
@@ -62,7 +63,11 @@ export function RegistrationStatus({ driver }: { driver: Driver }): ReactElement
         </Row>
       }
     >
-      <Card tone={status === 'pending' ? 'accent' : 'neutral'} align="center" paddingY="xl">
+      <Card
+        tone={isPending ? 'accent' : 'neutral'}
+        align="center"
+        paddingY={isPending ? 'xl' : 'md'}
+      >
         <Illustration name={STATUS_ILLUSTRATIONS[status]} width={232} />
       </Card>
       <Heading
@@ -70,8 +75,8 @@ export function RegistrationStatus({ driver }: { driver: Driver }): ReactElement
         title={t(`driverAccount.status.${status}.title`)}
         subtitle={t(`driverAccount.status.${status}.message`)}
       />
-      {status === 'pending' && <ReviewSteps driver={driver} />}
-      {status !== 'pending' && Boolean(reason) && (
+      {isPending && <ReviewSteps driver={driver} />}
+      {!isPending && Boolean(reason) && (
         <Banner tone="danger" title={t('driverAccount.status.reason')} message={reason} />
       )}
     </Screen>

@@ -165,10 +165,10 @@ const mn: Translation<typeof en> = {
     manualHint: 'Дуудлагын жолоочоор ажиллахад',
     incomplete: 'Тэмдэглэсэн талбаруудыг бөглөнө үү.',
     submit: 'Шалгуулахаар илгээх',
-    discardTitle: 'Хүсэлтээ илгээлгүй гарах уу?',
+    discardTitle: 'Илгээлгүй гарах уу?',
   },
   photos: {
-    licence: { title: 'Үнэмлэхний зураг', hint: 'Нүүр тал. Зөвхөн ажилтан харна.' },
+    licence: { title: 'Үнэмлэхний зураг', hint: 'Нүүр талыг нь тод аваарай' },
     portrait: { title: 'Цээж зураг', hint: 'Малгай, нарны шилгүй' },
     vehicle: { title: 'Машины зураг', hint: 'Урдаас, дугаар нь харагдахаар' },
     camera: 'Зураг авах',
@@ -195,7 +195,7 @@ const mn: Translation<typeof en> = {
   ledger: {
     title: 'Тооцоо',
     owedToDriver: 'Танд олгох дүн',
-    owedToDriverHint: 'Бонусаар төлсөн хөлс, хураамж',
+    owedToDriverHint: 'Бонус, хураамж',
     owedByDriver: 'Таны тушаах дүн',
     owedByDriverHint: 'Манай оффистой тооцоо хийнэ',
     activity: 'Гүйлгээ',

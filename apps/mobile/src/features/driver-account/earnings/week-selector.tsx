@@ -30,7 +30,7 @@ export function WeekSelector({ weekStart, weekOffset, onChange }: WeekSelectorPr
         label={t('driverAccount.earnings.previousWeek')}
         onPress={() => onChange(weekOffset - 1)}
       />
-      <Text aria-live="polite" variant="label" align="center" flex={1}>
+      <Text aria-live="polite" variant="labelSmall" align="center" flex={1}>
         {isCurrentWeek
           ? t('driverAccount.earnings.thisWeek')
           : `${formatShortDate(weekStart)} – ${formatShortDate(lastDayStart)}`}

@@ -1,4 +1,5 @@
 import type { Order, OrderRole } from '@mobility/domain';
+import { compact } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,14 +12,14 @@ import { Text } from '../../../ui/text.tsx';
 import { getOrderIllustration } from '../../orders/order-labels.ts';
 import { formatOrderTitle } from '../format-order-title.ts';
 
-function listCounterpartFacts(t: TFunction, order: Order, role: OrderRole): string[] {
+function formatCounterpart(t: TFunction, order: Order, role: OrderRole): string | null {
   if (role === 'driver') {
-    return [order.customer?.name ?? t('history.detail.deletedAccount')];
+    return order.customer?.name ?? t('history.detail.deletedAccount');
   }
   if (order.driver) {
-    return [order.driver.name, order.driver.vehicle.plate];
+    return `${order.driver.name} · ${order.driver.vehicle.plate}`;
   }
-  return order.driverId ? [t('history.detail.deletedAccount')] : [];
+  return order.driverId ? t('history.detail.deletedAccount') : null;
 }
 
 export function OrderHeading({ order, role }: { order: Order; role: OrderRole }): ReactElement {
@@ -34,7 +35,7 @@ export function OrderHeading({ order, role }: { order: Order; role: OrderRole })
           {formatOrderTitle(t, language, order)}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {[date, ...listCounterpartFacts(t, order, role)].join(' · ')}
+          {compact([date, formatCounterpart(t, order, role)]).join('\n')}
         </Text>
       </Column>
       <Illustration name={getOrderIllustration(order)} width={88} />

@@ -97,6 +97,7 @@ test('Home with orders', async ({ server, openApp, t }) => {
   const { order } = await createAcceptedOrder(server, { customer, driver });
   await bookOrder(customer, DELIVERY_BOOKING);
   await expect(page.getByTestId('order-card')).toHaveCount(3);
+  await expect(page.getByRole('alert')).toBeHidden();
   await captureScreen(page, 'orders-active');
 
   await driver.transitionOrder(order.id, 'arrive');
@@ -104,6 +105,7 @@ test('Home with orders', async ({ server, openApp, t }) => {
   await server.advanceTime({ minutes: 20 });
   await getButton(page, t('common.actions.retry')).waitFor();
   await driver.transitionOrder(order.id, 'complete');
+  await expect(page.getByText(t('home.orders.rate'))).toBeAttached();
   // An order that ends opens its own screen. After a restart, Home displays a card for it.
   await page.reload();
   await expect(page.getByText(t('home.orders.rate'))).toBeVisible();

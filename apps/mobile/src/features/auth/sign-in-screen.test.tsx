@@ -1,6 +1,7 @@
 import { buildUser } from '@mobility/domain/test';
 import { screen, userEvent } from '@testing-library/react-native';
 import { createErrorResponse, type Responses } from '../../../test/fake-api.ts';
+import { pressButton } from '../../../test/press-button.ts';
 import { advanceTime, renderApp } from '../../../test/render-app.tsx';
 
 const NEW_USER = { name: '', isProfileComplete: false, signupBonusGranted: false, bonusBalance: 0 };
@@ -18,7 +19,7 @@ function renderSignIn(responses: Responses = {}) {
 
 async function submitPhone(phone = '99112233') {
   await userEvent.paste(screen.getByLabelText('Phone number'), phone);
-  await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await pressButton('Send code');
 }
 
 async function submitPhoneAndCode() {
@@ -28,7 +29,7 @@ async function submitPhoneAndCode() {
 
 async function submitName(name: string) {
   await userEvent.paste(screen.getByLabelText('Name'), name);
-  await userEvent.press(screen.getByRole('button', { name: 'Continue' }));
+  await pressButton('Continue');
 }
 
 describe('SignInScreen', () => {
@@ -56,7 +57,7 @@ describe('SignInScreen', () => {
   it('switches the language before the sign-in', async () => {
     await renderSignIn();
 
-    await userEvent.press(screen.getByRole('button', { name: 'Монгол' }));
+    await pressButton('Монгол');
 
     expect(await screen.findByRole('button', { name: 'Код авах' })).toBeOnTheScreen();
   });
@@ -124,7 +125,7 @@ describe('VerifyCodeScreen', () => {
     await screen.findByText('Enter the code');
     await advanceTime(60_000);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Resend code' }));
+    await pressButton('Resend code');
 
     expect(await screen.findByRole('button', { name: 'Resend code in 1:00' })).toBeDisabled();
   });
@@ -142,7 +143,7 @@ describe('ProfileSetupScreen', () => {
   it('links to the privacy notice', async () => {
     await renderApp({ user: NEW_USER });
 
-    await userEvent.press(screen.getByRole('button', { name: 'Privacy notice' }));
+    await pressButton('Privacy notice');
 
     expect(screen.getByRole('heading', { name: 'What we keep' })).toBeOnTheScreen();
   });

@@ -8,12 +8,12 @@ import {
 import { act, screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import { createPage, type RecordedRequest } from '../../../test/fake-api.ts';
+import { pressButton } from '../../../test/press-button.ts';
 import { advanceTime, renderApp } from '../../../test/render-app.tsx';
 import { draftChanged } from '../booking/booking-draft-slice.ts';
 import {
   chooseSukhbaatarSquare,
   HOME_PLACE,
-  pressButton,
   SUKHBAATAR_SQUARE,
 } from '../places/test/place-fixtures.ts';
 import { assignMarkerKeys } from './assign-marker-keys.ts';

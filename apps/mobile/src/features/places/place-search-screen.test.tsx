@@ -8,13 +8,13 @@ import {
   type Responses,
 } from '../../../test/fake-api.ts';
 import type { DeviceState } from '../../../test/fakes/fake-device.ts';
+import { pressButton } from '../../../test/press-button.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { splitByMatch } from './split-by-match.ts';
 import {
   chooseSukhbaatarSquare,
   enterQuery,
   HOME_PLACE,
-  pressButton,
   SUKHBAATAR_SQUARE,
 } from './test/place-fixtures.ts';
 

@@ -1,5 +1,6 @@
 import type { Place, SavedPlace } from '@mobility/domain';
 import { screen, userEvent } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/press-button.ts';
 
 export const HOME_PLACE: SavedPlace = {
   id: '00000000-0000-4000-8000-000000000041',
@@ -17,10 +18,6 @@ export const SUKHBAATAR_SQUARE = {
   lat: 47.9188,
   lng: 106.9176,
 } satisfies Place;
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 export async function enterQuery(query: string) {
   await userEvent.paste(await screen.findByRole('searchbox'), query);

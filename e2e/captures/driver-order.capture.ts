@@ -59,6 +59,7 @@ test('taxi ride', async ({ server, openApp, t }) => {
   await captureScreen(page, 'offer-accepting');
   releaseTransitions();
   await page.waitForResponse('**/route');
+  await expect(getButton(page, t('driver.order.arrive'))).toBeInViewport();
   await captureScreen(page, 'accepted');
 
   await getButton(page, t('driver.order.arrive')).click();
@@ -128,6 +129,7 @@ test('freight with long texts', async ({ server, openApp, t }) => {
     }),
     page.waitForResponse('**/route'),
   ]);
+  await expect(getButton(page, t('driver.offer.decline'))).toBeInViewport();
   await captureScreen(page, 'offer-freight');
 
   await acceptOffer(page, t);

@@ -108,9 +108,10 @@ test('offer of each service', async ({ server, openApp, t }) => {
       bookOrder(customer, booking),
       page.waitForResponse('**/route'),
     ]);
+    await expect(getButton(page, t('driver.offer.decline'))).toBeInViewport();
     await captureScreen(page, `offer-${name}`);
     await Promise.all([acceptOffer(page, t), page.waitForResponse('**/route')]);
-    await expect(getButton(page, t('driver.order.arrive'))).toBeVisible();
+    await expect(getButton(page, t('driver.order.arrive'))).toBeInViewport();
     await captureScreen(page, `accepted-${name}`);
     await customer.cancelOrder(order.id);
   }

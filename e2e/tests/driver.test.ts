@@ -9,7 +9,7 @@ import {
 } from '@mobility/server/test';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { getBookTaxiButton } from '../support/steps/booking.ts';
+import { closeSheet, getBookTaxiButton } from '../support/steps/booking.ts';
 import {
   acceptOffer,
   advanceClocks,
@@ -43,6 +43,8 @@ test('acceptance check 7: a 7,500₮ ride paid with bonus leaves 2,650₮ and 0�
   await startOrder(driverPage, t);
   await driveTowards(driverPage, server, TRIP);
   await getButton(driverPage, 'Complete trip').click();
+  // The trip ends 400 m before the catalog's point for the market, which needs a confirmation.
+  await closeSheet(driverPage, 'Complete trip');
 
   await expect(getVisibleText(driverPage, 'The customer paid with bonus.')).toBeVisible();
   await expect(getCashToCollect(driverPage, t)).toHaveAccessibleName('Collect in cash, 0₮');

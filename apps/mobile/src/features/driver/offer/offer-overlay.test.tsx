@@ -5,7 +5,7 @@ import { createErrorResponse, type FakeApi } from '../../../../test/fake-api.ts'
 import { advanceTime } from '../../../../test/render-app.tsx';
 import {
   listSentActions,
-  pressButton,
+  pressGuardedButton,
   renderDriverApp,
   setDeviceState,
   TRANSITION_ROUTE,
@@ -47,6 +47,17 @@ describe('availability', () => {
     expect(screen.getByRole('switch', { name: 'Online' })).not.toBeChecked();
   });
 
+  it('says that the change could not be saved after the last retry', async () => {
+    await renderDriverApp({
+      responses: { 'PUT /driver/availability': createErrorResponse('internal_error') },
+    });
+
+    await fireEvent.press(screen.getByRole('switch', { name: 'Online' }));
+    await advanceTime(2000);
+
+    expect(screen.getByText(/^Could not save\. Something went wrong/)).toBeOnTheScreen();
+  });
+
   it('cannot go online without the location permission', async () => {
     await renderDriverApp({ driver: { online: false }, device: { locationPermission: 'denied' } });
 
@@ -81,7 +92,7 @@ describe('OfferOverlay', () => {
     async (mode) => {
       await renderOffer({ mode });
 
-      await pressButton('Accept');
+      await pressGuardedButton('Accept');
 
       expect(await screen.findByRole('button', { name: 'I’ve arrived' })).toBeOnTheScreen();
     },
@@ -91,7 +102,7 @@ describe('OfferOverlay', () => {
     const { api, device } = await renderOffer();
     await setDeviceState(device, { isOnline: false });
 
-    await pressButton('No connection');
+    await pressGuardedButton('No connection');
     await setDeviceState(device, { isOnline: true });
     await advanceTime(10_000);
 
@@ -103,7 +114,7 @@ describe('OfferOverlay', () => {
       responses: { [TRANSITION_ROUTE]: createErrorResponse('offer_unavailable') },
     });
 
-    await pressButton('Accept');
+    await pressGuardedButton('Accept');
 
     expect(await screen.findByText('This offer is no longer available.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Accept' })).not.toBeOnTheScreen();
@@ -131,7 +142,7 @@ describe('OfferOverlay', () => {
     const { api } = await renderOffer();
     await sendOffer(api, SECOND_OFFER);
 
-    await pressButton('Decline');
+    await pressGuardedButton('Decline');
 
     expect(screen.getByText('5,000–6,000₮')).toBeOnTheScreen();
     expect(listSentActions(api)).toEqual(['decline']);

@@ -10,7 +10,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime } from '../../../../test/render-app.tsx';
 import {
   listSentActions,
-  pressButton,
+  pressGuardedButton,
   renderDriverApp,
   TRANSITION_ROUTE,
 } from '../test/render-driver-app.ts';
@@ -43,7 +43,7 @@ describe('DriverOrderScreen', () => {
     const { api } = await renderDriverApp({ orders: [buildAcceptedOrder()] });
 
     await fireEvent.press(screen.getByRole('button', { name: 'I’ve arrived' }));
-    await pressButton('Start trip');
+    await pressGuardedButton('Start trip');
 
     expect(listSentActions(api)).toEqual(['arrive']);
   });
@@ -54,7 +54,7 @@ describe('DriverOrderScreen', () => {
       device: { position: NARANTUUL_MARKET },
     });
 
-    await pressButton('I’ve arrived');
+    await pressGuardedButton('I’ve arrived');
 
     expect(screen.getByText('You’re 3.2 km from the pickup')).toBeOnTheScreen();
     expect(listSentActions(api)).toEqual([]);
@@ -71,7 +71,7 @@ describe('DriverOrderScreen', () => {
       orders: [buildArrivedOrder({ service: 'freight', details, deposit: 84_000 })],
     });
 
-    await pressButton('Cargo loaded');
+    await pressGuardedButton('Cargo loaded');
 
     expect(screen.getByText('Did you receive 84,000₮?')).toBeOnTheScreen();
   });
@@ -102,11 +102,11 @@ describe('DriverOrderScreen', () => {
 
   it('cancels with the chosen reason and returns to Home', async () => {
     const { api } = await renderDriverApp({ orders: [buildAcceptedOrder()] });
-    await pressButton('Order options');
-    await pressButton('Cancel order');
+    await pressGuardedButton('Order options');
+    await pressGuardedButton('Cancel order');
 
     await fireEvent.press(screen.getByRole('radio', { name: 'A problem with my vehicle' }));
-    await pressButton('Cancel order');
+    await pressGuardedButton('Cancel order');
 
     expect(api.listRequests(TRANSITION_ROUTE)).toMatchObject([
       { body: { action: 'cancel', reason: 'vehicleProblem' } },
@@ -116,10 +116,10 @@ describe('DriverOrderScreen', () => {
 
   it('remembers the chosen navigation app', async () => {
     const { device } = await renderDriverApp({ orders: [buildInProgressOrder()] });
-    await pressButton('Navigate');
+    await pressGuardedButton('Navigate');
     await fireEvent.press(screen.getByRole('radio', { name: 'Yandex Navigator' }));
 
-    await pressButton('Navigate');
+    await pressGuardedButton('Navigate');
 
     expect(device.state.openedUrls[1]).toBe(
       'yandexnavi://build_route_on_map?lat_to=47.9095&lon_to=106.9478',
@@ -143,7 +143,7 @@ describe('DriverOrderScreen', () => {
     await renderDriverApp({ orders: [buildCompletedOrder(), nextOrder] });
     expect(screen.getByLabelText('Collect in cash, 11,300₮')).toBeOnTheScreen();
 
-    await pressButton('Done');
+    await pressGuardedButton('Done');
 
     expect(screen.getByRole('button', { name: 'I’ve arrived' })).toBeOnTheScreen();
   });

@@ -15,7 +15,7 @@ import {
   driveEast,
   listSentActions,
   ORDER_ROUTE,
-  pressButton,
+  pressGuardedButton,
   renderDriverApp,
   setDeviceState,
   TRANSITION_ROUTE,
@@ -28,7 +28,7 @@ async function completeTripOffline() {
     serverTime: '2027-01-11T04:27:00.000Z',
     device: { isOnline: false, position: NARANTUUL_MARKET },
   });
-  await pressButton('Complete trip');
+  await pressGuardedButton('Complete trip');
   return app;
 }
 
@@ -81,11 +81,12 @@ describe('position reports', () => {
 
   it('does not add a repeated position to a metered trip', async () => {
     const { api } = await renderDriverApp({ orders: [buildInProgressOrder()] });
+    const messageCount = api.socketMessages.length;
     jest.setSystemTime(Date.now() + 25_000);
 
     await act(() => api.sendEvent({ type: 'heartbeat', serverTime: '2027-01-11T04:00:40.000Z' }));
 
-    expect(api.socketMessages).toHaveLength(1);
+    expect(api.socketMessages).toHaveLength(messageCount);
   });
 
   it('replaces a stalled request at a later fix while timers are suspended', async () => {
@@ -128,9 +129,9 @@ describe('step delivery', () => {
         },
       },
     });
-    await pressButton('I’ve arrived');
+    await pressGuardedButton('I’ve arrived');
     await driveEast(app.device, 2);
-    await pressButton('Start trip');
+    await pressGuardedButton('Start trip');
     await driveEast(app.device, 2);
 
     await reconnectDevice(app);
@@ -145,7 +146,7 @@ describe('step delivery', () => {
       responses: { 'POST /driver/locations': createErrorResponse('server_unavailable') },
     });
 
-    await pressButton('I’ve arrived');
+    await pressGuardedButton('I’ve arrived');
     await advanceTime(30_000);
 
     expect(listSentActions(api)).toEqual([]);
@@ -175,7 +176,7 @@ describe('step delivery', () => {
 
   it('delivers a step after Done and a restart', async () => {
     const { storage, secureStorage } = (await completeTripOffline()).adapters;
-    await pressButton('Done');
+    await pressGuardedButton('Done');
     await screen.unmount();
 
     const { api } = await renderDriverApp({
@@ -191,8 +192,8 @@ describe('step delivery', () => {
       orders: [buildAcceptedOrder()],
       device: { isOnline: false },
     });
-    await pressButton('I’ve arrived');
-    await pressButton('Start trip');
+    await pressGuardedButton('I’ve arrived');
+    await pressGuardedButton('Start trip');
     app.api.responses[ORDER_ROUTE] = buildArrivedOrder();
     app.api.responses[TRANSITION_ROUTE] = jest
       .fn()
@@ -206,7 +207,7 @@ describe('step delivery', () => {
 
   it('tells the driver about a cancellation that reached the server first', async () => {
     const app = await completeTripOffline();
-    await pressButton('Done');
+    await pressGuardedButton('Done');
     app.api.responses[TRANSITION_ROUTE] = createErrorResponse('order_cancelled');
     app.api.responses[ORDER_ROUTE] = buildInProgressOrder({
       version: 5,
@@ -229,8 +230,8 @@ describe('provisional fare', () => {
     });
     await driveEast(device, 40);
 
-    await pressButton('Complete trip');
-    await pressButton('Complete trip');
+    await pressGuardedButton('Complete trip');
+    await pressGuardedButton('Complete trip');
 
     expect(screen.getByText('Fare · 1.2 km, 2 min')).toBeOnTheScreen();
     expect(screen.getByLabelText('Collect in cash, 3,000₮')).toBeOnTheScreen();
@@ -238,7 +239,7 @@ describe('provisional fare', () => {
 
   it('stays dismissed when the server confirms it', async () => {
     const app = await completeTripOffline();
-    await pressButton('Done');
+    await pressGuardedButton('Done');
 
     await reconnectDevice(app);
 
@@ -247,7 +248,7 @@ describe('provisional fare', () => {
 
   it('reopens when the server settles another amount', async () => {
     const app = await completeTripOffline();
-    await pressButton('Done');
+    await pressGuardedButton('Done');
     app.api.responses[TRANSITION_ROUTE] = buildCompletedOrder({
       finalFare: 9000,
       cashToCollect: 9000,

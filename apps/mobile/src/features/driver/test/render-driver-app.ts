@@ -51,7 +51,8 @@ export async function renderDriverApp({ driver, responses, ...options }: DriverA
   return app;
 }
 
-export async function pressButton(name: string | RegExp) {
+/** Also advances past the double-tap guard, so that the next button accepts a press. */
+export async function pressGuardedButton(name: string | RegExp) {
   const buttons = await screen.findAllByRole('button', { name });
   // A confirmation repeats the label of the button that opened it, and is rendered after it.
   for (const button of buttons.slice(-1)) {

@@ -34,6 +34,8 @@ const APPROACH_POSITION = offsetCoordinates(STATE_DEPARTMENT_STORE, {
 });
 const LONG_NAME = 'Цэрэндоржийн Мөнх-Эрдэнэбаяржавхлан Лхагвасүрэнгийн Отгонбат';
 const LONG_LABEL = 'БЗД, 26-р хороо, Их Монгол Улсын гудамж, Олимп хотхон, 445-р байр, 2-р орц';
+/** Without the socket, no toast about an order that was set up on Home covers a capture. */
+const WITHOUT_SOCKET = { device: { isWebSocketBlocked: true } };
 const DURATION_PATTERN = /\d+ (min|мин)/;
 
 async function captureWhenVisible(locator: Locator, name: string) {
@@ -133,7 +135,7 @@ test('cancellations', async ({ server, openApp, t }) => {
   const { customer } = await createArrivedOrder(server, { driver });
   await server.advanceTime({ minutes: 4 });
   await reportPosition(server, driver, getPointAt(40));
-  const page = await openApp(customer);
+  const page = await openApp(customer, WITHOUT_SOCKET);
   await openOrder(page);
   await captureWhenVisible(getVisibleText(page, t('orders.waiting.ended.title')), 'waiting-ended');
 
@@ -217,7 +219,7 @@ test('other services', async ({ server, openApp, t }) => {
       }),
     },
   };
-  const page = await openApp(customer);
+  const page = await openApp(customer, WITHOUT_SOCKET);
 
   for (const [name, booking] of Object.entries(bookings)) {
     const parties = await createStartedOrder(server, {

@@ -1,6 +1,7 @@
 import { api } from '../../api/api.ts';
 import type { AppThunk } from '../../api/app-thunk.ts';
 import { sendRequest } from '../../api/send-request.ts';
+import { syncWithServer } from '../../api/sync.ts';
 import type { ConversationKey } from './chat-endpoints.ts';
 import {
   messageQueued,
@@ -47,10 +48,14 @@ export function sendMessage(
 /** Delivers, in order, the messages that failed or that a restart interrupted. */
 export function flushOutbox(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const unsentMessages = selectOutboxMessages(getState()).filter(
-      ({ status }) => status !== 'sent',
-    );
-    for (const message of unsentMessages) {
+    const listUnsentMessages = (): OutboxMessage[] =>
+      selectOutboxMessages(getState()).filter(({ status }) => status !== 'sent');
+    if (listUnsentMessages().length === 0) {
+      return;
+    }
+    // The sync discards the messages to a driver who has cancelled in the meantime.
+    await dispatch(syncWithServer());
+    for (const message of listUnsentMessages()) {
       await dispatch(deliverMessage(message));
     }
   };

@@ -1,4 +1,4 @@
-import type { ChatMessage, Order } from '@mobility/domain';
+import type { ChatMessage } from '@mobility/domain';
 import {
   buildAcceptedOrder,
   buildCompletedOrder,
@@ -12,7 +12,7 @@ import {
   flushResponses,
   ORDER_ID,
   ORDER_PATH,
-  pressButton,
+  pressAndFlush,
   renderOrder,
   sendEvent,
 } from '../orders/test/render-order.ts';
@@ -32,10 +32,7 @@ const DRIVER_MESSAGE: ChatMessage = {
   isRead: false,
 };
 
-function renderChat(
-  options: Parameters<typeof renderOrder>[1] = {},
-  order: Order = buildAcceptedOrder(),
-) {
+function renderChat(options: Parameters<typeof renderOrder>[1] = {}, order = buildAcceptedOrder()) {
   return renderOrder(order, { route: { name: 'Chat', params: { orderId: ORDER_ID } }, ...options });
 }
 
@@ -44,7 +41,7 @@ describe('ChatScreen', () => {
     const { api } = await renderChat({ responses: { [SEND_ROUTE]: {} } });
 
     await userEvent.paste(screen.getByLabelText('Write a message'), ' Second entrance ');
-    await pressButton('Send');
+    await pressAndFlush('Send');
 
     expect(api.listRequests(SEND_ROUTE)).toMatchObject([{ body: { text: 'Second entrance' } }]);
     expect(screen.getByLabelText('Write a message')).toHaveDisplayValue('');
@@ -60,9 +57,9 @@ describe('ChatScreen', () => {
 
   it('retries an unsent message with the same id', async () => {
     const { api } = await renderChat({ responses: REJECTING_RESPONSES });
-    await pressButton('I’m coming out');
+    await pressAndFlush('I’m coming out');
 
-    await pressButton('Not sent · Retry');
+    await pressAndFlush('Not sent · Retry');
 
     const [firstRequest, secondRequest] = api.listRequests(SEND_ROUTE);
     expect(secondRequest?.body).toEqual(firstRequest?.body);
@@ -71,7 +68,7 @@ describe('ChatScreen', () => {
   it('keeps an unsent message after a restart', async () => {
     const { adapters } = await renderChat({ responses: REJECTING_RESPONSES });
     await userEvent.paste(screen.getByLabelText('Write a message'), 'Second entrance');
-    await pressButton('Send');
+    await pressAndFlush('Send');
     await screen.unmount();
 
     const { storage, secureStorage } = adapters;
@@ -82,7 +79,7 @@ describe('ChatScreen', () => {
 
   it('sends an unsent message on reconnection', async () => {
     const { api, device } = await renderChat({ responses: REJECTING_RESPONSES });
-    await pressButton('I’m coming out');
+    await pressAndFlush('I’m coming out');
     api.responses[SEND_ROUTE] = {};
 
     await act(() => device.setState({ isOnline: false }));
@@ -98,7 +95,7 @@ describe('ChatScreen', () => {
       adapters: { createUuid: () => 'own-message' },
     });
     await userEvent.paste(screen.getByLabelText('Write a message'), 'Second entrance');
-    await pressButton('Send');
+    await pressAndFlush('Send');
     const message = {
       ...DRIVER_MESSAGE,
       id: 'own-message',
@@ -115,7 +112,7 @@ describe('ChatScreen', () => {
 
   it('discards an unsent message when its driver cancels', async () => {
     const { api, store } = await renderChat({ responses: REJECTING_RESPONSES });
-    await pressButton('I’m coming out');
+    await pressAndFlush('I’m coming out');
 
     await sendEvent(api, {
       type: 'order',

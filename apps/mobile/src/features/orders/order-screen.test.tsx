@@ -12,7 +12,7 @@ import {
 import { screen, userEvent } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../test/fake-api.ts';
 import { selectOrders } from '../../state/orders-slice.ts';
-import { ORDER_PATH, pressButton, renderOrder, sendEvent } from './test/render-order.ts';
+import { ORDER_PATH, pressAndFlush, renderOrder, sendEvent } from './test/render-order.ts';
 
 const TRANSITION_ROUTE = `POST ${ORDER_PATH}/transition`;
 const RATING_ROUTE = `POST ${ORDER_PATH}/rating`;
@@ -36,7 +36,7 @@ describe('a scheduled order', () => {
 describe('cancellation', () => {
   it('closes the open confirmation and resumes Searching when the driver cancels', async () => {
     const { api } = await renderOrder(buildAcceptedOrder());
-    await pressButton('Cancel');
+    await pressAndFlush('Cancel');
     expect(screen.getByText('Cancel this order?')).toBeOnTheScreen();
 
     await sendEvent(api, {
@@ -58,9 +58,9 @@ describe('cancellation', () => {
       },
     });
 
-    await pressButton('Cancel');
-    await pressButton('Cancel order');
-    await pressButton('Cancel and pay 1,200₮');
+    await pressAndFlush('Cancel');
+    await pressAndFlush('Cancel order');
+    await pressAndFlush('Cancel and pay 1,200₮');
 
     expect(api.listRequests(TRANSITION_ROUTE).map((request) => request.body)).toEqual([
       { action: 'cancel', expectedCancelFee: 0 },
@@ -73,8 +73,8 @@ describe('cancellation', () => {
       responses: { [TRANSITION_ROUTE]: createErrorResponse('internal_error') },
     });
 
-    await pressButton('Cancel');
-    await pressButton('Cancel order');
+    await pressAndFlush('Cancel');
+    await pressAndFlush('Cancel order');
     await screen.findByText(
       'Something went wrong on our side. Please try again.',
       {},
@@ -112,7 +112,7 @@ describe('No driver', () => {
       },
     });
 
-    await pressButton('Retry');
+    await pressAndFlush('Retry');
 
     expect(screen.getByText('Finding your driver')).toBeOnTheScreen();
     expect(selectOrders(store.getState())).toEqual([newOrder]);
@@ -144,7 +144,7 @@ describe('Rating', () => {
 
     await userEvent.press(screen.getByRole('radio', { name: '4 stars' }));
     await userEvent.paste(screen.getByLabelText('Add a comment (optional)'), 'Warm car');
-    await pressButton('Send rating');
+    await pressAndFlush('Send rating');
 
     expect(api.listRequests(RATING_ROUTE)).toMatchObject([
       { body: { stars: 4, comment: 'Warm car' } },
@@ -157,7 +157,7 @@ describe('Rating', () => {
     });
 
     await userEvent.press(screen.getByRole('radio', { name: '4 stars' }));
-    await pressButton('Send rating');
+    await pressAndFlush('Send rating');
 
     expect(screen.getByText('Too many requests. Try again later.')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: '4 stars' })).toBeChecked();
@@ -166,7 +166,7 @@ describe('Rating', () => {
   it('removes the order from the store and opens Home on Skip', async () => {
     const { store } = await renderOrder(buildCompletedOrder());
 
-    await pressButton('Skip');
+    await pressAndFlush('Skip');
 
     expect(screen.getByRole('button', { name: 'Where to?' })).toBeOnTheScreen();
     expect(selectOrders(store.getState())).toEqual([]);
@@ -187,7 +187,7 @@ describe('navigation', () => {
   });
 
   it('reopens an immediate order at the start', async () => {
-    await renderOrder(buildOrder(), { route: { name: 'Home' } });
+    await renderOrder(buildOrder(), { route: undefined });
 
     expect(screen.getByText('Finding your driver')).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { isActiveState, isOpenState, type Order } from '@mobility/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useEffect, useState } from 'react';
+import { Fragment, type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { match } from 'ts-pattern';
 import { type AppThunk, useAppDispatch } from '../../api/app-thunk.ts';
@@ -45,12 +45,13 @@ function OrderView({ order }: { order: Order }): ReactElement {
     return <RatingForm key={order.id} order={order} />;
   }
 
-  const Sheet = match(order.state)
-    .with('scheduled', () => ScheduledSheet)
-    .with('searching', () => SearchingSheet)
-    .with('accepted', 'arrived', 'in_progress', () => ActiveSheet)
-    .with('expired', () => NoDriverSheet)
-    .with('cancelled', () => CancelledSheet)
+  const sheetProps = { order, onHeightChange: setSheetHeight };
+  const sheet = match(order.state)
+    .with('scheduled', () => <ScheduledSheet {...sheetProps} />)
+    .with('searching', () => <SearchingSheet {...sheetProps} />)
+    .with('accepted', 'arrived', 'in_progress', () => <ActiveSheet {...sheetProps} />)
+    .with('expired', () => <NoDriverSheet {...sheetProps} />)
+    .with('cancelled', () => <CancelledSheet {...sheetProps} />)
     .exhaustive();
   return (
     <Column flex={1}>
@@ -59,7 +60,7 @@ function OrderView({ order }: { order: Order }): ReactElement {
         leading={<LeaveButton order={order} />}
         trailing={isActiveState(order.state) && <SafetyButton order={order} />}
       />
-      <Sheet key={order.id} order={order} onHeightChange={setSheetHeight} />
+      <Fragment key={order.id}>{sheet}</Fragment>
     </Column>
   );
 }

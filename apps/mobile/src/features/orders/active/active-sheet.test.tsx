@@ -20,7 +20,13 @@ import type {
   MapViewProps,
   VehicleMarkerProps,
 } from '../../../adapters/map/map-adapter.ts';
-import { ORDER_ID, ORDER_PATH, pressButton, renderOrder, sendEvent } from '../test/render-order.ts';
+import {
+  ORDER_ID,
+  ORDER_PATH,
+  pressAndFlush,
+  renderOrder,
+  sendEvent,
+} from '../test/render-order.ts';
 
 const BOOKING_TIME = '2027-01-11T04:00:00.000Z';
 const ARRIVAL_TIME = '2027-01-11T04:05:00.000Z';
@@ -61,7 +67,7 @@ describe('an active order', () => {
   it('calls the driver', async () => {
     const { device } = await renderOrder(buildAcceptedOrder());
 
-    await pressButton('Call');
+    await pressAndFlush('Call');
 
     expect(device.state.openedUrls).toEqual(['tel:+97688114455']);
   });
@@ -125,10 +131,10 @@ describe('an active order', () => {
 describe('countdowns', () => {
   it('keeps the waiting countdown right after leaving the screen and returning', async () => {
     await renderOrder(buildArrivedOrder(), { route: { name: 'Home' }, serverTime: ARRIVAL_TIME });
-    await pressButton('Back');
+    await pressAndFlush('Back');
 
     await advanceTime(70_000);
-    await pressButton(/Driver has arrived/);
+    await pressAndFlush(/Driver has arrived/);
 
     expect(screen.getByRole('timer')).toHaveTextContent('1:50');
   });

@@ -49,7 +49,7 @@ export function NoDriverSheet({ order, onHeightChange }: OrderSheetProps): React
             label={t(hasPriceChanged ? 'orders.noDriver.retryAtNewPrice' : 'common.actions.retry')}
             isLoading={isBusy}
             isDisabled={!isOnline}
-            onPress={() => void retryOrder()}
+            onPress={() => retryOrder()}
           />
           <Button
             label={t(

@@ -1,7 +1,8 @@
 import type { Order, ServerEvent } from '@mobility/domain';
 import { buildOrder, buildRoute } from '@mobility/domain/test';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { createPage, type FakeApi } from '../../../../test/fake-api.ts';
+import { pressButton } from '../../../../test/press-button.ts';
 import { advanceTime, renderApp } from '../../../../test/render-app.tsx';
 
 export const ORDER_ID = buildOrder().id;
@@ -36,7 +37,7 @@ export async function sendEvent(api: FakeApi, event: ServerEvent) {
   await flushResponses();
 }
 
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+export async function pressAndFlush(name: string | RegExp) {
+  await pressButton(name);
   await flushResponses();
 }

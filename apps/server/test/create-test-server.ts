@@ -22,7 +22,10 @@ export async function createTestServer(overrides?: ServerOverrides): Promise<Tes
 }
 
 /** Starts another instance that shares the database, clock and senders of `server`. */
-export function createSecondInstance(server: TestServer): Promise<TestServer> {
+export function createSecondInstance(
+  server: TestServer,
+  overrides?: ServerOverrides,
+): Promise<TestServer> {
   const { clock, codeSender, mailSender, notificationSender } = server;
   const { config } = server.context;
   return startUntilTestEnds(config.databaseUrl, {
@@ -31,5 +34,6 @@ export function createSecondInstance(server: TestServer): Promise<TestServer> {
     codeSender,
     mailSender,
     notificationSender,
+    ...overrides,
   });
 }

@@ -17,6 +17,7 @@ import { ServerProcess } from './server-process.ts';
 import { SimulatedApp } from './simulated-app.ts';
 import { createAcceleratedClock, startInstance } from './start-instance.ts';
 
+const INSTANCE_ENTRY_POINT = new URL('./instance-main.ts', import.meta.url);
 const INSTANCE_COUNT = 2;
 const CUSTOMER_COUNT = 24;
 const DRIVER_COUNT = 24;
@@ -87,12 +88,13 @@ export async function runWorkload({
   violations: string[];
 }> {
   const epochMs = Date.now();
+  const variables = { DATABASE_URL: databaseUrl, CLOCK_EPOCH_MS: String(epochMs) };
   const runController = new AbortController();
   const context: RunContext = {
     databaseUrl,
     epochMs,
     clock: createAcceleratedClock(epochMs),
-    instances: range(INSTANCE_COUNT).map(() => new ServerProcess(databaseUrl, epochMs)),
+    instances: range(INSTANCE_COUNT).map(() => new ServerProcess(INSTANCE_ENTRY_POINT, variables)),
     history: new History(),
     random: new RandomSource(seed),
     signal: AbortSignal.any([signal, runController.signal]),

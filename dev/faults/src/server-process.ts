@@ -1,23 +1,24 @@
 import { type ChildProcess, fork } from 'node:child_process';
 
-const ENTRY_POINT = new URL('./instance-main.ts', import.meta.url);
-
 /** One server instance, which restarts after every exit as under a process manager. */
 export class ServerProcess {
   /** Null while the instance is not listening. */
   url: string | null = null;
   /** Counts the exits of a listening instance that `kill` did not cause. */
   crashCount = 0;
+  readonly #entryPoint: URL;
   readonly #environment: NodeJS.ProcessEnv;
   #child: ChildProcess;
 
-  constructor(databaseUrl: string, epochMs: number) {
-    this.#environment = {
-      ...process.env,
-      DATABASE_URL: databaseUrl,
-      CLOCK_EPOCH_MS: String(epochMs),
-    };
+  /** `entryPoint` sends its URL to the parent process when it listens. */
+  constructor(entryPoint: URL, variables: Record<string, string>) {
+    this.#entryPoint = entryPoint;
+    this.#environment = { ...process.env, ...variables };
     this.#child = this.#spawnChild();
+  }
+
+  get pid(): number | undefined {
+    return this.#child.pid;
   }
 
   kill(): void {
@@ -31,7 +32,7 @@ export class ServerProcess {
   }
 
   #spawnChild(): ChildProcess {
-    return fork(ENTRY_POINT, { env: this.#environment })
+    return fork(this.#entryPoint, { env: this.#environment })
       .once('message', (url: string) => {
         this.url = url;
       })

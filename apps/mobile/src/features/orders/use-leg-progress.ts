@@ -16,7 +16,7 @@ const MIN_REFETCH_INTERVAL_MS = 15_000;
 
 type LegOrder = Pick<Order, 'id' | 'state' | 'pickup' | 'dropoff'>;
 
-export interface LegProgress extends RouteProgress {
+interface LegProgress extends RouteProgress {
   distanceKm: number;
   /** Rounded, and at least 1. */
   durationMin: number;

@@ -19,7 +19,7 @@ import { VehicleCard } from './vehicle-card.tsx';
 import { WaitingCard } from './waiting-card.tsx';
 
 /** These heights display the stops and leave the map room for the route. The rest scrolls. */
-const APPROACH_HEIGHT = 472;
+const APPROACH_HEIGHT = 464;
 const DEFAULT_HEIGHT = 526;
 const MAX_HEIGHT_FRACTION = 0.68;
 

@@ -9,7 +9,7 @@ import {
 import { minBy } from 'es-toolkit';
 import { match, P } from 'ts-pattern';
 
-export interface AvailableClass {
+interface AvailableClass {
   rideClass: RideClass;
   pickupMinutes: number;
 }

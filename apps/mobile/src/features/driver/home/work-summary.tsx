@@ -39,16 +39,15 @@ export function WorkSummary(): ReactElement {
   const { t } = useTranslation();
   const today = getCityDate(useServerTime(MINUTE_MS));
   const { data: earnings, isError, isFetching, refetch } = useGetEarningsQuery(today);
-  const placeholder =
-    isError && !isFetching ? (
-      <Banner
-        tone="warning"
-        title={t('driver.home.earningsFailed')}
-        action={{ label: t('common.actions.retry'), onPress: () => void refetch() }}
-      />
-    ) : (
-      <TodaySummarySkeleton />
-    );
+  const placeholder = isError ? (
+    <Banner
+      tone="warning"
+      title={t('driver.home.earningsFailed')}
+      action={{ label: t('common.actions.retry'), onPress: () => void refetch() }}
+    />
+  ) : (
+    <TodaySummarySkeleton />
+  );
   return (
     <>
       {earnings ? <TodaySummary earnings={earnings} date={today} /> : placeholder}

@@ -2,7 +2,8 @@ import { buildEstimate, buildEstimateOption } from '@mobility/domain/test';
 import { screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import { createErrorResponse } from '../../../../test/fake-api.ts';
-import { pasteText, pressButton, pressOption, renderBooking } from '../test/render-booking.ts';
+import { pressButton } from '../../../../test/press-button.ts';
+import { pasteText, pressOption, renderBooking } from '../test/render-booking.ts';
 
 describe('DeliveryBookingScreen', () => {
   async function sendParcel(recipientPhone: string) {

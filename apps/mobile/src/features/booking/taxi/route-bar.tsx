@@ -13,7 +13,7 @@ import type { TripStop, TripStops } from '../form/use-trip-stops.ts';
 export function RouteBar({ pickup, dropoff }: TripStops): ReactElement {
   const { colors } = useTheme();
   return (
-    <Row paddingX="lg" style={[styles.bar, { backgroundColor: colors.raised }]}>
+    <Row paddingX="lg" style={[styles.bar, { backgroundColor: colors.background }]}>
       <StopButton {...pickup} />
       <Icon icon={ArrowRight} size={16} color="textSecondary" />
       <StopButton {...dropoff} />

@@ -2,9 +2,10 @@ import type { ForecastSlot } from '@mobility/domain';
 import { buildEstimate, buildEstimateOption, buildOrder } from '@mobility/domain/test';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { createErrorResponse, createPage } from '../../../../test/fake-api.ts';
+import { pressButton } from '../../../../test/press-button.ts';
 import { advanceTime } from '../../../../test/render-app.tsx';
 import { selectBookingDraft } from '../booking-draft-slice.ts';
-import { pasteText, pressButton, pressOption, renderBooking } from '../test/render-booking.ts';
+import { pasteText, pressOption, renderBooking } from '../test/render-booking.ts';
 
 /** Longer than the HTTP client's retries. */
 const RETRY_PERIOD_MS = 3000;

@@ -67,11 +67,6 @@ export async function renderBooking(
   return app;
 }
 
-/** Waits until the button is enabled, then presses it. */
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 export async function pressOption(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('radio', { name }));
 }

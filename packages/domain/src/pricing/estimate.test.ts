@@ -17,6 +17,18 @@ describe('estimateRequestSchema', () => {
       scheduledAt: '2027-01-16T10:00:00+08:00',
       details: { category: 'car', endAt: '2027-01-17T10:00:00+08:00', withDriver: false },
     },
+    {
+      service: 'freight',
+      pickup,
+      dropoff: null,
+      details: {
+        scope: 'intercity',
+        cityId: 'darkhan',
+        vehicleSize: 'van',
+        weightKg: 500,
+        withLoaders: false,
+      },
+    },
     { service: 'service', pickup, details: { serviceTypeId: 'towing' } },
   ])('accepts a $service request', (request) => {
     expect(estimateRequestSchema.assert(request)).toEqual(request);

@@ -32,7 +32,7 @@ export const estimateRequestSchema = type.or(
   commonFieldsSchema.merge({ service: "'rental'", details: rentalDetailsSchema }),
   commonFieldsSchema.merge({
     service: "'freight'",
-    'dropoff?': addressSchema,
+    'dropoff?': addressSchema.or('null'),
     details: freightDetailsSchema,
   }),
   commonFieldsSchema.merge({ service: "'service'", details: roadsideDetailsSchema }),

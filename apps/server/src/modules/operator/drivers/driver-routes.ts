@@ -45,9 +45,8 @@ const driverReviewSchema = Joi.object<DriverReview>({
     .unique(),
   serviceTypeIds: Joi.array().items(slugSchema).unique(),
   reason: reasonSchema.when('status', {
-    is: Joi.valid('rejected', 'suspended'),
-    then: Joi.required(),
-    otherwise: Joi.any().strip(),
+    is: Joi.valid('pending', 'approved'),
+    then: Joi.any().strip(),
   }),
 });
 

@@ -1,5 +1,7 @@
 import type { Page } from '@mobility/domain';
 import { type } from 'arktype';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import type { Tables } from './database.ts';
 
 const DEFAULT_PAGE_SIZE = 30;
 const MAX_PAGE_SIZE = 100;
@@ -13,12 +15,17 @@ export const pageRequestSchema = type({
 });
 export type PageRequest = typeof pageRequestSchema.infer;
 
-/** `rows` is the result of a query with the limit `page.limit + 1`. */
-export function createPage<Row extends { sequence: number }, Item>(
-  rows: Row[],
+/** Executes `query` for one page, newest row first. */
+export async function queryPage<Table extends keyof Tables, Row extends { sequence: number }, Item>(
+  query: SelectQueryBuilder<Tables, Table, Row>,
   page: PageRequest,
   presentRow: (row: Row) => Item,
-): Page<Item> {
+): Promise<Page<Item>> {
+  const rows = await query
+    .where(sql.ref('sequence'), '<', page.cursor)
+    .orderBy(sql.ref('sequence'), 'desc')
+    .limit(page.limit + 1)
+    .execute();
   const pageRows = rows.slice(0, page.limit);
   const hasNextPage = rows.length > page.limit;
   return {

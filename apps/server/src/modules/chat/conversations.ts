@@ -1,7 +1,7 @@
 import type { ChatMessage, Page } from '@mobility/domain';
 import { compact, pick } from 'es-toolkit';
 import type { Database } from '../../database/database.ts';
-import { createPage, type PageRequest } from '../../database/pagination.ts';
+import { type PageRequest, queryPage } from '../../database/pagination.ts';
 import type { ChatMessageRow } from '../../database/tables/communication-tables.ts';
 import type { OrderRow } from '../../database/tables/order-tables.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
@@ -29,16 +29,12 @@ export async function listMessages(
   page: PageRequest,
 ): Promise<Page<ChatMessage>> {
   const { driverId } = await getOrderRow(db, userId, orderId);
-  const messages = await db
+  const query = db
     .selectFrom('chatMessages')
     .selectAll()
     .where('orderId', '=', orderId)
-    .where('driverId', '=', driverId)
-    .where('sequence', '<', page.cursor)
-    .orderBy('sequence', 'desc')
-    .limit(page.limit + 1)
-    .execute();
-  return createPage(messages, page, presentMessage);
+    .where('driverId', '=', driverId);
+  return queryPage(query, page, presentMessage);
 }
 
 /** Marks the other party's messages as read, and sends each changed message to both parties. */

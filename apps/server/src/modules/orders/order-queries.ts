@@ -1,7 +1,7 @@
 import type { Order, OrderFilter, Page } from '@mobility/domain';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database, Tables } from '../../database/database.ts';
-import { createPage, type PageRequest } from '../../database/pagination.ts';
+import { type PageRequest, queryPage } from '../../database/pagination.ts';
 import { IS_ORDER_ACTIVE } from '../drivers/driver-queries.ts';
 import { createOrderNotFoundError } from './order-rows.ts';
 import { type OrderWithParties, presentOrder } from './present-order.ts';
@@ -46,7 +46,7 @@ export async function getOrder(db: Database, userId: string, orderId: string): P
   return order;
 }
 
-export async function listOrders(
+export function listOrders(
   db: Database,
   userId: string,
   { role, status, service }: OrderFilter,
@@ -64,12 +64,7 @@ export async function listOrders(
   if (service) {
     query = query.where('service', '=', service);
   }
-  const orders = await query
-    .where('sequence', '<', page.cursor)
-    .orderBy('sequence', 'desc')
-    .limit(page.limit + 1)
-    .execute();
-  return createPage(orders, page, (order) => presentOrder(order, userId));
+  return queryPage(query, page, (order) => presentOrder(order, userId));
 }
 
 /** Returns the user's open orders as a customer and active order as a driver. */

@@ -1,6 +1,6 @@
 import type { BonusReason, BonusTransaction, Page } from '@mobility/domain';
 import type { Database } from '../../database/database.ts';
-import { createPage, type PageRequest, presentLogEntry } from '../../database/pagination.ts';
+import { type PageRequest, presentLogEntry, queryPage } from '../../database/pagination.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
 import { selectOrderReference } from './order-reference.ts';
 import { publishResourceChange } from './publish-resource-change.ts';
@@ -33,19 +33,15 @@ export async function addBonusTransaction(
   publishResourceChange(unit, userId, 'wallet');
 }
 
-export async function listBonusTransactions(
+export function listBonusTransactions(
   db: Database,
   userId: string,
   page: PageRequest,
 ): Promise<Page<BonusTransaction>> {
-  const rows = await db
+  const query = db
     .selectFrom('bonusTransactions')
     .selectAll()
     .select(selectOrderReference())
-    .where('userId', '=', userId)
-    .where('sequence', '<', page.cursor)
-    .orderBy('sequence', 'desc')
-    .limit(page.limit + 1)
-    .execute();
-  return createPage(rows, page, presentLogEntry);
+    .where('userId', '=', userId);
+  return queryPage(query, page, presentLogEntry);
 }

@@ -1,6 +1,6 @@
 import type { LedgerEntry, LedgerReason, Page } from '@mobility/domain';
 import type { Database } from '../../database/database.ts';
-import { createPage, type PageRequest, presentLogEntry } from '../../database/pagination.ts';
+import { type PageRequest, presentLogEntry, queryPage } from '../../database/pagination.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
 import { selectOrderReference } from './order-reference.ts';
 import { publishResourceChange } from './publish-resource-change.ts';
@@ -32,18 +32,14 @@ export async function getOwedAmount(db: Database, driverId: string): Promise<num
   return total ?? 0;
 }
 
-export async function listLedgerEntries(
+export function listLedgerEntries(
   db: Database,
   driverId: string,
   page: PageRequest,
 ): Promise<Page<LedgerEntry>> {
-  const rows = await db
+  const query = db
     .selectFrom('driverLedgerEntries')
     .select(['sequence', 'amount', 'reason', 'orderId', 'createdAt', selectOrderReference()])
-    .where('driverId', '=', driverId)
-    .where('sequence', '<', page.cursor)
-    .orderBy('sequence', 'desc')
-    .limit(page.limit + 1)
-    .execute();
-  return createPage(rows, page, presentLogEntry);
+    .where('driverId', '=', driverId);
+  return queryPage(query, page, presentLogEntry);
 }

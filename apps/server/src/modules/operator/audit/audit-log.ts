@@ -1,6 +1,6 @@
 import type { Page } from '@mobility/domain';
 import type { Database } from '../../../database/database.ts';
-import { createPage, type PageRequest, presentLogEntry } from '../../../database/pagination.ts';
+import { type PageRequest, presentLogEntry, queryPage } from '../../../database/pagination.ts';
 import type { UnitOfWork } from '../../../unit-of-work.ts';
 
 export const AUDIT_ACTIONS = [
@@ -51,18 +51,14 @@ export async function addAuditEntry(
     .execute();
 }
 
-export async function listAuditEntries(
+export function listAuditEntries(
   db: Database,
   filter: AuditFilter,
   page: PageRequest,
 ): Promise<Page<AuditEntry>> {
-  const rows = await db
+  const query = db
     .selectFrom('auditEntries')
     .selectAll()
-    .where((eb) => eb.and(filter))
-    .where('sequence', '<', page.cursor)
-    .orderBy('sequence', 'desc')
-    .limit(page.limit + 1)
-    .execute();
-  return createPage(rows, page, presentLogEntry);
+    .where((eb) => eb.and(filter));
+  return queryPage(query, page, presentLogEntry);
 }

@@ -2,7 +2,7 @@ import type { Driver, DriverStatus, Page } from '@mobility/domain';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { ApiError } from '../../../api-error.ts';
 import type { Database, Tables } from '../../../database/database.ts';
-import { createPage, type PageRequest } from '../../../database/pagination.ts';
+import { type PageRequest, queryPage } from '../../../database/pagination.ts';
 import type { DriverRow } from '../../../database/tables/account-tables.ts';
 import { getDriver, presentDriver } from '../../drivers/driver-queries.ts';
 import { getPhoto } from '../../photos/photo-queries.ts';
@@ -40,18 +40,13 @@ function presentDriverDetails(row: DriverRow & AccountFields): DriverDetails {
   return { ...presentDriver(row), name: row.name, phone: row.phone, owedAmount: row.owedAmount };
 }
 
-export async function listDrivers(
+export function listDrivers(
   db: Database,
   filter: DriverFilter,
   page: PageRequest,
 ): Promise<Page<DriverDetails>> {
-  const rows = await selectDriverDetails(db)
-    .where((eb) => eb.and(filter))
-    .where('sequence', '<', page.cursor)
-    .orderBy('sequence', 'desc')
-    .limit(page.limit + 1)
-    .execute();
-  return createPage(rows, page, presentDriverDetails);
+  const query = selectDriverDetails(db).where((eb) => eb.and(filter));
+  return queryPage(query, page, presentDriverDetails);
 }
 
 export async function getDriverDetails(db: Database, driverId: string): Promise<DriverDetails> {

@@ -1,7 +1,7 @@
 import type { Order, OrderState, Page } from '@mobility/domain';
 import { pick } from 'es-toolkit';
 import type { Database } from '../../../database/database.ts';
-import { createPage, createSinglePage, type PageRequest } from '../../../database/pagination.ts';
+import { createSinglePage, type PageRequest, queryPage } from '../../../database/pagination.ts';
 import { selectOrdersWithParties } from '../../orders/order-queries.ts';
 import { createOrderNotFoundError } from '../../orders/order-rows.ts';
 import { type OrderWithParties, presentOrder } from '../../orders/present-order.ts';
@@ -49,10 +49,5 @@ export async function searchOrders(
   if (state) {
     query = query.where('state', '=', state);
   }
-  const rows = await query
-    .where('sequence', '<', page.cursor)
-    .orderBy('sequence', 'desc')
-    .limit(page.limit + 1)
-    .execute();
-  return createPage(rows, page, presentOperatorOrder);
+  return queryPage(query, page, presentOperatorOrder);
 }

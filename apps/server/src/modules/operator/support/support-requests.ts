@@ -2,7 +2,7 @@ import type { Page } from '@mobility/domain';
 import { omit } from 'es-toolkit';
 import { ApiError } from '../../../api-error.ts';
 import type { Database } from '../../../database/database.ts';
-import { createPage, type PageRequest } from '../../../database/pagination.ts';
+import { type PageRequest, queryPage } from '../../../database/pagination.ts';
 import type { UnitOfWork } from '../../../unit-of-work.ts';
 import { addAuditEntry } from '../audit/audit-log.ts';
 
@@ -27,22 +27,18 @@ export interface ClosedSupportRequest {
   closedAt: string;
 }
 
-export async function listSupportRequests(
+export function listSupportRequests(
   db: Database,
   { status }: SupportFilter,
   page: PageRequest,
 ): Promise<Page<SupportRequestDetails>> {
-  const rows = await db
+  const query = db
     .selectFrom('supportRequests')
     .innerJoin('users', 'users.id', 'supportRequests.userId')
     .selectAll('supportRequests')
     .select(['name', 'phone'])
-    .where('closedAt', status === 'open' ? 'is' : 'is not', null)
-    .where('sequence', '<', page.cursor)
-    .orderBy('sequence', 'desc')
-    .limit(page.limit + 1)
-    .execute();
-  return createPage(rows, page, (row) => ({
+    .where('closedAt', status === 'open' ? 'is' : 'is not', null);
+  return queryPage(query, page, (row) => ({
     ...omit(row, ['sequence']),
     createdAt: row.createdAt.toISOString(),
     closedAt: row.closedAt?.toISOString() ?? null,

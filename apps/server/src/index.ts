@@ -9,7 +9,7 @@ export { ApiError } from './api-error.ts';
 export { createServer, type Server } from './create-server.ts';
 export { DatabaseConnectionError } from './database/database-errors.ts';
 export { migrateDatabase } from './database/migrate-database.ts';
-export { parseBody, parseValue } from './http/validation.ts';
+export { parseBody, parseQuery, parseValue } from './http/validation.ts';
 export { hashToken } from './modules/auth/hashing.ts';
 export { importStarterDataIfEmpty } from './modules/operator/import-starter-data.ts';
 export { checkInvariants } from './modules/operator/invariants/check-invariants.ts';

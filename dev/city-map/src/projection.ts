@@ -1,7 +1,11 @@
-import { CITY_CENTER, type Coordinates, METERS_PER_LATITUDE_DEGREE } from '@mobility/domain';
+import {
+  CITY_CENTER,
+  type Coordinates,
+  METERS_PER_LATITUDE_DEGREE,
+  RADIANS_PER_DEGREE,
+} from '@mobility/domain';
 
-const TILE_SIZE_PIXELS = 256;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const TILE_SIZE_PIXELS = 256;
 const METERS_PER_DEGREE =
   METERS_PER_LATITUDE_DEGREE * Math.cos(CITY_CENTER.lat * RADIANS_PER_DEGREE);
 const METERS_PER_RADIAN = METERS_PER_DEGREE / RADIANS_PER_DEGREE;

@@ -1,4 +1,5 @@
 import { projectCoordinates } from '@mobility/dev-city-map';
+import { LOCATION_REPORT_INTERVAL_MS } from '@mobility/domain';
 import type { VehicleMarkerProps } from '@mobility/mobile/src/adapters/map/map-adapter.ts';
 import { Illustration } from '@mobility/mobile/src/ui/illustration.tsx';
 import { type ReactElement, useEffect } from 'react';
@@ -14,8 +15,8 @@ import { toViewPixels } from './viewport.ts';
 
 const VEHICLE_WIDTH = 20;
 const BOX_SIZE = 40;
-/** The interval between position reports, so that a moving vehicle does not stop between them. */
-const GLIDE_DURATION_MS = 3000;
+/** Lasts until the next report, so that a moving vehicle does not stop between two positions. */
+const MOVE_DURATION_MS = LOCATION_REPORT_INTERVAL_MS;
 const TURN_DURATION_MS = 700;
 
 /** Returns the signed rotation in [-180, 180] degrees from `fromDegrees` to `toDegrees`. */
@@ -33,7 +34,7 @@ export function VehicleMarker({ position, heading }: VehicleMarkerProps): ReactE
   useEffect(() => {
     const current = point.get();
     if (current.x !== x || current.y !== y) {
-      point.set(withTiming({ x, y }, { duration: GLIDE_DURATION_MS, easing: Easing.linear }));
+      point.set(withTiming({ x, y }, { duration: MOVE_DURATION_MS, easing: Easing.linear }));
     }
   }, [point, x, y]);
 

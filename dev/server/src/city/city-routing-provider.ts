@@ -1,6 +1,7 @@
 import { projectCoordinates, unprojectPoint } from '@mobility/dev-city-map';
 import {
   calculateDistanceMeters,
+  calculateDurationSeconds,
   type Coordinates,
   getCongestion,
   mergeRouteSegments,
@@ -13,8 +14,6 @@ import { findPath, type PathStep } from './routing/find-path.ts';
 import { getMeanSpeedKmh, getSegmentSpeedKmh } from './routing/traffic-model.ts';
 import { runUnlessAborted } from './run-unless-aborted.ts';
 
-const KMH_PER_METER_PER_SECOND = 3.6;
-
 function createRoute(path: PathStep[], departureAt: Date): Route {
   const meanSpeedKmh = getMeanSpeedKmh(departureAt);
   const legs = path.map((step) => {
@@ -22,7 +21,7 @@ function createRoute(path: PathStep[], departureAt: Date): Route {
     const to = unprojectPoint(step.to);
     const speedKmh = getSegmentSpeedKmh(step.segment, meanSpeedKmh);
     const meters = calculateDistanceMeters(from, to);
-    const seconds = (meters / speedKmh) * KMH_PER_METER_PER_SECOND;
+    const seconds = calculateDurationSeconds(meters, speedKmh);
     return { points: [from, to], congestion: getCongestion(speedKmh), meters, seconds };
   });
   return {

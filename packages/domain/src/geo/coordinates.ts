@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 
 export const METERS_PER_LATITUDE_DEGREE = 111_195;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export const coordinatesSchema = type({
   '+': 'delete',

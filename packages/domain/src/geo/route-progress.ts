@@ -5,6 +5,7 @@ import {
   type Coordinates,
   interpolateCoordinates,
 } from './coordinates.ts';
+import { listSteps } from './list-steps.ts';
 import { type Congestion, mergeRouteSegments, type Route } from './route.ts';
 
 /** A vehicle farther than this from its route needs a new route. */
@@ -26,7 +27,7 @@ interface Edge {
 
 function listEdges(route: Route): Edge[] {
   return route.segments.flatMap(({ points, congestion }) =>
-    points.slice(1).map((to, index) => ({ from: points[index] ?? to, to, congestion })),
+    listSteps(points).map(({ from, to }) => ({ from, to, congestion })),
   );
 }
 

@@ -1,5 +1,6 @@
 import type { Coordinates } from './coordinates.ts';
 
+const SECONDS_PER_HOUR = 3600;
 const HIGH_CONGESTION_BELOW_KMH = 11;
 const MEDIUM_CONGESTION_BELOW_KMH = 18;
 
@@ -18,6 +19,17 @@ export interface TravelTime {
 
 export interface Route extends TravelTime {
   segments: RouteSegment[];
+}
+
+/** Returns Infinity for a duration of zero. */
+export function calculateSpeedKmh({ distanceMeters, durationSeconds }: TravelTime): number {
+  return durationSeconds === 0
+    ? Infinity
+    : (distanceMeters / 1000 / durationSeconds) * SECONDS_PER_HOUR;
+}
+
+export function calculateDurationSeconds(distanceMeters: number, speedKmh: number): number {
+  return (distanceMeters / 1000 / speedKmh) * SECONDS_PER_HOUR;
 }
 
 export function getCongestion(speedKmh: number): Congestion {

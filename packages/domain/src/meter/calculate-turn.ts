@@ -1,4 +1,8 @@
-import { calculateDistanceMeters, calculateHeading } from '../geo/coordinates.ts';
+import {
+  calculateDistanceMeters,
+  calculateHeading,
+  RADIANS_PER_DEGREE,
+} from '../geo/coordinates.ts';
 import type { TracePoint } from './trace-point.ts';
 
 export interface Turn {
@@ -24,7 +28,7 @@ export function calculateTurn(previous: TracePoint, vertex: TracePoint, next: Tr
   return {
     angleDegrees,
     shorterLegMeters,
-    offsetMeters: shorterLegMeters * Math.sin((Math.min(angleDegrees, 90) * Math.PI) / 180),
+    offsetMeters: shorterLegMeters * Math.sin(Math.min(angleDegrees, 90) * RADIANS_PER_DEGREE),
     durationMs: next.timeMs - previous.timeMs,
   };
 }

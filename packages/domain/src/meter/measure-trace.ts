@@ -1,11 +1,12 @@
 import { sum, sumBy } from 'es-toolkit';
 import { calculateDistanceMeters, type Coordinates } from '../geo/coordinates.ts';
+import { listSteps } from '../geo/list-steps.ts';
 import type { LocationFix } from '../geo/location-fix.ts';
 import { MINUTE_MS } from '../time/city-time.ts';
 import { fitCorners } from './fit-corners.ts';
 import { removeJumps } from './remove-jumps.ts';
 import { simplifyTrace } from './simplify-trace.ts';
-import { createTracePoints, listSteps, type TracePoint, type TripPeriod } from './trace-point.ts';
+import { createTracePoints, type TracePoint, type TripPeriod } from './trace-point.ts';
 
 const MIN_POINT_COUNT = 3;
 const MIN_VALID_POINT_FRACTION = 2 / 3;

@@ -21,8 +21,3 @@ export function createTracePoints(fixes: readonly LocationFix[], period: TripPer
   // The coordinates break ties, so that the result does not depend on the order of `fixes`.
   return uniqBy(sortBy(points, ['timeMs', 'lat', 'lng']), (point) => point.timeMs);
 }
-
-/** Returns each pair of consecutive points. */
-export function listSteps<Point>(points: readonly Point[]): { from: Point; to: Point }[] {
-  return points.slice(1).map((to, index) => ({ from: points[index] ?? to, to }));
-}

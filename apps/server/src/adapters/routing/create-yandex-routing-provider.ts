@@ -1,4 +1,5 @@
 import {
+  calculateSpeedKmh,
   type Coordinates,
   getCongestion,
   mergeRouteSegments,
@@ -20,7 +21,6 @@ import {
 } from './yandex-routing-schemas.ts';
 
 const MAX_MATRIX_CELL_COUNT = 100;
-const KMH_PER_METER_PER_SECOND = 3.6;
 
 /** The Router rejects a `departure_time` that has passed when the request arrives. */
 const MIN_DEPARTURE_LEAD_SECONDS = 60;
@@ -44,7 +44,7 @@ function getDepartureTime(departureAt: Date | undefined, now: Date): number | un
 
 /** The response has no congestion field, so the speed of the step decides. */
 function toRouteSegment({ length, duration, polyline }: RouterStep): RouteSegment {
-  const speedKmh = duration === 0 ? Infinity : (length / duration) * KMH_PER_METER_PER_SECOND;
+  const speedKmh = calculateSpeedKmh({ distanceMeters: length, durationSeconds: duration });
   return {
     congestion: getCongestion(speedKmh),
     points: polyline.points.map(([lat, lng]) => ({ lat, lng })),

@@ -13,7 +13,7 @@ import type { OrderRow } from '../../database/tables/order-tables.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { getOpenOrderPickup } from '../orders/order-rows.ts';
 import { listTripFixes } from '../positions/driver-positions.ts';
-import { approximateRoadMeters } from '../routing/approximate-route.ts';
+import { estimateRoadMeters } from '../routing/approximate-route.ts';
 import { planRoute } from '../routing/plan-route.ts';
 import { downsamplePath } from '../tracking/downsample-path.ts';
 import type { NewEstimate } from './estimates.ts';
@@ -40,7 +40,7 @@ async function measureDrivenPart(
   const period = { startedAt, completedAt: now };
   const points = listValidPoints(fixes, period);
   const endPoint = points.at(-1) ?? pickup;
-  const estimatedDistanceKm = approximateRoadMeters(pickup, endPoint) / 1000;
+  const estimatedDistanceKm = estimateRoadMeters(pickup, endPoint) / 1000;
   const { distanceKm } = measureTrip({ fixes, ...period, estimatedDistanceKm });
   return {
     distanceMeters: distanceKm * 1000,

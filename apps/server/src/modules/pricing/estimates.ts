@@ -1,11 +1,10 @@
 import {
-  type Congestion,
+  calculateSpeedKmh,
   type Estimate,
   ESTIMATE_TTL_MS,
   type EstimateOption,
   getCongestion,
   type RideClass,
-  type Route,
 } from '@mobility/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { ApiError } from '../../api-error.ts';
@@ -13,10 +12,6 @@ import type { EstimateRow, PricedOption } from '../../database/tables/order-tabl
 import type { UnitOfWork } from '../../unit-of-work.ts';
 
 export type NewEstimate = Omit<EstimateRow, 'id' | 'expiresAt' | 'isApplied'>;
-
-function getRouteCongestion({ distanceMeters, durationSeconds }: Route): Congestion {
-  return getCongestion(distanceMeters / 1000 / (durationSeconds / 3600));
-}
 
 export function presentOption({ tariff, ...option }: PricedOption): EstimateOption {
   return { ...option, surgeFactor: tariff.surgeFactor };
@@ -40,7 +35,7 @@ export async function saveEstimate(
     durationMin: estimate.durationMin,
     isApproximate: estimate.isApproximate,
     route: estimate.route,
-    congestion: estimate.route && getRouteCongestion(estimate.route),
+    congestion: estimate.route && getCongestion(calculateSpeedKmh(estimate.route)),
     options: estimate.options.map(presentOption),
   };
 }

@@ -1,5 +1,6 @@
 import {
   calculateDistanceMeters,
+  calculateDurationSeconds,
   type Coordinates,
   getCongestion,
   type Route,
@@ -16,12 +17,12 @@ function createStraightRoute(
   const points = endpoints.map(({ lat, lng }) => ({ lat, lng }));
   return {
     distanceMeters,
-    durationSeconds: (distanceMeters / 1000 / speedKmh) * 3600,
+    durationSeconds: calculateDurationSeconds(distanceMeters, speedKmh),
     segments: [{ congestion: getCongestion(speedKmh), points }],
   };
 }
 
-export function approximateRoadMeters(origin: Coordinates, destination: Coordinates): number {
+export function estimateRoadMeters(origin: Coordinates, destination: Coordinates): number {
   return calculateDistanceMeters(origin, destination) * ROAD_TO_STRAIGHT_LINE_RATIO;
 }
 
@@ -30,7 +31,7 @@ export function createApproximateRoute(
   destination: Coordinates,
   speedKmh: number,
 ): Route {
-  const distanceMeters = approximateRoadMeters(origin, destination);
+  const distanceMeters = estimateRoadMeters(origin, destination);
   return createStraightRoute([origin, destination], distanceMeters, speedKmh);
 }
 

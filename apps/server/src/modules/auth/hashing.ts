@@ -5,6 +5,11 @@ export function hashWithSecret(secret: string, value: string): string {
   return createHmac('sha256', secret).update(value).digest('base64url');
 }
 
+/** Includes `phone`, so that equal codes of two numbers have different hashes. */
+export function hashSignInCode(secret: string, phone: string, code: string): string {
+  return hashWithSecret(secret, `${phone}:${code}`);
+}
+
 export function hashToken(token: string): string {
   return hash('sha256', token, 'base64url');
 }

@@ -8,7 +8,7 @@ import { ApiError } from '../../api-error.ts';
 import { consumeRateLimit, RATE_LIMITS } from '../../rate-limits.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { runInTransaction, type UnitOfWork } from '../../unit-of-work.ts';
-import { hashWithSecret } from './hashing.ts';
+import { hashSignInCode, hashWithSecret } from './hashing.ts';
 
 const CODE_TTL_MINUTES = 5;
 
@@ -68,7 +68,7 @@ export async function sendCode(
   const phoneHash = hashWithSecret(hashSecret, phone);
   // One transaction, so that a refused request neither replaces the code nor counts as sent.
   await runInTransaction(context, async (unit) => {
-    await storeCode(unit, phoneHash, hashWithSecret(hashSecret, `${phone}:${code}`));
+    await storeCode(unit, phoneHash, hashSignInCode(hashSecret, phone, code));
     await consumeRateLimit({ ...context, db: unit.db }, RATE_LIMITS.codesPerPhone, phoneHash);
   });
 

@@ -3,7 +3,7 @@ import { ApiError } from '../../api-error.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { runInTransaction, type UnitOfWork } from '../../unit-of-work.ts';
 import { getUser } from '../users/user-queries.ts';
-import { hashWithSecret } from './hashing.ts';
+import { hashSignInCode, hashWithSecret } from './hashing.ts';
 import { createSession } from './sessions.ts';
 
 const MAX_ATTEMPT_COUNT = 5;
@@ -61,7 +61,7 @@ export async function verifyCode(
     const { numDeletedRows } = await unit.db
       .deleteFrom('signInCodes')
       .where('phoneHash', '=', phoneHash)
-      .where('codeHash', '=', hashWithSecret(hashSecret, `${phone}:${code}`))
+      .where('codeHash', '=', hashSignInCode(hashSecret, phone, code))
       .executeTakeFirst();
     if (numDeletedRows === 0n) {
       throw new ApiError('code_incorrect', 'The code does not match', { field: 'code' });

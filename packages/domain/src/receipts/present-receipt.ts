@@ -11,8 +11,20 @@ import { RECEIPT_TEXTS, type ReceiptText } from './receipt-texts.ts';
 
 /** An Order fits, and so does the server's order row with its `selection`. */
 type ReceiptOrder = ServiceSelection &
-  Pick<Order, 'id' | 'state' | 'pickup' | 'dropoff' | 'fareLines' | 'finalFare' | 'rewardAmount'> &
-  Pick<Order, 'outstandingFeeAmount' | 'deposit' | 'bonusUsed' | 'cashToCollect'> & {
+  Pick<
+    Order,
+    | 'id'
+    | 'state'
+    | 'pickup'
+    | 'dropoff'
+    | 'fareLines'
+    | 'finalFare'
+    | 'rewardAmount'
+    | 'outstandingFeeAmount'
+    | 'deposit'
+    | 'bonusUsed'
+    | 'cashToCollect'
+  > & {
     endedAt: Date | string | null;
   };
 

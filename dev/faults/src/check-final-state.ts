@@ -72,7 +72,9 @@ export async function checkFinalState(
   const invariantViolations = await checkInvariants(db, clock.getTime());
   const balanceViolations = await Promise.all(apps.map((app) => checkBalances(server, app)));
   const crashedInstances = instances.filter((instance) => instance.crashCount > 0);
+  const hasCompletedOrder = orders.some((order) => order.state === 'completed');
   return [
+    ...(hasCompletedOrder ? [] : ['No order reached state=completed']),
     ...history.violations,
     ...checkHistory(history, orders, storedFixes),
     ...invariantViolations.map(

@@ -1,17 +1,21 @@
-import { noop } from 'es-toolkit';
+import { compact, noop } from 'es-toolkit';
 import pg from 'pg';
-import { type RunContext, waitForDelay } from './run-context.ts';
+import { type RunContext, waitForDelay, waitForInstances } from './run-context.ts';
 import type { SimulatedApp } from './simulated-app.ts';
 
 const MAX_FAULT_INTERVAL_MS = 4000;
+const FULL_OUTAGE_PROBABILITY = 0.1;
 const SOCKET_DROP_PROBABILITY = 0.3;
 
-function killInstance({ instances, history, random }: RunContext): void {
-  const instance = random.drawItem(instances);
-  if (instance?.url) {
-    instance.kill();
-    history.countEvent('Killed instances');
-  }
+/** Kills one instance, or sometimes all, and waits for the restart so that orders can progress. */
+async function killInstances(context: RunContext): Promise<void> {
+  const { instances, history, random } = context;
+  const targets = random.drawBoolean(FULL_OUTAGE_PROBABILITY)
+    ? instances
+    : compact([random.drawItem(instances)]);
+  targets.forEach((instance) => instance.kill());
+  history.countEvent('Killed instances', targets.length);
+  await waitForInstances(context);
 }
 
 /** Affects only the run's temporary database. Does nothing while PostgreSQL is down. */
@@ -43,7 +47,7 @@ export async function injectFaults(
   shouldContinue: () => boolean,
 ): Promise<void> {
   do {
-    for (const injectFault of [killInstance, terminateConnections, dropSockets]) {
+    for (const injectFault of [dropSockets, terminateConnections, killInstances]) {
       await waitForDelay(context, context.random.drawInteger(MAX_FAULT_INTERVAL_MS));
       await injectFault(context, apps);
     }

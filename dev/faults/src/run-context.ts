@@ -12,6 +12,8 @@ export interface RunContext {
   epochMs: number;
   clock: Clock;
   instances: ServerProcess[];
+  /** How many orders the customers have yet to book. */
+  remainingOrderCount: number;
   history: History;
   random: RandomSource;
   /** Aborts when the run ends, fails or times out. */
@@ -26,6 +28,10 @@ export async function waitUntil(context: RunContext, isDone: () => boolean): Pro
   while (!isDone()) {
     await waitForDelay(context);
   }
+}
+
+export function waitForInstances(context: RunContext): Promise<void> {
+  return waitUntil(context, () => context.instances.every((instance) => instance.url));
 }
 
 /** Selects a listening instance, as a load balancer without sticky sessions does. */

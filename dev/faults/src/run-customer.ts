@@ -31,18 +31,14 @@ async function requestBooking(
   return booking.isAcknowledged ? booking.body : null;
 }
 
-/** Books one order at a time until the customers together have used `quota`. */
-export async function runCustomer(
-  context: RunContext,
-  app: SimulatedApp,
-  quota: { remainingOrderCount: number },
-): Promise<void> {
+/** Books one order at a time until `remainingOrderCount` is 0. */
+export async function runCustomer(context: RunContext, app: SimulatedApp): Promise<void> {
   const { history, random } = context;
-  while (quota.remainingOrderCount > 0) {
-    quota.remainingOrderCount -= 1;
+  while (context.remainingOrderCount > 0) {
+    context.remainingOrderCount -= 1;
     const order = await requestBooking(context, app);
     if (!order) {
-      quota.remainingOrderCount += 1;
+      context.remainingOrderCount += 1;
       await waitForDelay(context);
       continue;
     }

@@ -6,6 +6,8 @@ import type { SimulatedApp } from './simulated-app.ts';
 const DECLINE_PROBABILITY = 0.1;
 const CANCEL_PROBABILITY = 0.05;
 const NO_SHOW_PROBABILITY = 0.02;
+/** The waiting time of a later no-show would delay the end of the run. */
+const MIN_REMAINING_ORDERS_FOR_NO_SHOW = 150;
 /** Near enough to the pickup for a cancel fee to apply. */
 const MAX_PICKUP_DISTANCE_METERS = 250;
 /** In server time: half of the age at which dispatch ignores a position. */
@@ -25,12 +27,13 @@ async function reportPosition(context: RunContext, app: SimulatedApp, trip?: Ord
 async function applyNextStep(context: RunContext, app: SimulatedApp, order: Order): Promise<void> {
   const { clock, random } = context;
   const { id, state, waiting } = order;
+  const canWait = context.remainingOrderCount >= MIN_REMAINING_ORDERS_FOR_NO_SHOW;
   if (state === 'in_progress') {
     await reportPosition(context, app, order);
     await app.transitionOrder(id, { action: 'complete' });
   } else if (random.drawBoolean(CANCEL_PROBABILITY)) {
     await app.transitionOrder(id, { action: 'cancel', reason: 'Flat tyre' });
-  } else if (waiting && random.drawBoolean(NO_SHOW_PROBABILITY)) {
+  } else if (waiting && canWait && random.drawBoolean(NO_SHOW_PROBABILITY)) {
     await waitUntil(
       context,
       () => !app.findOpenOrder() || clock.getTime() >= new Date(waiting.noShowAllowedAt),

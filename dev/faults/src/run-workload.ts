@@ -10,7 +10,7 @@ import { checkFinalState } from './check-final-state.ts';
 import { History } from './history.ts';
 import { injectFaults } from './inject-faults.ts';
 import { RandomSource } from './random-source.ts';
-import { type RunContext, waitUntil } from './run-context.ts';
+import { type RunContext, waitForInstances } from './run-context.ts';
 import { runCustomer } from './run-customer.ts';
 import { runDriver } from './run-driver.ts';
 import { ServerProcess } from './server-process.ts';
@@ -52,20 +52,19 @@ async function runOnLocalInstance<Result>(
   return work(server).finally(server.close);
 }
 
-async function runOrders(context: RunContext, orderCount: number): Promise<string[]> {
+async function runOrders(context: RunContext): Promise<string[]> {
   const users = await runOnLocalInstance(context, createUsers);
   const customers = users.customers.map((user) => new SimulatedApp(context, user));
   const drivers = users.drivers.map((user) => new SimulatedApp(context, user));
   const apps = [...customers, ...drivers];
-  await waitUntil(context, () => context.instances.every((instance) => instance.url));
+  await waitForInstances(context);
 
   async function bookAndCheckOrders(): Promise<string[]> {
-    const quota = { remainingOrderCount: orderCount };
     const hasWork = (): boolean =>
-      quota.remainingOrderCount > 0 || customers.some((app) => app.findOpenOrder());
+      context.remainingOrderCount > 0 || customers.some((app) => app.findOpenOrder());
     await Promise.all([
       injectFaults(context, apps, hasWork),
-      ...customers.map((app) => runCustomer(context, app, quota)),
+      ...customers.map((app) => runCustomer(context, app)),
     ]);
     return runOnLocalInstance(context, (server) => checkFinalState(context, server, apps));
   }
@@ -95,13 +94,14 @@ export async function runWorkload({
     epochMs,
     clock: createAcceleratedClock(epochMs),
     instances: range(INSTANCE_COUNT).map(() => new ServerProcess(INSTANCE_ENTRY_POINT, variables)),
+    remainingOrderCount: orderCount,
     history: new History(),
     random: new RandomSource(seed),
     signal: AbortSignal.any([signal, runController.signal]),
   };
   setMaxListeners(Infinity, context.signal);
   try {
-    return { history: context.history, violations: await runOrders(context, orderCount) };
+    return { history: context.history, violations: await runOrders(context) };
   } finally {
     runController.abort();
     context.instances.forEach((instance) => instance.stop());

@@ -1,8 +1,8 @@
 import { AdjustableClock, startServer, type TestServer } from '@mobility/server/test';
 import { noop } from 'es-toolkit';
 
-/** Offers time out and cancel fees apply within seconds. */
-const CLOCK_RATE = 15;
+/** A no-show takes 50 s, and an offer's 2.5 s still suffice on a busy machine. */
+const CLOCK_RATE = 6;
 
 /** Every process that passes the same `epochMs` reads the same time. */
 export function createAcceleratedClock(epochMs: number): AdjustableClock {

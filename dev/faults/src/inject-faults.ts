@@ -46,10 +46,14 @@ export async function injectFaults(
   apps: SimulatedApp[],
   shouldContinue: () => boolean,
 ): Promise<void> {
+  const waitForNextFault = (): Promise<void> =>
+    waitForDelay(context, context.random.drawInteger(MAX_FAULT_INTERVAL_MS));
   do {
-    for (const injectFault of [dropSockets, terminateConnections, killInstances]) {
-      await waitForDelay(context, context.random.drawInteger(MAX_FAULT_INTERVAL_MS));
-      await injectFault(context, apps);
-    }
+    await waitForNextFault();
+    dropSockets(context, apps);
+    await waitForNextFault();
+    await terminateConnections(context);
+    await waitForNextFault();
+    await killInstances(context);
   } while (shouldContinue());
 }

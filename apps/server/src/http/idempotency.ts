@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { IDEMPOTENCY_KEY_HEADER } from '@mobility/domain';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import type { Context } from 'koa';
 import { ApiError } from '../api-error.ts';
 import type { Database } from '../database/database.ts';

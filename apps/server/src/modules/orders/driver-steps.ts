@@ -5,7 +5,8 @@ import {
   isTooEarlyToStart,
   measureTrip,
 } from '@mobility/domain';
-import { max, min } from 'date-fns';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
 import { ApiError } from '../../api-error.ts';
 import type { OrderRow } from '../../database/tables/order-tables.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';

@@ -1,5 +1,5 @@
 import { isPositionVisible, type LocationFix } from '@mobility/domain';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { sql } from 'kysely';
 import type { OrderRow } from '../../database/tables/order-tables.ts';
 import type { ServerContext } from '../../server-context.ts';

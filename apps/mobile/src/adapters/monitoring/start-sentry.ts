@@ -14,12 +14,14 @@ function sanitizeBreadcrumb(breadcrumb: Sentry.Breadcrumb): Sentry.Breadcrumb | 
   return { ...breadcrumb, data: { ...pick(data, ['method', 'status_code']), url } };
 }
 
-/** Sends nothing if `dsn` is undefined. */
+/**
+ * Sends nothing if `dsn` is undefined. Sentry core 10 collects no personal data by default. Version 11
+ * does, so that upgrade must set `dataCollection`.
+ */
 export function startSentry(dsn: string | undefined): MonitoringAdapter {
   Sentry.init({
     dsn,
     enabled: dsn !== undefined,
-    sendDefaultPii: false,
     beforeBreadcrumb: sanitizeBreadcrumb,
     // The iOS SDK records requests with their query, and does not call `beforeBreadcrumb`.
     enableNetworkBreadcrumbs: false,

@@ -1,4 +1,5 @@
 export * from './api/errors.ts';
+export * from './api/headers.ts';
 export * from './api/page.ts';
 export * from './api/realtime.ts';
 export * from './catalog/catalog.ts';
@@ -35,6 +36,7 @@ export * from './receipts/format-receipt-text.ts';
 export * from './receipts/present-receipt.ts';
 export * from './receipts/receipt-texts.ts';
 export * from './time/city-time.ts';
+export * from './time/durations.ts';
 export * from './time/timestamp.ts';
 export * from './users/user.ts';
 export * from './users/wallet.ts';

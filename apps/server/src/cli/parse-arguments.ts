@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { type Command, InvalidArgumentError } from 'commander';
+import { InvalidArgumentError } from 'commander';
 
 /** Accepts `10000`, `10,000₮` and `10 000`. Rejects `10.000` and `1,5`, which are ambiguous. */
 export function parseInteger(text: string): number {
@@ -32,14 +32,4 @@ export function parseIdentifier(text: string): string {
 /** npm runs a script in the package root, and passes the caller's directory as INIT_CWD. */
 export function resolvePath(text: string): string {
   return path.resolve(process.env.INIT_CWD ?? '', text);
-}
-
-/** The options of a list command, which are named as the API's query parameters. */
-export type ListOptions = Record<string, string>;
-
-export function addListCommand(parent: Command, name = 'list'): Command {
-  return parent
-    .command(name)
-    .option('--limit <count>', 'page size, 1 to 100 (default: 30)')
-    .option('--cursor <cursor>', 'continue after the previous page');
 }

@@ -5,7 +5,7 @@ import { checkPushReceipts } from '../modules/notifications/push-delivery.ts';
 import { deleteUnusedPhotos } from '../modules/photos/delete-unused-photos.ts';
 import { recalculateTypicalSpeeds } from '../modules/routing/recalculate-typical-speeds.ts';
 import { sendApproachNotifications } from '../modules/tracking/send-approach-notifications.ts';
-import { deleteOrphanedPositions } from '../modules/users/delete-account.ts';
+import { deleteOrphanedPositions } from '../modules/users/delete-orphaned-positions.ts';
 import { deleteExpiredRows } from './delete-expired-rows.ts';
 import type { Job } from './job-runner.ts';
 

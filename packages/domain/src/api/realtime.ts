@@ -10,10 +10,6 @@ export const REALTIME_PROTOCOL = 'bearer';
 export const HEARTBEAT_INTERVAL_MS = 25_000;
 export const SESSION_ENDED_CLOSE_CODE = 4401;
 
-/** Every HTTP response carries the server's ISO 8601 time in this header. */
-export const SERVER_TIME_HEADER = 'X-Server-Time';
-export const IDEMPOTENCY_KEY_HEADER = 'Idempotency-Key';
-
 /**
  * `order` tells the customer about an order and `job` tells its driver. `approach` tells the customer
  * that the driver is near the pickup, and `account` is the review of a driver registration.

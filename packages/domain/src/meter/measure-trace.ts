@@ -2,7 +2,7 @@ import { sum, sumBy } from 'es-toolkit';
 import { calculateDistanceMeters, type Coordinates } from '../geo/coordinates.ts';
 import { listSteps } from '../geo/list-steps.ts';
 import type { LocationFix } from '../geo/location-fix.ts';
-import { MINUTE_MS } from '../time/city-time.ts';
+import { MINUTE_MS } from '../time/durations.ts';
 import { fitCorners } from './fit-corners.ts';
 import { removeJumps } from './remove-jumps.ts';
 import { simplifyTrace } from './simplify-trace.ts';

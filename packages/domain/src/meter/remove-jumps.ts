@@ -1,6 +1,6 @@
 import { maxBy } from 'es-toolkit';
 import { calculateDistanceMeters } from '../geo/coordinates.ts';
-import { MINUTE_MS } from '../time/city-time.ts';
+import { MINUTE_MS } from '../time/durations.ts';
 import type { TracePoint } from './trace-point.ts';
 
 const MAX_SPEED_METERS_PER_SECOND = 50;

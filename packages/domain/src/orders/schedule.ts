@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/city-time.ts';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations.ts';
 
 /** The shortest notice for a scheduled order, and how long before its start dispatch begins. */
 export const SCHEDULE_LEAD_MS = 30 * MINUTE_MS;

@@ -1,6 +1,6 @@
 import type { Tariff } from '../catalog/catalog.ts';
 import type { WaitingPeriod } from '../orders/order.ts';
-import { MINUTE_MS } from '../time/city-time.ts';
+import { MINUTE_MS } from '../time/durations.ts';
 
 export const FREE_WAITING_MS = 3 * MINUTE_MS;
 const NO_SHOW_WAITING_MS = 5 * MINUTE_MS;

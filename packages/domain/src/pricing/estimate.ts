@@ -9,7 +9,7 @@ import {
   roadsideDetailsSchema,
 } from '../orders/service-details.ts';
 import { addressSchema } from '../places/place.ts';
-import { MINUTE_MS } from '../time/city-time.ts';
+import { MINUTE_MS } from '../time/durations.ts';
 import { timestampSchema } from '../time/timestamp.ts';
 import type { FareRange, TripMeasurement } from './fare.ts';
 

@@ -1,6 +1,6 @@
 import type { Tariff } from '../catalog/catalog.ts';
 import { calculateBilledMs } from '../orders/schedule.ts';
-import { HOUR_MS } from '../time/city-time.ts';
+import { HOUR_MS } from '../time/durations.ts';
 import { createRateLine, type FareLine, multiplyAmount, sumFareLines } from './fare-lines.ts';
 
 const HOURS_PER_DAY = 24;

@@ -1,8 +1,5 @@
 import { UTCDate } from '@date-fns/utc';
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+import { HOUR_MS } from './durations.ts';
 
 /** Asia/Ulaanbaatar has no daylight saving time, so a fixed offset replaces `Intl`. */
 const CITY_UTC_OFFSET_MS = 8 * HOUR_MS;

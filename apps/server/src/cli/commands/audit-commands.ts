@@ -1,7 +1,8 @@
 import type { Page } from '@mobility/domain';
 import type { Command } from 'commander';
 import type { AuditEntry } from '../../modules/operator/audit/audit-log.ts';
-import type { InvariantReport } from '../../modules/operator/invariants/invariant-route.ts';
+import type { InvariantReport } from '../../modules/operator/invariants/check-invariants.ts';
+import { addListCommand, type ListOptions } from '../add-list-command.ts';
 import type { CliContext } from '../cli-context.ts';
 import {
   type Columns,
@@ -10,7 +11,6 @@ import {
   formatTable,
   formatTime,
 } from '../format-output.ts';
-import { addListCommand, type ListOptions } from '../parse-arguments.ts';
 
 const AUDIT_COLUMNS: Columns<AuditEntry> = {
   Time: (entry) => formatTime(entry.createdAt),

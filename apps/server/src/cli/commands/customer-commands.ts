@@ -5,6 +5,7 @@ import type {
   ClosedSupportRequest,
   SupportRequestDetails,
 } from '../../modules/operator/support/support-requests.ts';
+import { addListCommand, type ListOptions } from '../add-list-command.ts';
 import type { CliContext } from '../cli-context.ts';
 import {
   type Columns,
@@ -13,12 +14,7 @@ import {
   formatRecords,
   formatTime,
 } from '../format-output.ts';
-import {
-  addListCommand,
-  type ListOptions,
-  parseIdentifier,
-  parseInteger,
-} from '../parse-arguments.ts';
+import { parseIdentifier, parseInteger } from '../parse-arguments.ts';
 
 const SUPPORT_FIELDS: Columns<SupportRequestDetails> = {
   Id: (request) => request.id,

@@ -14,16 +14,10 @@ import type { DriverDetails } from '../../modules/operator/drivers/driver-querie
 import { PHOTO_KINDS } from '../../modules/operator/drivers/photo-kinds.ts';
 import type { Settlement } from '../../modules/operator/drivers/record-settlement.ts';
 import type { DriverReview } from '../../modules/operator/drivers/review-driver.ts';
+import { addListCommand, type ListOptions } from '../add-list-command.ts';
 import type { CliContext } from '../cli-context.ts';
 import { formatPage, formatRecord } from '../format-output.ts';
-import {
-  addListCommand,
-  type ListOptions,
-  parseIdentifier,
-  parseInteger,
-  parseList,
-  resolvePath,
-} from '../parse-arguments.ts';
+import { parseIdentifier, parseInteger, parseList, resolvePath } from '../parse-arguments.ts';
 import { DRIVER_COLUMNS, DRIVER_FIELDS, LEDGER_COLUMNS, REVIEW_FIELDS } from './driver-columns.ts';
 
 /** Licence photos are personal data, so only the file's owner may read them. */

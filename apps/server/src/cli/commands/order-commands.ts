@@ -9,6 +9,7 @@ import {
 import { type Command, Option } from 'commander';
 import type { CompletionResult } from '../../modules/operator/orders/complete-order.ts';
 import type { VoidResult } from '../../modules/operator/orders/void-order.ts';
+import { addListCommand, type ListOptions } from '../add-list-command.ts';
 import type { CliContext } from '../cli-context.ts';
 import {
   type Columns,
@@ -18,12 +19,7 @@ import {
   formatRecord,
   formatTime,
 } from '../format-output.ts';
-import {
-  addListCommand,
-  type ListOptions,
-  parseIdentifier,
-  parseInteger,
-} from '../parse-arguments.ts';
+import { parseIdentifier, parseInteger } from '../parse-arguments.ts';
 
 function formatNonZeroAmount(amount: number | null): string | null {
   return amount ? formatMoney(amount) : null;

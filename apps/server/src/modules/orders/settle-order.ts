@@ -2,11 +2,11 @@ import { type FinalFare, splitPayment, type TripMeasurement } from '@mobility/do
 import type { OrderRow } from '../../database/tables/order-tables.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
 import { notifyCustomer } from '../notifications/order-notifications.ts';
+import { publishResourceChange } from '../notifications/publish-resource-change.ts';
 import { enqueueReceipt } from '../receipts/enqueue-receipt.ts';
 import { lockUser } from '../users/user-queries.ts';
 import { addBonusTransaction } from '../wallet/bonus-ledger.ts';
 import { addLedgerEntry } from '../wallet/driver-ledger.ts';
-import { publishResourceChange } from '../wallet/publish-resource-change.ts';
 import { updateOrder } from './order-rows.ts';
 
 type Settlement = FinalFare & Partial<TripMeasurement> & { endedAt: Date };

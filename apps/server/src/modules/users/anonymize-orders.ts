@@ -1,41 +1,6 @@
-import { compact, uniq } from 'es-toolkit';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
-import type { OrderRow } from '../../database/tables/order-tables.ts';
-
-export type UserOrder = Pick<OrderRow, 'id' | 'customerId' | 'driverId' | 'driverCancellations'>;
-
-/** One array parameter, because a driver can have more orders than a statement has parameters. */
-function matchAnyId(orders: UserOrder[]): RawBuilder<string> {
-  return sql<string>`ANY(${orders.map((order) => order.id)})`;
-}
-
-/**
- * Locks every order that the user booked, drove, or accepted and then cancelled. It locks the
- * oldest first, as voiding does, so that the two cannot deadlock.
- */
-export function lockUserOrders(db: Database, userId: string): Promise<UserOrder[]> {
-  const isCancelledByUser = sql<boolean>`(
-    driver_cancellations <> '{}'
-    AND to_jsonb(driver_cancellations) @> ${JSON.stringify([{ driverId: userId }])}
-  )`;
-  return db
-    .selectFrom('orders')
-    .select(['id', 'customerId', 'driverId', 'driverCancellations'])
-    .where((eb) => eb.or({ customerId: userId, driverId: userId }).or(isCancelledByUser))
-    .orderBy('sequence')
-    .forNoKeyUpdate()
-    .execute();
-}
-
-export function listPartyIds(orders: UserOrder[]): string[] {
-  const partyIds = orders.flatMap(({ customerId, driverId, driverCancellations }) => [
-    customerId,
-    driverId,
-    ...driverCancellations.map((cancellation) => cancellation.driverId),
-  ]);
-  return uniq(compact(partyIds));
-}
+import { matchAnyId, type UserOrder } from './user-orders.ts';
 
 async function clearBookings(db: Database, bookedOrders: UserOrder[]): Promise<void> {
   const orderId = matchAnyId(bookedOrders);
@@ -96,20 +61,4 @@ export async function anonymizeOrders(
     .where('orderId', '=', matchAnyId(orders))
     .where(sql`leg ->> 'driverId'`, '=', userId)
     .execute();
-}
-
-/** Deletes both sides of the user's conversations and returns the ids of their messages. */
-export async function deleteConversations(
-  db: Database,
-  userId: string,
-  orders: UserOrder[],
-): Promise<string[]> {
-  const bookedOrders = orders.filter((order) => order.customerId === userId);
-  const messages = await db
-    .deleteFrom('chatMessages')
-    .where('orderId', '=', matchAnyId(orders))
-    .where((eb) => eb('driverId', '=', userId).or('orderId', '=', matchAnyId(bookedOrders)))
-    .returning('id')
-    .execute();
-  return messages.map((message) => message.id);
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
-import { listPartyIds, type UserOrder } from './anonymize-orders.ts';
+import { listPartyIds, type UserOrder } from './user-orders.ts';
 
 /**
  * Clears other callers' stored responses that hold the user's data or a deleted message. The keys

@@ -1,12 +1,13 @@
 import { ApiError } from '../../api-error.ts';
 import type { Database } from '../../database/database.ts';
-import type { ServerContext } from '../../server-context.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
 import { endSessions } from '../auth/sessions.ts';
 import { withdrawDriverOffers } from '../dispatch/close-offers.ts';
 import { lockDriver } from '../drivers/driver-queries.ts';
-import { anonymizeOrders, deleteConversations, lockUserOrders } from './anonymize-orders.ts';
+import { anonymizeOrders } from './anonymize-orders.ts';
 import { clearAuditText, clearStoredResponses } from './clear-stored-copies.ts';
+import { deleteConversations } from './delete-conversations.ts';
+import { lockUserOrders } from './user-orders.ts';
 import { lockCaller } from './user-queries.ts';
 
 /** Waits for the user's sign-in and writes in progress, and blocks later ones. See `lockSession`. */
@@ -61,16 +62,4 @@ export async function deleteAccount(unit: UnitOfWork, userId: string): Promise<v
     .where('id', '=', userId)
     .execute();
   unit.afterCommit((context) => withdrawDriverOffers(context, userId));
-}
-
-/** Position writes take no lock, so one that overlaps an account deletion can restore its row. */
-export async function deleteOrphanedPositions({ db }: ServerContext): Promise<void> {
-  await db
-    .deleteFrom('driverPositions')
-    .where((eb) =>
-      eb.not(
-        eb.exists(eb.selectFrom('drivers').select('userId').whereRef('userId', '=', 'driverId')),
-      ),
-    )
-    .execute();
 }

@@ -2,8 +2,8 @@ import type { BonusReason, BonusTransaction, Page } from '@mobility/domain';
 import type { Database } from '../../database/database.ts';
 import { type PageRequest, presentLogEntry, queryPage } from '../../database/pagination.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
+import { publishResourceChange } from '../notifications/publish-resource-change.ts';
 import { selectOrderReference } from './order-reference.ts';
-import { publishResourceChange } from './publish-resource-change.ts';
 
 interface NewBonusTransaction {
   userId: string;

@@ -1,9 +1,9 @@
 import type { OrderRow } from '../../database/tables/order-tables.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
+import { publishResourceChange } from '../notifications/publish-resource-change.ts';
 import { lockUser } from '../users/user-queries.ts';
 import { addBonusTransaction } from './bonus-ledger.ts';
 import { addLedgerEntry } from './driver-ledger.ts';
-import { publishResourceChange } from './publish-resource-change.ts';
 
 /** Credits `fee` to the driver, charges it to the customer and returns the part paid with bonus. */
 export async function chargeCancelFee(

@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 import type { UserRow } from '../../database/tables/account-tables.ts';
 import type { OrderRow } from '../../database/tables/order-tables.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
-import { publishResourceChange } from './publish-resource-change.ts';
+import { publishResourceChange } from '../notifications/publish-resource-change.ts';
 
 /** Attaches the phone number's unattached fees to `orderId` and returns their total. */
 export async function attachOutstandingFees(

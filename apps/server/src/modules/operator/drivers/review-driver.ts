@@ -6,6 +6,7 @@ import type { UnitOfWork } from '../../../unit-of-work.ts';
 import { listCapabilities } from '../../dispatch/capabilities.ts';
 import { withdrawDriverOffers } from '../../dispatch/close-offers.ts';
 import { getDriver, lockDriver, presentDriver } from '../../drivers/driver-queries.ts';
+import { publishResourceChange } from '../../notifications/publish-resource-change.ts';
 import { addAuditEntry } from '../audit/audit-log.ts';
 import { releaseClaimedJobs } from './release-claimed-jobs.ts';
 import { notifyDriverStatus } from './review-notifications.ts';
@@ -75,11 +76,7 @@ export async function reviewDriver(
     .executeTakeFirstOrThrow();
   await addAuditEntry(unit, 'reviewDriver', driverId, { status, ...approval, reason });
 
-  unit.publish({
-    kind: 'event',
-    userId: driverId,
-    event: { type: 'resourceChanged', resource: 'driver' },
-  });
+  publishResourceChange(unit, driverId, 'driver');
   if (status !== driver.status) {
     notifyDriverStatus(unit, driverId, status);
   }

@@ -2,13 +2,13 @@ import { isOpenState } from '@mobility/domain';
 import { sumBy } from 'es-toolkit';
 import type { OrderRow } from '../../../database/tables/order-tables.ts';
 import type { UnitOfWork } from '../../../unit-of-work.ts';
+import { publishResourceChange } from '../../notifications/publish-resource-change.ts';
 import { cancelOrder } from '../../orders/cancel-order.ts';
 import { lockOrder, updateOrder } from '../../orders/order-rows.ts';
 import { lockUser } from '../../users/user-queries.ts';
 import { addBonusTransaction } from '../../wallet/bonus-ledger.ts';
 import { addLedgerEntry } from '../../wallet/driver-ledger.ts';
 import { releaseOutstandingFees } from '../../wallet/outstanding-fees.ts';
-import { publishResourceChange } from '../../wallet/publish-resource-change.ts';
 import { addAuditEntry } from '../audit/audit-log.ts';
 import { waiveCancelFee } from './waive-cancel-fee.ts';
 

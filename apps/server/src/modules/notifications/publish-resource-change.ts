@@ -4,7 +4,7 @@ import type { UnitOfWork } from '../../unit-of-work.ts';
 export function publishResourceChange(
   unit: UnitOfWork,
   userId: string,
-  resource: 'wallet' | 'earnings',
+  resource: 'wallet' | 'driver' | 'earnings',
 ): void {
   unit.publish({ kind: 'event', userId, event: { type: 'resourceChanged', resource } });
 }

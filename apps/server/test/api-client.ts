@@ -50,23 +50,23 @@ export class ApiClient {
   }
 
   post<Result>(path: string, body?: unknown, options?: WriteOptions) {
-    return this.#write<Result>('POST', path, body, options);
+    return this.#sendWrite<Result>('POST', path, body, options);
   }
 
   put<Result>(path: string, body?: unknown, options?: WriteOptions) {
-    return this.#write<Result>('PUT', path, body, options);
+    return this.#sendWrite<Result>('PUT', path, body, options);
   }
 
   patch<Result>(path: string, body?: unknown, options?: WriteOptions) {
-    return this.#write<Result>('PATCH', path, body, options);
+    return this.#sendWrite<Result>('PATCH', path, body, options);
   }
 
   delete<Result>(path: string, options?: WriteOptions) {
-    return this.#write<Result>('DELETE', path, undefined, options);
+    return this.#sendWrite<Result>('DELETE', path, undefined, options);
   }
 
   /** Sends a Uint8Array as it is, and any other body as JSON. */
-  #write<Result>(
+  #sendWrite<Result>(
     method: string,
     path: string,
     body: unknown,

@@ -4,6 +4,7 @@ import {
   type EstimateRequest,
   interpolateCoordinates,
   LOCATION_REPORT_INTERVAL_MS,
+  MAX_FIXES_PER_REPORT,
   MINUTE_MS,
   offsetCoordinates,
 } from '@mobility/domain';
@@ -82,7 +83,7 @@ export async function driveDistance(
     recordedAt: new Date(startMs + index * LOCATION_REPORT_INTERVAL_MS).toISOString(),
   }));
   server.clock.advanceTime({ minutes });
-  for (const locations of chunk(fixes, 500)) {
+  for (const locations of chunk(fixes, MAX_FIXES_PER_REPORT)) {
     await driver.reportLocations(locations);
   }
 }

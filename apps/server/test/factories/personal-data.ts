@@ -65,7 +65,7 @@ async function applyActions(driver: UserClient, orderId: string, actions: OrderA
   }
 }
 
-async function createDiscussedOrder(customer: UserClient, driver: UserClient) {
+async function createOrderWithChat(customer: UserClient, driver: UserClient) {
   const { id: orderId } = await bookOrder(customer, BOOKING);
   await applyActions(driver, orderId, ['accept']);
   await customer.get(`/orders/${orderId}/route`);
@@ -94,11 +94,11 @@ export async function createPersonalData(server: TestServer) {
   await customer.patch('/profile', { email: CUSTOMER_DATA.email }, createKeyOption());
   await customer.put(`/places/saved/${randomUUID()}`, { kind: 'home', name: '', address: PICKUP });
 
-  const cancelledOrderId = await createDiscussedOrder(customer, driver);
+  const cancelledOrderId = await createOrderWithChat(customer, driver);
   await applyActions(driver, cancelledOrderId, ['cancel']);
   await customer.cancelOrder(cancelledOrderId);
 
-  const orderId = await createDiscussedOrder(customer, driver);
+  const orderId = await createOrderWithChat(customer, driver);
   await applyActions(driver, orderId, ['arrive', 'start']);
   await driveDistance(server, driver, { meters: 3000, minutes: 10, from: PICKUP });
   await applyActions(driver, orderId, ['complete']);

@@ -8,8 +8,8 @@ const TRAFFIC_MAX_AGE_MS = 30_000;
 
 /** An endpoint with a cache that all maps of the adapter share. */
 export interface MapResource<Data> {
-  getCached: (query: string) => Data | undefined;
-  load: (query: string, signal: AbortSignal) => Promise<Data>;
+  getCachedData: (query: string) => Data | undefined;
+  loadData: (query: string, signal: AbortSignal) => Promise<Data>;
 }
 
 export interface MapClient {
@@ -20,8 +20,8 @@ export interface MapClient {
 function createResource<Data>(url: string, maxAgeMs = Infinity): MapResource<Data> {
   const cache = new QuickLRU<string, Data>({ maxSize: CACHE_SIZE, maxAge: maxAgeMs });
   return {
-    getCached: (query) => cache.peek(query),
-    async load(query, signal) {
+    getCachedData: (query) => cache.peek(query),
+    async loadData(query, signal) {
       const cachedData = cache.get(query);
       if (cachedData) {
         return cachedData;

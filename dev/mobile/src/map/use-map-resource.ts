@@ -33,7 +33,7 @@ export function useMapResource<Data>(
   query: string | null,
 ): ResourceResult<Data> {
   const [state, setState] = useState<ResourceState<Data>>(() => {
-    const data = query === null ? undefined : resource.getCached(query);
+    const data = query === null ? undefined : resource.getCachedData(query);
     return { settledQuery: data ? query : null, data, previousData: undefined };
   });
 
@@ -42,14 +42,14 @@ export function useMapResource<Data>(
       return undefined;
     }
     const controller = new AbortController();
-    const loadData = async (): Promise<void> => {
-      const data = await resource.load(query, controller.signal).catch(() => undefined);
+    const refreshState = async (): Promise<void> => {
+      const data = await resource.loadData(query, controller.signal).catch(() => undefined);
       if (!controller.signal.aborted) {
         setState((current) => settleQuery(current, query, data));
       }
     };
-    void loadData();
-    const reloadTimer = setInterval(() => void loadData(), RELOAD_INTERVAL_MS);
+    void refreshState();
+    const reloadTimer = setInterval(() => void refreshState(), RELOAD_INTERVAL_MS);
     return () => {
       controller.abort();
       clearInterval(reloadTimer);

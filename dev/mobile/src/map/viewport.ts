@@ -39,10 +39,13 @@ export function panViewport(viewport: Viewport, offset: Point): Viewport {
 export function zoomViewport(viewport: Viewport, zoomChange: number, pivot: Point): Viewport {
   'worklet';
   const zoom = Math.min(Math.max(viewport.zoom + zoomChange, MIN_ZOOM), MAX_ZOOM);
-  const growth = 2 ** (zoom - viewport.zoom) - 1;
+  const scaleIncrease = 2 ** (zoom - viewport.zoom) - 1;
   return panViewport(
     { ...viewport, zoom },
-    { x: (viewport.focusX - pivot.x) * growth, y: (viewport.focusY - pivot.y) * growth },
+    {
+      x: (viewport.focusX - pivot.x) * scaleIncrease,
+      y: (viewport.focusY - pivot.y) * scaleIncrease,
+    },
   );
 }
 

@@ -45,14 +45,14 @@ export class SimulatedDriver {
   #tickCount = 0;
   #stageKey = '';
   #stageStartTick = 0;
-  #seenOfferId: string | undefined;
-  #seenJobIds: string[] = [];
+  #previousOfferOrderId: string | undefined;
+  #previousJobOrderIds: string[] = [];
 
   constructor(client: UserClient, city: City, providers: Providers) {
     this.#client = client;
     this.#city = city;
     this.#providers = providers;
-    this.#vehicle = new SimulatedVehicle(this.#pickCruisePoint());
+    this.#vehicle = new SimulatedVehicle(this.#getRandomCruisePoint());
   }
 
   async runSimulation(signal: AbortSignal): Promise<void> {
@@ -84,13 +84,13 @@ export class SimulatedDriver {
       return;
     }
     await this.#continueCruise();
-    await this.#considerOffer(offers[0]?.orderId);
+    await this.#acceptOfferAfterDelay(offers[0]?.orderId);
     if (this.#tickCount % TICKS_PER_JOB_CHECK === 0) {
       await this.#claimJobs();
     }
   }
 
-  #pickCruisePoint(): Coordinates {
+  #getRandomCruisePoint(): Coordinates {
     return this.#city.getRandomRoadPoint(CITY_CENTER, CRUISE_RADIUS_METERS, Math.random);
   }
 
@@ -112,26 +112,26 @@ export class SimulatedDriver {
     if (this.#stageKey !== '') {
       // An order can end in another city, so the way back is as fast as the trip.
       this.#stageKey = '';
-      await this.#startDrive(this.#pickCruisePoint(), STAGES.in_progress.seconds);
+      await this.#startDrive(this.#getRandomCruisePoint(), STAGES.in_progress.seconds);
     } else if (this.#vehicle.hasArrived()) {
-      await this.#startDrive(this.#pickCruisePoint());
+      await this.#startDrive(this.#getRandomCruisePoint());
     }
   }
 
   /** Accepts at the second tick, so that the customer sees the search. */
-  async #considerOffer(orderId: string | undefined): Promise<void> {
-    if (orderId && orderId === this.#seenOfferId) {
+  async #acceptOfferAfterDelay(orderId: string | undefined): Promise<void> {
+    if (orderId && orderId === this.#previousOfferOrderId) {
       await this.#advanceOrder(await this.#client.transitionOrder(orderId, 'accept'));
     }
-    this.#seenOfferId = orderId;
+    this.#previousOfferOrderId = orderId;
   }
 
   async #claimJobs(): Promise<void> {
     const { items: jobs } = await this.#client.get<Page<ScheduledJob>>('/driver/jobs', {
       status: 'available',
     });
-    const claimableJobs = jobs.filter(({ orderId }) => this.#seenJobIds.includes(orderId));
-    this.#seenJobIds = jobs.map(({ orderId }) => orderId);
+    const claimableJobs = jobs.filter(({ orderId }) => this.#previousJobOrderIds.includes(orderId));
+    this.#previousJobOrderIds = jobs.map(({ orderId }) => orderId);
     await Promise.all(
       claimableJobs.map(({ orderId }) => this.#client.transitionOrder(orderId, 'claim')),
     );
@@ -161,13 +161,14 @@ export class SimulatedDriver {
       return;
     }
 
-    const hasWaited = (this.#tickCount - this.#stageStartTick) * TICK_SECONDS >= stage.seconds;
-    const isStageOver = nextStop ? this.#vehicle.hasArrived() : hasWaited;
+    const hasStageTimeElapsed =
+      (this.#tickCount - this.#stageStartTick) * TICK_SECONDS >= stage.seconds;
+    const isStageComplete = nextStop ? this.#vehicle.hasArrived() : hasStageTimeElapsed;
     const isTooEarly =
       stage.action === 'start' &&
       order.scheduledAt !== null &&
       isTooEarlyToStart(new Date(order.scheduledAt), this.#providers.clock.getTime());
-    if (isStageOver && !isTooEarly) {
+    if (isStageComplete && !isTooEarly) {
       await this.#client.transitionOrder(order.id, stage.action);
     }
   }

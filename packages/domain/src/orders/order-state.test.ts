@@ -31,7 +31,7 @@ describe('getNextState', () => {
     ]);
   });
 
-  it('lets a driver advance an order one step at a time or give it up before the start', () => {
+  it('lets a driver advance an order one step at a time or withdraw before the start', () => {
     expect(listTransitions('driver')).toEqual([
       ['scheduled', 'claim', 'scheduled'],
       ['scheduled', 'release', 'scheduled'],

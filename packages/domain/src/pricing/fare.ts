@@ -5,7 +5,7 @@ import type { ServiceSelection } from '../orders/service-details.ts';
 import { createRateLine, type FareLine, multiplyAmount, sumFareLines } from './fare-lines.ts';
 import { createLateReturnLine, createRentalLines } from './rental-lines.ts';
 
-const ROUNDING_UNIT = 100;
+const ROUNDING_UNIT_MNT = 100;
 const RANGE_PERCENT = 10;
 const CAP_PERCENT = 120;
 
@@ -29,7 +29,7 @@ export interface FinalFare {
 }
 
 function roundFare(amount: number): number {
-  return Math.round(amount / ROUNDING_UNIT) * ROUNDING_UNIT;
+  return Math.round(amount / ROUNDING_UNIT_MNT) * ROUNDING_UNIT_MNT;
 }
 
 /** Multiplies before it divides, so that integer inputs have no floating-point error at a tie. */
@@ -102,7 +102,10 @@ export function calculateDeposit(tariff: Tariff, estimateMin: number): number {
 }
 
 export function calculateFareCap(estimateMax: number): number {
-  return Math.floor(calculatePercentage(estimateMax, CAP_PERCENT) / ROUNDING_UNIT) * ROUNDING_UNIT;
+  return (
+    Math.floor(calculatePercentage(estimateMax, CAP_PERCENT) / ROUNDING_UNIT_MNT) *
+    ROUNDING_UNIT_MNT
+  );
 }
 
 export function calculateFinalFare(

@@ -9,7 +9,7 @@ const PHONE = '99112233';
 async function requestCode(server: TestServer) {
   await server.anonymous.post('/auth/code', { phone: PHONE });
   const code = String(server.codeSender.findLatestCode(PHONE));
-  return { code, wrongCode: code === '000000' ? '000001' : '000000' };
+  return { code, incorrectCode: code === '000000' ? '000001' : '000000' };
 }
 
 function verifyCode(server: TestServer, code: string, phone = PHONE) {
@@ -27,9 +27,11 @@ describe('POST /auth/verify', () => {
 
   it('rejects an incorrect code', async () => {
     const server = await createTestServer();
-    const { wrongCode } = await requestCode(server);
+    const { incorrectCode } = await requestCode(server);
 
-    await expect(verifyCode(server, wrongCode)).rejects.toMatchObject({ code: 'code_incorrect' });
+    await expect(verifyCode(server, incorrectCode)).rejects.toMatchObject({
+      code: 'code_incorrect',
+    });
   });
 
   it('rejects the code of another number', async () => {
@@ -61,24 +63,24 @@ describe('POST /auth/verify', () => {
 
   it('accepts the correct code at the fifth attempt', async () => {
     const server = await createTestServer();
-    const { code, wrongCode } = await requestCode(server);
-    await Promise.allSettled(range(4).map(() => verifyCode(server, wrongCode)));
+    const { code, incorrectCode } = await requestCode(server);
+    await Promise.allSettled(range(4).map(() => verifyCode(server, incorrectCode)));
 
     expect(await verifyCode(server, code)).toMatchObject({ user: { phone: PHONE } });
   });
 
   it('rejects the correct code at the sixth attempt', async () => {
     const server = await createTestServer();
-    const { code, wrongCode } = await requestCode(server);
-    await Promise.allSettled(range(5).map(() => verifyCode(server, wrongCode)));
+    const { code, incorrectCode } = await requestCode(server);
+    await Promise.allSettled(range(5).map(() => verifyCode(server, incorrectCode)));
 
     await expect(verifyCode(server, code)).rejects.toMatchObject({ code: 'too_many_attempts' });
   });
 
   it('accepts a resent code after too many attempts', async () => {
     const server = await createTestServer();
-    const { wrongCode } = await requestCode(server);
-    await Promise.allSettled(range(6).map(() => verifyCode(server, wrongCode)));
+    const { incorrectCode } = await requestCode(server);
+    await Promise.allSettled(range(6).map(() => verifyCode(server, incorrectCode)));
     server.clock.advanceTime({ seconds: 60 });
 
     const { code } = await requestCode(server);

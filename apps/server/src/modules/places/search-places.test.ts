@@ -12,7 +12,7 @@ const MARKET = {
   district: 'Баянзүрх',
 };
 
-function createSuggester(label: string, distanceMeters: number | null = null) {
+function createSuggestionProvider(label: string, distanceMeters: number | null = null) {
   const suggestion = {
     id: 'suggestion',
     uri: 'place://1',
@@ -80,25 +80,31 @@ describe('GET /places', () => {
   });
 
   it('ranks a suggestion that matches better above a catalog place', async () => {
-    const customer = await createCatalogCustomer([MARKET], createSuggester('Нарантуул'));
+    const customer = await createCatalogCustomer([MARKET], createSuggestionProvider('Нарантуул'));
 
     expect(await searchMarket(customer)).toMatchObject([{ id: 'suggestion' }, { id: 'market' }]);
   });
 
   it('ranks a suggestion that matches worse below a catalog place', async () => {
-    const customer = await createCatalogCustomer([MARKET], createSuggester('Нарны зам'));
+    const customer = await createCatalogCustomer([MARKET], createSuggestionProvider('Нарны зам'));
 
     expect(await searchMarket(customer)).toMatchObject([{ id: 'market' }, { id: 'suggestion' }]);
   });
 
   it('omits a suggestion that repeats a catalog place', async () => {
-    const customer = await createCatalogCustomer([MARKET], createSuggester('Narantuul zakh', 80));
+    const customer = await createCatalogCustomer(
+      [MARKET],
+      createSuggestionProvider('Narantuul zakh', 80),
+    );
 
     expect(await searchMarket(customer, CITY_CENTER)).toMatchObject([{ id: 'market' }]);
   });
 
   it('keeps a suggestion with the name of a catalog place at another distance', async () => {
-    const customer = await createCatalogCustomer([MARKET], createSuggester('Нарантуул зах', 3000));
+    const customer = await createCatalogCustomer(
+      [MARKET],
+      createSuggestionProvider('Нарантуул зах', 3000),
+    );
 
     expect(await searchMarket(customer, CITY_CENTER)).toHaveLength(2);
   });

@@ -76,7 +76,10 @@ function calculateRemainingSeconds(
 }
 
 /** The conditional update succeeds on one instance only. A new search resets the flag. */
-async function notifyOnce(unit: UnitOfWork, { orderId, driverId }: Approach): Promise<void> {
+async function notifyCustomerOnce(
+  unit: UnitOfWork,
+  { orderId, driverId }: Approach,
+): Promise<void> {
   const order = await unit.db
     .updateTable('orders')
     .set({ isApproachNotified: true })
@@ -102,7 +105,7 @@ export async function sendApproachNotifications(context: ServerContext): Promise
   for (const approach of approaches) {
     const leg = legsByOrderId.get(approach.orderId);
     if (calculateRemainingSeconds(approach, leg, speedKmh) <= APPROACH_SECONDS) {
-      await runInTransaction(context, (unit) => notifyOnce(unit, approach));
+      await runInTransaction(context, (unit) => notifyCustomerOnce(unit, approach));
     }
   }
 }

@@ -58,14 +58,14 @@ export function getSegmentSpeedKmh(segment: TrafficSegment, meanSpeedKmh: number
   }
   const rank = getSectionRank(getSectionKey(segment));
   const speedFactor = MIN_SPEED_FACTOR * (MAX_SPEED_FACTOR / MIN_SPEED_FACTOR) ** rank;
-  const speedLimit = rank < BOTTLENECK_SHARE ? BOTTLENECK_SPEED_KMH : FREE_FLOW_SPEED_KMH;
-  const centralSpeed = Math.min(meanSpeedKmh * speedFactor, speedLimit);
+  const maxSpeedKmh = rank < BOTTLENECK_SHARE ? BOTTLENECK_SPEED_KMH : FREE_FLOW_SPEED_KMH;
+  const centralSpeedKmh = Math.min(meanSpeedKmh * speedFactor, maxSpeedKmh);
 
-  const outerDistance = Math.hypot(segment.from.x, segment.from.y) - CONGESTED_RADIUS_METERS;
+  const outerDistanceMeters = Math.hypot(segment.from.x, segment.from.y) - CONGESTED_RADIUS_METERS;
   const freeFlowShare = clamp(
-    outerDistance / (FREE_FLOW_RADIUS_METERS - CONGESTED_RADIUS_METERS),
+    outerDistanceMeters / (FREE_FLOW_RADIUS_METERS - CONGESTED_RADIUS_METERS),
     0,
     1,
   );
-  return centralSpeed + (FREE_FLOW_SPEED_KMH - centralSpeed) * freeFlowShare;
+  return centralSpeedKmh + (FREE_FLOW_SPEED_KMH - centralSpeedKmh) * freeFlowShare;
 }

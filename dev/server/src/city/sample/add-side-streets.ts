@@ -10,7 +10,7 @@ const LOOKAHEAD_STEPS = 1.6;
 /** In steps. A street turns into a road within this distance instead of running beside it. */
 const CLEARANCE_STEPS = 0.4;
 
-interface Context {
+interface StreetContext {
   plan: StreetPlan;
   district: District;
   pattern: StreetPattern;
@@ -23,9 +23,9 @@ interface Ray {
 }
 
 /** Returns the ray that leaves the nearest road towards `seed`, or null if a road is too near. */
-function findStart(seed: Point, { plan, pattern }: Context): Ray | null {
+function findStart(seed: Point, { plan, pattern }: StreetContext): Ray | null {
   const nearest = plan.roadIndex.findNearest(seed, MAX_SEED_DISTANCE_METERS);
-  if (!nearest || nearest.distance < pattern.spacing || !plan.isBuildable(seed)) {
+  if (!nearest || nearest.distance < pattern.spacingMeters || !plan.isBuildable(seed)) {
     return null;
   }
   const roadAngle = getAngle(nearest.segment.from, nearest.segment.to);
@@ -34,17 +34,17 @@ function findStart(seed: Point, { plan, pattern }: Context): Ray | null {
 }
 
 /** Extends a street until it reaches a road, a barrier, the district's edge or its step limit. */
-function traceStreet(start: Ray, { plan, district, pattern, random }: Context): Point[] {
+function traceStreet(start: Ray, { plan, district, pattern, random }: StreetContext): Point[] {
   const points = [start.origin];
   let { origin, angle } = start;
   while (points.length <= pattern.maxStepCount) {
     // The offset of one metre excludes the road that the street starts on.
     const lookahead = {
       from: movePoint(origin, angle, 1),
-      to: movePoint(origin, angle, pattern.stepLength * LOOKAHEAD_STEPS),
+      to: movePoint(origin, angle, pattern.stepMeters * LOOKAHEAD_STEPS),
     };
     const junction = minBy(plan.roadIndex.findIntersections(lookahead), (match) => match.distance);
-    const next = junction?.point ?? movePoint(origin, angle, pattern.stepLength);
+    const next = junction?.point ?? movePoint(origin, angle, pattern.stepMeters);
     if (
       plan.barrierIndex.findIntersections({ from: origin, to: junction?.point ?? lookahead.to })
         .length > 0
@@ -54,7 +54,7 @@ function traceStreet(start: Ray, { plan, district, pattern, random }: Context): 
     if (junction || !isInsidePolygon(next, district.edges)) {
       return [...points, next];
     }
-    const adjacentRoad = plan.roadIndex.findNearest(next, pattern.stepLength * CLEARANCE_STEPS);
+    const adjacentRoad = plan.roadIndex.findNearest(next, pattern.stepMeters * CLEARANCE_STEPS);
     if (adjacentRoad) {
       return [...points, next, adjacentRoad.point];
     }
@@ -69,7 +69,7 @@ function traceStreet(start: Ray, { plan, district, pattern, random }: Context): 
 export function addSideStreets(plan: StreetPlan, district: District, random: () => number): void {
   for (const pattern of STREET_PATTERNS[district.kind]) {
     const context = { plan, district, pattern, random };
-    for (const seed of samplePoints(district, pattern.spacing, random)) {
+    for (const seed of samplePoints(district, pattern.spacingMeters, random)) {
       const start = findStart(seed, context);
       const points = start ? traceStreet(start, context) : [];
       if (points.length > 1) {

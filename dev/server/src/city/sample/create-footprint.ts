@@ -13,8 +13,8 @@ const BARRIER_CLEARANCE_METERS = 6;
 export function createFootprint(
   plan: StreetPlan,
   seed: Point,
-  length: number,
-  depth: number,
+  lengthMeters: number,
+  depthMeters: number,
 ): Point[] | null {
   const nearest = plan.roadIndex.findNearest(seed, MAX_ROAD_DISTANCE_METERS);
   if (!nearest) {
@@ -23,20 +23,24 @@ export function createFootprint(
   const { from, to, road } = nearest.segment;
   const isRightSide = Math.sin(getAngle(nearest.point, seed) - getAngle(from, to)) > 0;
   const lengthAngle = isRightSide ? getAngle(from, to) : getAngle(to, from);
-  const setback = isMainRoad(road) ? MAIN_ROAD_SETBACK_METERS : SIDE_STREET_SETBACK_METERS;
+  const setbackMeters = isMainRoad(road) ? MAIN_ROAD_SETBACK_METERS : SIDE_STREET_SETBACK_METERS;
   const getPoint = (lengthFraction: number, depthFraction: number): Point => {
-    const roadPoint = movePoint(nearest.point, lengthAngle, length * (lengthFraction - 0.5));
-    return movePoint(roadPoint, lengthAngle + RIGHT_ANGLE, setback + depth * depthFraction);
+    const roadPoint = movePoint(nearest.point, lengthAngle, lengthMeters * (lengthFraction - 0.5));
+    return movePoint(
+      roadPoint,
+      lengthAngle + RIGHT_ANGLE,
+      setbackMeters + depthMeters * depthFraction,
+    );
   };
 
   const corners = [getPoint(0, 0), getPoint(1, 0), getPoint(1, 1), getPoint(0, 1)];
   const center = getPoint(0.5, 0.5);
   const axis = { from: getPoint(0, 0.5), to: getPoint(1, 0.5) };
-  const radius = Math.hypot(length, depth) / 2;
+  const radiusMeters = Math.hypot(lengthMeters, depthMeters) / 2;
   const isClear =
     plan.roadIndex.findIntersections(axis).length === 0 &&
     corners.every((corner) => !plan.roadIndex.findNearest(corner, ROAD_CLEARANCE_METERS)) &&
-    !plan.barrierIndex.findNearest(center, radius + BARRIER_CLEARANCE_METERS) &&
+    !plan.barrierIndex.findNearest(center, radiusMeters + BARRIER_CLEARANCE_METERS) &&
     plan.isBuildable(center);
   return isClear ? closeRing(corners) : null;
 }

@@ -13,40 +13,58 @@ const TILE_SIZE_METERS = 600;
 /** The distance by which a footprint can extend beyond the tile of its seed point. */
 const TILE_OVERHANG_METERS = 120;
 
-/** Lengths are in metres. */
 interface FootprintPattern {
   layer: 'building' | 'grass';
-  spacing: number;
-  length: [min: number, max: number];
-  depth: [min: number, max: number];
+  spacingMeters: number;
+  lengthMeters: [min: number, max: number];
+  depthMeters: [min: number, max: number];
 }
 
 const LAWN_PATTERN: FootprintPattern = {
   layer: 'grass',
-  spacing: 135,
-  length: [30, 100],
-  depth: [18, 55],
+  spacingMeters: 135,
+  lengthMeters: [30, 100],
+  depthMeters: [18, 55],
 };
 const BUILDING_PATTERNS: Record<DistrictKind, FootprintPattern> = {
-  centre: { layer: 'building', spacing: 24, length: [18, 70], depth: [13, 30] },
-  apartments: { layer: 'building', spacing: 40, length: [25, 85], depth: [13, 24] },
-  industrial: { layer: 'building', spacing: 100, length: [40, 110], depth: [25, 55] },
-  ger: { layer: 'building', spacing: 40, length: [9, 18], depth: [8, 14] },
+  centre: { layer: 'building', spacingMeters: 24, lengthMeters: [18, 70], depthMeters: [13, 30] },
+  apartments: {
+    layer: 'building',
+    spacingMeters: 40,
+    lengthMeters: [25, 85],
+    depthMeters: [13, 24],
+  },
+  industrial: {
+    layer: 'building',
+    spacingMeters: 100,
+    lengthMeters: [40, 110],
+    depthMeters: [25, 55],
+  },
+  ger: { layer: 'building', spacingMeters: 40, lengthMeters: [9, 18], depthMeters: [8, 14] },
 };
 
-interface Context {
+interface FootprintContext {
   plan: StreetPlan;
   occupiedBoxes: RBush<Box>;
   random: () => number;
 }
 
 /** Returns the footprints that fit, and adds them to `occupiedBoxes`. */
-function fillDistrict(district: District, pattern: FootprintPattern, context: Context): Shape[] {
+function fillDistrict(
+  district: District,
+  pattern: FootprintPattern,
+  context: FootprintContext,
+): Shape[] {
   const { plan, occupiedBoxes, random } = context;
-  const pickSize = ([min, max]: [number, number]): number => min + random() * (max - min);
+  const getRandomSize = ([min, max]: [number, number]): number => min + random() * (max - min);
   const footprints: Shape[] = [];
-  for (const seed of samplePoints(district, pattern.spacing, random)) {
-    const points = createFootprint(plan, seed, pickSize(pattern.length), pickSize(pattern.depth));
+  for (const seed of samplePoints(district, pattern.spacingMeters, random)) {
+    const points = createFootprint(
+      plan,
+      seed,
+      getRandomSize(pattern.lengthMeters),
+      getRandomSize(pattern.depthMeters),
+    );
     if (points && !occupiedBoxes.collides(getBounds(points))) {
       occupiedBoxes.insert(getBounds(points));
       footprints.push({ layer: pattern.layer, name: null, points });

@@ -15,7 +15,7 @@ function isInsideFrame(box: Box, { width, height }: Frame): boolean {
   return box.minX >= 0 && box.minY >= 0 && box.maxX <= width && box.maxY <= height;
 }
 
-/** Limits the density of labels, so that the map stays a quiet background. */
+/** Limits the density of landmarks and of repeated names. */
 function isTooClose(label: Label, other: Label): boolean {
   const distance = getDistance(label, other);
   if (label.kind === 'landmark' && other.kind === 'landmark') {

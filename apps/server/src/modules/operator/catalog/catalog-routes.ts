@@ -16,7 +16,7 @@ import { deleteCity, setCity } from './cities.ts';
 import { deleteServiceType, setServiceType } from './service-types.ts';
 import { setSurge, setTariff } from './tariffs.ts';
 
-export function registerCatalogRoutes(router: Router, context: ServerContext): void {
+export function registerOperatorCatalogRoutes(router: Router, context: ServerContext): void {
   router.get('/catalog', async (ctx) => {
     ctx.body = await getCatalog(context.db);
   });

@@ -55,7 +55,7 @@ const settlementSchema = Joi.object<SettlementRequest>({
   reason: reasonSchema,
 });
 
-export function registerDriverRoutes(router: Router, context: ServerContext): void {
+export function registerOperatorDriverRoutes(router: Router, context: ServerContext): void {
   router.get('/drivers', async (ctx) => {
     const { filter, page } = parseListQuery(ctx, driverFilterSchema);
     ctx.body = await listDrivers(context.db, filter, page);

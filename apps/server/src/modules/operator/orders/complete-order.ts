@@ -20,7 +20,7 @@ export interface CompletionResult {
 }
 
 /** Completes an active order with the stated fare, to which neither tariff nor cap applies. */
-export async function completeOrder(
+export async function completeOrderAsOperator(
   unit: UnitOfWork,
   orderId: string,
   { finalFare, reason }: CompletionRequest,

@@ -7,7 +7,7 @@ import type { ServerContext } from '../../../server-context.ts';
 import { reasonSchema, phoneNumberSchema } from '../field-schemas.ts';
 import { parseListQuery } from '../parse-list-query.ts';
 import { validateInput } from '../validate-input.ts';
-import { completeOrder, type CompletionRequest } from './complete-order.ts';
+import { completeOrderAsOperator, type CompletionRequest } from './complete-order.ts';
 import { getOperatorOrder, type OrderSearch, searchOrders } from './order-queries.ts';
 import { voidOrder } from './void-order.ts';
 
@@ -25,7 +25,7 @@ const completionSchema = Joi.object<CompletionRequest>({
 
 const voidSchema = Joi.object<{ reason?: string }>({ reason: reasonSchema });
 
-export function registerOrderRoutes(router: Router, context: ServerContext): void {
+export function registerOperatorOrderRoutes(router: Router, context: ServerContext): void {
   router.get('/orders', async (ctx) => {
     const { filter, page } = parseListQuery(ctx, orderSearchSchema);
     ctx.body = await searchOrders(context.db, filter, page);
@@ -39,7 +39,7 @@ export function registerOrderRoutes(router: Router, context: ServerContext): voi
     const orderId = parseId(ctx);
     const request = validateInput(ctx.request.body, completionSchema);
     ctx.body = await runIdempotentWrite(context, ctx, (unit) =>
-      completeOrder(unit, orderId, request),
+      completeOrderAsOperator(unit, orderId, request),
     );
   });
 

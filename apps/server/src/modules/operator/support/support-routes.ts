@@ -14,7 +14,7 @@ const supportFilterSchema = Joi.object<SupportFilter>({
   status: Joi.valid('open', 'closed').default('open'),
 });
 
-export function registerSupportRoutes(router: Router, context: ServerContext): void {
+export function registerOperatorSupportRoutes(router: Router, context: ServerContext): void {
   router.get('/support-requests', async (ctx) => {
     const { filter, page } = parseListQuery(ctx, supportFilterSchema);
     ctx.body = await listSupportRequests(context.db, filter, page);

@@ -1,5 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { getCongestion, getRoutePoints, mergeRouteSegments, type RouteSegment } from './route.ts';
+import {
+  calculateSpeedKmh,
+  getCongestion,
+  getRoutePoints,
+  mergeRouteSegments,
+  type RouteSegment,
+} from './route.ts';
 
 function buildPoints(...longitudes: number[]) {
   return longitudes.map((lng) => ({ lat: 48, lng }));
@@ -10,6 +16,15 @@ const SEGMENTS: RouteSegment[] = [
   { congestion: 'high', points: buildPoints(2, 3) },
   { congestion: 'low', points: buildPoints(3, 4) },
 ];
+
+describe('calculateSpeedKmh', () => {
+  it.each([
+    [3000, 600, 18],
+    [0, 0, Infinity],
+  ])('converts %i m in %i s to %d km/h', (distanceMeters, durationSeconds, expectedSpeedKmh) => {
+    expect(calculateSpeedKmh({ distanceMeters, durationSeconds })).toBe(expectedSpeedKmh);
+  });
+});
 
 describe('getCongestion', () => {
   it.each([

@@ -32,12 +32,14 @@ describe('GET /orders', () => {
     expect(await listOrderIds(customer)).toEqual([openDelivery.id, pastTaxi.id]);
   });
 
-  it('filters by status', async () => {
+  it.each([
+    { status: 'open', expectedOrder: 'openDelivery' },
+    { status: 'past', expectedOrder: 'pastTaxi' },
+  ] as const)('filters by status=$status', async ({ status, expectedOrder }) => {
     const server = await createTestServer();
-    const { customer, pastTaxi, openDelivery } = await createHistory(server);
+    const { customer, ...orders } = await createHistory(server);
 
-    expect(await listOrderIds(customer, { status: 'open' })).toEqual([openDelivery.id]);
-    expect(await listOrderIds(customer, { status: 'past' })).toEqual([pastTaxi.id]);
+    expect(await listOrderIds(customer, { status })).toEqual([orders[expectedOrder].id]);
   });
 
   it('filters by service', async () => {
@@ -47,12 +49,19 @@ describe('GET /orders', () => {
     expect(await listOrderIds(customer, { service: 'taxi' })).toEqual([pastTaxi.id]);
   });
 
-  it('filters by role', async () => {
+  it('omits the booking of a driver with role=driver', async () => {
     const server = await createTestServer();
-    const { driver, order: acceptedOrder } = await createAcceptedOrder(server);
+    const { driver, order } = await createAcceptedOrder(server);
+    await bookOrder(driver, DELIVERY_BOOKING);
+
+    expect(await listOrderIds(driver, { role: 'driver' })).toEqual([order.id]);
+  });
+
+  it('omits the accepted order of a driver with role=customer', async () => {
+    const server = await createTestServer();
+    const { driver } = await createAcceptedOrder(server);
     const bookedOrder = await bookOrder(driver, DELIVERY_BOOKING);
 
-    expect(await listOrderIds(driver, { role: 'driver' })).toEqual([acceptedOrder.id]);
     expect(await listOrderIds(driver, { role: 'customer' })).toEqual([bookedOrder.id]);
   });
 

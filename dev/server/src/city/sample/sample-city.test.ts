@@ -1,5 +1,5 @@
 import { unprojectPoint } from '@mobility/dev-city-map';
-import { CITY_CENTER, type Coordinates } from '@mobility/domain';
+import { calculateSpeedKmh, CITY_CENTER, type Coordinates } from '@mobility/domain';
 import { systemClock } from '@mobility/server';
 import { mean } from 'es-toolkit';
 import RBush from 'rbush';
@@ -59,9 +59,7 @@ describe('traffic', () => {
       await findRouteFromCenter(HUNNU_MALL, departureAt),
     ];
 
-    const speedKmh = mean(
-      routes.map((route) => (3.6 * route.distanceMeters) / route.durationSeconds),
-    );
+    const speedKmh = mean(routes.map(calculateSpeedKmh));
 
     expect(speedKmh).toBeGreaterThan(minKmh);
     expect(speedKmh).toBeLessThan(maxKmh);

@@ -44,8 +44,8 @@ export type ReceiptText = typeof en;
 
 const mn: ReceiptText = {
   title: 'Таны баримт',
-  pickup: 'Авах хаяг',
-  dropoff: 'Очих газар',
+  pickup: 'Хаанаас',
+  dropoff: 'Хаашаа',
   unnamedPoint: 'Газрын зураг дээрх цэг',
   total: 'Нийт',
   outstandingFee: 'Өмнөх цуцлалтын хураамж',
@@ -70,7 +70,7 @@ const mn: ReceiptText = {
     lateReturn: 'Хоцорч буцаасан',
     minimum: 'Доод үнийн зөрүү',
     cap: 'Дээд үнийн хөнгөлөлт',
-    rounding: 'Бүхэлчлэл',
+    rounding: 'Тоймлолт',
     operatorFare: 'Операторын тогтоосон үнэ',
   },
 };

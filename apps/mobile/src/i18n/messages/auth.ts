@@ -42,11 +42,11 @@ const en = {
     },
     location: {
       title: 'Your location',
-      body: 'We use it to set your pickup and show cars nearby. A driver’s location is recorded while they are online, to offer orders and measure trips.',
+      body: 'We use it to set your pickup and show cars nearby. A driver’s location is recorded while they are online, to offer orders and measure trips. A trip’s GPS track is kept for 60 days.',
     },
     visibility: {
       title: 'Who sees it',
-      body: 'You and your driver see each other’s phone number, notes and the car’s position only during the order. A trip link that you share shows no phone number.',
+      body: 'Drivers who are offered your order see its addresses. You and your driver see each other’s phone number, notes and the car’s position only during the order. Our staff can see orders and phone numbers to help you. A trip link that you share shows the addresses, the car and its position, but no name or phone number.',
     },
     providers: {
       title: 'Services we rely on',
@@ -54,7 +54,7 @@ const en = {
     },
     deletion: {
       title: 'Deleting your data',
-      body: 'Delete your account in Settings at any time. We keep only order amounts and a coded form of your number, so that the signup bonus is given once and unpaid fees stay due.',
+      body: 'Delete your account in Settings whenever you have no open order. We keep only order amounts and a coded form of your number, so that the signup bonus is given once and unpaid fees stay due.',
     },
   },
 } as const;
@@ -64,7 +64,7 @@ const mn: Translation<typeof en> = {
   languageNames: { mn: 'Монгол', en: 'English' },
   signIn: {
     title: 'Хотын бүх унаа\nнэг аппад',
-    subtitle: 'Дугаараа оруулбал бид код илгээнэ.',
+    subtitle: 'Дугаараа оруулаад мессежээр код аваарай.',
     phone: 'Утасны дугаар',
     phoneError: '8 оронтой гар утасны дугаараа оруулна уу.',
     bonusHint: 'Шинээр бүртгүүлээд {{amount}} бонус аваарай.',
@@ -73,11 +73,11 @@ const mn: Translation<typeof en> = {
   code: {
     title: 'Кодоо оруулна уу',
     sentTo: '{{phone}} дугаарт 6 оронтой код илгээлээ.',
-    requestedFor: 'Та {{phone}} дугаарт код хүссэн байна.',
+    requestedFor: 'Код авах дугаар: {{phone}}.',
     label: 'Баталгаажуулах код',
     verify: 'Баталгаажуулах',
     resend: 'Код дахин илгээх',
-    resendIn: 'Дахин илгээх хүртэл {{countdown}}',
+    resendIn: 'Дахин илгээх ({{countdown}})',
     resent: 'Шинэ код илгээлээ',
     changeNumber: 'Дугаар солих',
     tryLater: 'Дараа дахин оролдоно уу',
@@ -86,34 +86,34 @@ const mn: Translation<typeof en> = {
   },
   profile: {
     title: 'Таныг хэн гэдэг вэ?',
-    subtitle: 'Жолооч таныг нэрээр тань таньж авна.',
+    subtitle: 'Жолооч таныг нэрээр тань дуудна.',
     name: 'Нэр',
     nameError: 'Нэрээ оруулна уу.',
-    consent: 'Үргэлжлүүлснээр та мэдээллээ нууцлалын бодлогын дагуу ашиглуулахыг зөвшөөрнө.',
+    consent: 'Үргэлжлүүлбэл мэдээллээ нууцлалын бодлогын дагуу ашиглуулахыг зөвшөөрсөнд тооцно.',
   },
   bonus: { title: 'Бонус авлаа', message: 'Таны хэтэвчинд {{amount}} орлоо.' },
   privacy: {
     title: 'Нууцлалын бодлого',
-    subtitle: 'Бид юу хадгалдаг, хэн хардаг, яаж устгах тухай.',
+    subtitle: 'Юу хадгалах, хэн харах, яаж устгах вэ?',
     collected: {
-      title: 'Бидний хадгалдаг мэдээлэл',
-      body: 'Таны утасны дугаар, нэр, хадгалсан газар, захиалга, чат, мөн оруулсан бол и-мэйл хаяг. Жолоочийн хувьд үнэмлэх, тээврийн хэрэгслийн мэдээлэл, зураг нэмэгдэнэ.',
+      title: 'Хадгалах мэдээлэл',
+      body: 'Таны утасны дугаар, нэр, хадгалсан газар, захиалга, чат, и-мэйл хаяг (оруулсан бол). Жолоочийн үнэмлэх, машины мэдээлэл, зургийг мөн хадгална.',
     },
     location: {
       title: 'Таны байршил',
-      body: 'Суух хаягийг тодорхойлж, ойр байгаа машиныг харуулахад ашиглана. Дуудлага хуваарилж, замыг хэмжихийн тулд жолоочийн байршлыг онлайн үед нь бүртгэнэ.',
+      body: 'Суух хаягийг тодорхойлж, ойрын машиныг харуулахад ашиглана. Дуудлага хуваарилж, явсан замыг хэмжихийн тулд жолоочийн байршлыг онлайн үед нь бүртгэнэ. Аяллын GPS мэдээллийг 60 хоног хадгална.',
     },
     visibility: {
-      title: 'Хэн харах вэ',
-      body: 'Утасны дугаар, тэмдэглэл, машины байршлыг зөвхөн захиалгын үеэр та болон жолооч харна. Таны хуваалцсан аяллын холбоост утасны дугаар харагдахгүй.',
+      title: 'Хэн харах вэ?',
+      body: 'Дуудлага очсон жолооч захиалгын хаягийг харна. Та болон жолооч бие биеийнхээ утасны дугаар, тэмдэглэл, машины байршлыг зөвхөн захиалгын үеэр харна. Манай ажилтан танд туслахын тулд захиалга, утасны дугаарыг харж болно. Таны хуваалцсан холбоосоор хаяг, машин, түүний байршил харагдах ч нэр, утасны дугаар харагдахгүй.',
     },
     providers: {
-      title: 'Хамтрагч үйлчилгээнүүд',
+      title: 'Гуравдагч талын үйлчилгээ',
       body: 'Газрын зураг, мессеж, мэдэгдэл, алдааны тайлангийн үйлчилгээнд зөвхөн шаардлагатай мэдээллийг дамжуулна. Тэдгээрийн зарим нь гадаад улсад байрладаг.',
     },
     deletion: {
       title: 'Мэдээллээ устгах',
-      body: 'Тохиргооноос бүртгэлээ хүссэн үедээ устгаж болно. Бонусыг нэг л удаа олгож, төлөөгүй хураамжийг тооцохын тулд захиалгын дүн, дугаарын тань кодолсон хэлбэрийг л үлдээнэ.',
+      body: 'Дуусаагүй захиалга байхгүй үед Тохиргоо хэсгээс бүртгэлээ устгаж болно. Бүртгэлийн бонусыг нэг л удаа олгож, төлөөгүй хураамжийг тооцохын тулд захиалгын дүн, дугаарын тань кодолсон хэлбэрийг л үлдээнэ.',
     },
   },
 };

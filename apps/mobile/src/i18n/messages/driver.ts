@@ -160,11 +160,11 @@ const en = {
 const mn: Translation<typeof en> = {
   tracking: {
     title: 'Та онлайн байна',
-    body: 'Дуудлага, аялалд зориулж байршлыг тань илгээж байна.',
+    body: 'Байршлаар тань дуудлага хуваарилж, замыг хэмжинэ.',
   },
   location: {
     title: 'Байршил хаалттай байна',
-    home: 'Ойр дуудлага авахын тулд байршлын зөвшөөрөл олгоно уу.',
+    home: 'Ойрын дуудлага авахын тулд байршлаа нээнэ үү.',
     order: 'Захиалагч таныг харахгүй, явсан зам хэмжигдэхгүй.',
   },
   home: {
@@ -180,7 +180,7 @@ const mn: Translation<typeof en> = {
     earningsFailed: 'Орлогыг ачаалж чадсангүй',
     jobs: 'Товлосон захиалга',
     jobsAvailable: '{{jobCount}} захиалга байна',
-    jobsHint: 'Урьдчилан өгсөн захиалгууд',
+    jobsHint: 'Урьдчилж авах боломжтой',
   },
   offer: {
     title: 'Шинэ дуудлага',
@@ -192,8 +192,8 @@ const mn: Translation<typeof en> = {
     offerCount: '{{offerCount}} дуудлага',
     accept: 'Хүлээн авах',
     decline: 'Татгалзах',
-    takenTitle: 'Дуудлага авагдсан',
-    takenMessage: 'Өөр жолооч түрүүлж авлаа.',
+    takenTitle: 'Амжсангүй',
+    takenMessage: 'Дуудлагыг өөр жолооч авлаа.',
   },
   order: {
     progress: 'Захиалгын явц',
@@ -248,7 +248,7 @@ const mn: Translation<typeof en> = {
     },
   },
   confirm: {
-    notYet: 'Арай болоогүй',
+    notYet: 'Болоогүй',
     farFromPickup: 'Хаяг хүртэл {{distance}} байна',
     farFromPickupHint: 'Захиалагчтай энд уулзаж байгаа бол л үргэлжлүүлнэ үү.',
     farFromDropoff: 'Очих газар хүртэл {{distance}}',
@@ -260,11 +260,11 @@ const mn: Translation<typeof en> = {
   },
   waiting: {
     notifying: 'Захиалагчид мэдэгдэж байна',
-    notifyingHint: 'Мэдэгдсэнээс хойш хүлээлт тоологдоно',
+    notifyingHint: 'Мэдэгдмэгц хүлээлт эхэлнэ',
     free: 'Үнэгүй хүлээлт',
     freeHint: 'Таныг ирснийг мэдэгдсэн',
     over: 'Үнэгүй хүлээлт дууссан',
-    overHint: 'Удахгүй ирээгүйг мэдэгдэж болно',
+    overHint: 'Ирээгүйг удахгүй мэдэгдэж болно',
     noShow: 'Захиалагч ирсэнгүй',
     noShowTitle: 'Захиалагч ирээгүй юу?',
     noShowWithFee: 'Захиалга цуцлагдаж, та {{amount}} хураамж авна.',
@@ -303,7 +303,7 @@ const mn: Translation<typeof en> = {
     confirming: 'Төлбөрийг баталгаажуулж байна…',
     provisional: 'Урьдчилсан дүн',
     provisionalHint:
-      'Аялал утсанд хадгалагдсан бөгөөд сүлжээ ормогц илгээгдэнэ. Дүн өөрчлөгдвөл танд мэдэгдэнэ.',
+      'Аяллыг утсанд тань хадгаллаа. Сүлжээ ормогц илгээнэ. Дүн өөрчлөгдвөл танд мэдэгдэнэ.',
     changed: 'Баталгаажсан дүн өөр гарлаа. Урьдчилсан дүн: {{amount}}.',
     fare: 'Төлбөр',
     meteredFare: 'Төлбөр · {{distance}}, {{duration}}',

@@ -59,9 +59,9 @@ const en = {
 const mn: Translation<typeof en> = {
   title: 'Захиалгын түүх',
   allServices: 'Бүгд',
-  upcoming: 'Удахгүй',
+  upcoming: 'Хүлээгдэж буй',
   emptyTitle: 'Одоогоор аялал алга',
-  emptyMessage: 'Таны аялал, хүргэлт, баримтууд энд харагдана.',
+  emptyMessage: 'Таны аялал, хүргэлт, баримт энд харагдана.',
   emptyAction: 'Унаа дуудах',
   emptyServiceMessage: 'Та энэ үйлчилгээг хараахан аваагүй байна.',
   emptyServiceAction: 'Бүгдийг харах',
@@ -93,7 +93,7 @@ const mn: Translation<typeof en> = {
     driverCancelCauses: {
       customer: 'Захиалагч цуцалсан.',
       noShow: 'Та захиалагч ирээгүйг мэдэгдсэн.',
-      operator: 'Манай оператор цуцалсан.',
+      operator: 'Оператор цуцалсан.',
     },
   },
   support: {

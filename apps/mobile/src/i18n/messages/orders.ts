@@ -181,17 +181,17 @@ const mn: Translation<typeof en> = {
   stalePosition: 'Байршил {{age}} шинэчлэгдсэнгүй',
   notCharged: 'Танаас төлбөр аваагүй',
   previousPrice: 'Өмнөх үнэ: {{price}}',
-  outstandingFee: 'Өмнөх цуцлалтын {{amount}} бэлнээр нэмж төлнө',
+  outstandingFee: 'Өмнөх цуцлалтын хураамж: +{{amount}} бэлнээр',
   scheduled: {
-    subtitle: 'Товлосон · Үнэгүй цуцална',
-    confirmed: 'Жолооч баталгаажлаа',
+    subtitle: 'Товлосон · Цуцлалт үнэгүй',
+    confirmed: 'Жолооч олдсон',
     unconfirmed: 'Жолооч хараахан тодроогүй',
     unconfirmedHint: 'Урьдчилж авах жолооч гарахгүй бол {{minutes}} минутын өмнөөс хайж эхэлнэ.',
   },
   searching: {
     title: 'Жолооч хайж байна',
-    nearestDrivers: 'Ойрын жолоочоос эхэлнэ',
-    allDrivers: 'Бүх жолоочид илгээлээ',
+    nearestDrivers: 'Эхлээд ойроос хайна',
+    allDrivers: 'Хайлтыг өргөтгөлөө',
     untilStart: '{{time}} хүртэл хайна',
     driverCancelled: 'Жолооч цуцаллаа',
     driverCancelledHint: 'Ижил үнээр өөр жолооч хайж байна.',
@@ -210,7 +210,7 @@ const mn: Translation<typeof en> = {
     hints: {
       taxi: 'Дотор хүлээгээрэй. Дөхөхөд мэдэгдэнэ.',
       delivery: 'Илгээмжээ савлаад бэлдээрэй.',
-      rental: 'Машин хүлээлцэх газарт ирж явна.',
+      rental: 'Түрээсийн машин тань ирж явна.',
       freight: 'Ачаагаа ачихад бэлэн болгоорой.',
       service: 'Аюулгүй газар хүлээгээрэй.',
     },
@@ -225,11 +225,11 @@ const mn: Translation<typeof en> = {
   waiting: {
     free: {
       title: 'Үнэгүй хүлээлт',
-      feeHint: 'Дараа нь цуцлах, эсвэл ирэхгүй бол {{amount}} төлнө',
+      feeHint: 'Дараа нь цуцалбал эсвэл ирэхгүй бол {{amount}} төлнө',
     },
     ended: {
-      title: 'Үнэгүй хүлээлт дууслаа',
-      feeHint: 'Цуцлах, эсвэл ирэхгүй бол {{amount}} төлнө',
+      title: 'Үнэгүй хүлээлт дууссан',
+      feeHint: 'Цуцалбал эсвэл ирэхгүй бол {{amount}} төлнө',
     },
     noFeeHint: 'Жолооч харагдахгүй бол залгаарай.',
   },
@@ -252,12 +252,16 @@ const mn: Translation<typeof en> = {
     overdueTitle: 'Буцаах цаг хэтэрлээ',
     overdueHint: 'Илүү цагийн төлбөр нэмэгдэнэ.',
   },
-  work: { title: 'Ажил хийгдэж байна', hint: 'Ажил дууссаны дараа төлнө.' },
+  work: { title: 'Ажил эхэллээ', hint: 'Ажил дууссаны дараа төлнө.' },
   share: { action: 'Хуваалцах', text: 'Аяллын явцыг эндээс хараарай: {{url}}' },
   safety: {
     title: 'Аюулгүй байдал',
     subtitle: 'Яаралтай үед залгаад доорхыг хэлээрэй.',
-    locations: { device: 'Таны байршил', vehicle: 'Машины сүүлийн байршил', pickup: 'Суух хаяг' },
+    locations: {
+      device: 'Таны байршил',
+      vehicle: 'Машины сүүлийн байршил',
+      pickup: 'Уулзах газар',
+    },
     coordinates: 'Өргөрөг {{latitude}}, уртраг {{longitude}}',
     vehicle: 'Машин, жолооч',
     police: 'Цагдаа дуудах · {{phoneNumber}}',
@@ -266,7 +270,7 @@ const mn: Translation<typeof en> = {
   destination: {
     change: 'Очих газраа солих',
     previous: 'Өмнөх: {{address}}',
-    estimate: 'Нийт аяллын шинэ тооцоо',
+    estimate: 'Нийт аяллын шинэ үнэ',
     approximateEstimate: 'Нийт аяллын ойролцоо үнэ',
     confirm: 'Шинэ хаягийг баталгаажуулах',
     chooseAnother: 'Өөр газар сонгох',
@@ -291,7 +295,7 @@ const mn: Translation<typeof en> = {
     causes: {
       customer: 'Та энэ захиалгыг цуцаллаа.',
       noShow: 'Жолооч хүлээсэн ч тантай уулзаж чадсангүй.',
-      operator: 'Манай оператор энэ захиалгыг цуцаллаа.',
+      operator: 'Оператор энэ захиалгыг цуцаллаа.',
     },
     paidWithBonus: 'Бонусаар төлсөн',
     unpaid: 'Бэлнээр төлнө',
@@ -300,7 +304,7 @@ const mn: Translation<typeof en> = {
   },
   payment: {
     payCash: 'Жолоочид бэлнээр төлөх',
-    noCash: 'Бэлнээр төлөх зүйлгүй',
+    noCash: 'Бэлнээр төлөхгүй',
     breakdown: {
       finalFare: 'Төлбөр {{amount}}',
       deposit: 'Урьдчилгаа {{amount}}',
@@ -315,7 +319,7 @@ const mn: Translation<typeof en> = {
       taxi: 'Аялал ямар байв?',
       delivery: 'Хүргэлт ямар байв?',
       rental: 'Түрээс ямар байв?',
-      freight: 'Тээвэрлэлт ямар байв?',
+      freight: 'Тээвэр ямар байв?',
       service: 'Үйлчилгээ ямар байв?',
     },
     comment: 'Сэтгэгдэл бичих (заавал биш)',

@@ -68,7 +68,7 @@ const mn: Translation<typeof en> = {
     end: 'Дуусах',
     durations: { fourHours: '4 цаг', oneDay: '1 хоног', threeDays: '3 хоног', oneWeek: '7 хоног' },
     withDriver: 'Жолоочтой',
-    handoverPoint: 'Машин хүлээн авах газар',
+    handoverPoint: 'Машин хүлээлцэх газар',
     datesHint: 'Хугацаагаа засаад үнээ харна уу',
   },
   freight: {
@@ -80,7 +80,7 @@ const mn: Translation<typeof en> = {
     noCitiesMessage: 'Аймгийнх нь нэрээр хайгаад үзээрэй.',
     weight: 'Жин',
     weightUnit: 'кг',
-    weightError: '1–{{maxWeight}}, бүхэл тоо оруулна уу.',
+    weightError: 'Бүхэл тоо оруулна уу: 1–{{maxWeight}}.',
     loadsTitle: '5 т машинаар {{loadCount}} рейс',
     loadsMessage: 'Нэг рейсээр {{capacity}} ачна. Үнэд бүх рейс багтсан.',
     cargo: 'Юу тээвэрлэх вэ?',

@@ -26,7 +26,7 @@ const en = {
 const mn: Translation<typeof en> = {
   title: 'Хэтэвч',
   balance: 'Бонусын үлдэгдэл',
-  rewardHint: 'Аялал бүрээс {{percent}}% буцаан авна',
+  rewardHint: 'Аялал бүрээс {{percent}}% бонус авна',
   outstandingFee: 'Төлөөгүй цуцлалтын хураамж: {{amount}}',
   outstandingFeeHint: 'Дараагийн захиалгатайгаа хамт бэлнээр төлнө.',
   defaultPayment: 'Үндсэн төлбөрийн хэрэгсэл',
@@ -35,7 +35,7 @@ const mn: Translation<typeof en> = {
   activity: 'Бонусын гүйлгээ',
   reasons: {
     signup: 'Бүртгэлийн бонус',
-    ride_reward: 'Аяллын урамшуулал',
+    ride_reward: 'Аяллын бонус',
     ride_spend: 'Захиалгын төлбөр',
     adjustment: 'Үлдэгдлийн залруулга',
   },

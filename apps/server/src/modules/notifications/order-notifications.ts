@@ -9,7 +9,7 @@ type TextFactory = (order: OrderRow) => NotificationText;
 const CUSTOMER_TEXTS = {
   claimed: () => ({
     en: { title: 'Driver confirmed', body: 'A driver has reserved your scheduled order.' },
-    mn: { title: 'Жолооч баталгаажлаа', body: 'Таны товлосон захиалгыг жолооч авлаа.' },
+    mn: { title: 'Жолооч олдлоо', body: 'Таны товлосон захиалгыг жолооч авлаа.' },
   }),
   released: () => ({
     en: {
@@ -17,7 +17,7 @@ const CUSTOMER_TEXTS = {
       body: 'Your order stands. We’ll find another driver.',
     },
     mn: {
-      title: 'Жолооч очих боломжгүй боллоо',
+      title: 'Жолооч ирэх боломжгүй боллоо',
       body: 'Захиалга тань хэвээрээ. Бид өөр жолооч олно.',
     },
   }),
@@ -31,11 +31,11 @@ const CUSTOMER_TEXTS = {
   }),
   approaching: () => ({
     en: { title: 'Time to step outside', body: 'Your driver is about 2 minutes away.' },
-    mn: { title: 'Гарах цаг боллоо', body: 'Жолооч 2 минутын дараа ирнэ.' },
+    mn: { title: 'Гарах цаг боллоо', body: 'Жолооч 2 орчим минутын дараа ирнэ.' },
   }),
   arrived: () => ({
     en: { title: 'Your driver has arrived', body: 'Please meet at the pickup point.' },
-    mn: { title: 'Жолооч ирлээ', body: 'Таныг заасан хаяг дээр хүлээж байна.' },
+    mn: { title: 'Жолооч ирлээ', body: 'Заасан хаяг дээр таныг хүлээж байна.' },
   }),
   started: () => ({
     en: { title: 'Your order is under way', body: 'Follow its progress in the app.' },
@@ -70,8 +70,8 @@ const DRIVER_TEXTS = {
       body: 'You were offline or busy 30 minutes before it.',
     },
     mn: {
-      title: 'Товлосон захиалгыг чөлөөллөө',
-      body: 'Эхлэхээс 30 минутын өмнө та офлайн эсвэл завгүй байсан.',
+      title: 'Товлосон захиалгыг буцаалаа',
+      body: 'Эхлэхээс 30 минутын өмнө та офлайн эсвэл өөр захиалгатай байсан.',
     },
   }),
   destinationChanged: () => ({

@@ -6,18 +6,18 @@ import { type NotificationText, notifyUsers } from '../../notifications/notify-u
 const STATUS_TEXTS: Record<DriverStatus, NotificationText> = {
   pending: {
     en: { title: 'Your registration is under review', body: 'We’ll let you know the result.' },
-    mn: { title: 'Таны бүртгэлийг шалгаж байна', body: 'Хариу гармагц танд мэдэгдэнэ.' },
+    mn: { title: 'Таны хүсэлтийг шалгаж байна', body: 'Хариу гармагц танд мэдэгдэнэ.' },
   },
   approved: {
     en: { title: 'You’re approved to drive', body: 'Go online to receive offers.' },
-    mn: { title: 'Жолоочийн бүртгэл баталгаажлаа', body: 'Онлайн болоод дуудлага аваарай.' },
+    mn: { title: 'Жолоочийн бүртгэл баталгаажлаа', body: 'Онлайн болж дуудлага аваарай.' },
   },
   rejected: {
     en: {
       title: 'Your registration wasn’t approved',
       body: 'Open the app to see why and submit it again.',
     },
-    mn: { title: 'Бүртгэл баталгаажсангүй', body: 'Шалтгааныг аппаас хараад дахин илгээнэ үү.' },
+    mn: { title: 'Таны хүсэлтийг буцаалаа', body: 'Шалтгааныг аппаас хараад дахин илгээнэ үү.' },
   },
   suspended: {
     en: { title: 'Your driver account is suspended', body: 'Open the app to see why.' },

@@ -30,8 +30,8 @@ const CUSTOMER_TEXTS = {
     mn: { title: 'Жолооч ирж байна', body: 'Машины байршлыг аппаас хараарай.' },
   }),
   approaching: () => ({
-    en: { title: 'Time to step outside', body: 'Your driver is about 2 minutes away.' },
-    mn: { title: 'Гарах цаг боллоо', body: 'Жолооч 2 орчим минутын дараа ирнэ.' },
+    en: { title: 'Your driver is almost there', body: 'Your driver is about 2 minutes away.' },
+    mn: { title: 'Жолооч дөхөж байна', body: '2 орчим минутын дараа ирнэ.' },
   }),
   arrived: () => ({
     en: { title: 'Your driver has arrived', body: 'Please meet at the pickup point.' },

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** A smaller change of the offset is network latency, and would make countdowns jitter. */
+/** Latency only lowers a measured offset, so a smaller decrease is ignored and every increase applies. */
 const OFFSET_TOLERANCE_MS = 1000;
 
 /** The difference between server time and the device clock. */
@@ -11,7 +11,7 @@ export const clockSlice = createSlice({
     serverTimeReceived: {
       prepare: (serverTime: string) => ({ payload: Date.parse(serverTime) - Date.now() }),
       reducer(state, { payload: offsetMs }: PayloadAction<number>) {
-        if (Math.abs(offsetMs - state.offsetMs) > OFFSET_TOLERANCE_MS) {
+        if (offsetMs > state.offsetMs || state.offsetMs - offsetMs > OFFSET_TOLERANCE_MS) {
           state.offsetMs = offsetMs;
         }
       },

@@ -1,6 +1,15 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectClockOffsetMs } from './clock-slice.ts';
+
+interface ClockReading {
+  serverTime: Date;
+  offsetMs: number;
+}
+
+function readClock(offsetMs: number): ClockReading {
+  return { serverTime: new Date(Date.now() + offsetMs), offsetMs };
+}
 
 /**
  * Returns server time and re-renders the caller every `intervalMs`. Use a short interval only in
@@ -8,12 +17,17 @@ import { selectClockOffsetMs } from './clock-slice.ts';
  */
 export function useServerTime(intervalMs: number): Date {
   const offsetMs = useSelector(selectClockOffsetMs);
-  const [deviceTimeMs, setDeviceTimeMs] = useState(Date.now);
+  const [reading, setReading] = useState(() => readClock(offsetMs));
+
+  // A new offset is relative to the current device time, not to that of the last tick.
+  if (reading.offsetMs !== offsetMs) {
+    setReading(readClock(offsetMs));
+  }
 
   useEffect(() => {
-    const timer = setInterval(() => setDeviceTimeMs(Date.now()), intervalMs);
+    const timer = setInterval(() => setReading(readClock(offsetMs)), intervalMs);
     return () => clearInterval(timer);
-  }, [intervalMs]);
+  }, [intervalMs, offsetMs]);
 
-  return useMemo(() => new Date(deviceTimeMs + offsetMs), [deviceTimeMs, offsetMs]);
+  return reading.serverTime;
 }

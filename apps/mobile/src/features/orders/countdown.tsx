@@ -13,7 +13,12 @@ interface CountdownProps {
 }
 
 /** Displays the remaining time as `m:ss`. A tick re-renders only this component. */
-export function Countdown({ until, variant = 'title', color }: CountdownProps): ReactElement {
+export function Countdown(props: CountdownProps): ReactElement {
+  // The key makes a new `until` start from the current time instead of the last tick.
+  return <RemainingTime key={props.until} {...props} />;
+}
+
+function RemainingTime({ until, variant = 'title', color }: CountdownProps): ReactElement {
   const now = useServerTime(millisecondsInSecond);
   return (
     <Text role="timer" variant={variant} color={color} isTabular>

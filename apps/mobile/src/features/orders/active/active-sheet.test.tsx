@@ -139,6 +139,15 @@ describe('countdowns', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('1:50');
   });
 
+  it('keeps the waiting countdown right when the device clock changes', async () => {
+    const { api } = await renderOrder(buildArrivedOrder(), { serverTime: ARRIVAL_TIME });
+
+    jest.setSystemTime(Date.now() + 10 * MINUTE_MS);
+    await sendEvent(api, { type: 'heartbeat', serverTime: ARRIVAL_TIME });
+
+    expect(screen.getByRole('timer')).toHaveTextContent('3:00');
+  });
+
   it('states that the fee applies when free waiting ends', async () => {
     await renderOrder(buildArrivedOrder(), { serverTime: '2027-01-11T04:07:58.000Z' });
 

@@ -4,6 +4,7 @@ import { api } from '../api/api.ts';
 import { savedResponsesSlice } from '../api/saved-responses-slice.ts';
 import { signupBonusSlice } from '../features/auth/signup-bonus-slice.ts';
 import { bookingDraftSlice } from '../features/booking/booking-draft-slice.ts';
+import { chatDraftsSlice } from '../features/chat/chat-drafts-slice.ts';
 import { chatOutboxSlice } from '../features/chat/chat-outbox-slice.ts';
 import { navigationAppSlice } from '../features/driver/order/navigation-app-slice.ts';
 import { outboxSlice } from '../features/driver/outbox/outbox-slice.ts';
@@ -19,6 +20,7 @@ import { tokenSlice } from '../state/token-slice.ts';
 const combinedReducer = combineSlices(
   api,
   bookingDraftSlice,
+  chatDraftsSlice,
   chatOutboxSlice,
   clockSlice,
   connectionSlice,

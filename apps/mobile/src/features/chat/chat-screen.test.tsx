@@ -47,6 +47,17 @@ describe('ChatScreen', () => {
     expect(screen.getByLabelText('Write a message')).toHaveDisplayValue('');
   });
 
+  it('keeps typed text after leaving the chat and returning', async () => {
+    await renderOrder(buildAcceptedOrder());
+    await pressAndFlush('Message');
+    await userEvent.paste(screen.getByLabelText('Write a message'), 'Second entrance');
+
+    await pressAndFlush('Back');
+    await pressAndFlush('Message');
+
+    expect(screen.getByLabelText('Write a message')).toHaveDisplayValue('Second entrance');
+  });
+
   it('disables Send for blank text', async () => {
     await renderChat();
 

@@ -51,7 +51,7 @@ function Chat({ order }: { order: Order }): ReactElement {
       hasFooterDivider={false}
       footer={
         isActiveState(order.state) ? (
-          <MessageComposer role={conversation.role} onSend={sendText} />
+          <MessageComposer orderId={order.id} role={conversation.role} onSend={sendText} />
         ) : (
           <Banner title={t('chat.closedTitle')} message={t('chat.closedMessage')} />
         )

@@ -1,10 +1,10 @@
-import { arktypeResolver } from '@hookform/resolvers/arktype';
 import { MAX_MESSAGE_LENGTH, type OrderRole, sendMessageSchema } from '@mobility/domain';
+import { type } from 'arktype';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 import { ChipRow } from '../../ui/chip-row.tsx';
 import { Chip } from '../../ui/chip.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
@@ -12,6 +12,7 @@ import { Row } from '../../ui/row.tsx';
 import { TextInput } from '../../ui/text-input.tsx';
 import { useTheme } from '../../ui/theme.tsx';
 import { RADII, SIZES, SPACING } from '../../ui/tokens.ts';
+import { chatDraftChanged, selectChatDrafts } from './chat-drafts-slice.ts';
 
 const QUICK_REPLIES = {
   customer: ['comingOut', 'atPickup', 'whereAreYou', 'pleaseWait', 'thanks'],
@@ -21,23 +22,29 @@ const QUICK_REPLIES = {
 const draftSchema = sendMessageSchema.pick('text');
 
 interface MessageComposerProps {
+  orderId: string;
   role: OrderRole;
   onSend: (text: string) => void;
 }
 
-export function MessageComposer({ role, onSend }: MessageComposerProps): ReactElement {
+export function MessageComposer({ orderId, role, onSend }: MessageComposerProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { control, formState, handleSubmit, reset } = useForm({
-    resolver: arktypeResolver(draftSchema),
-    defaultValues: { text: '' },
-  });
-  const { field } = useController({ control, name: 'text' });
+  const dispatch = useDispatch();
+  const draft = useSelector(selectChatDrafts)[orderId] ?? '';
+  const parsedDraft = draftSchema({ text: draft });
+  const isInvalid = parsedDraft instanceof type.errors;
   const quickReplies = QUICK_REPLIES[role].map((key) => t(`chat.quickReplies.${key}`));
-  const submitDraft = handleSubmit(({ text }) => {
-    onSend(text);
-    reset();
-  });
+  function changeDraft(text: string): void {
+    dispatch(chatDraftChanged({ orderId, text }));
+  }
+
+  function submitDraft(): void {
+    if (!isInvalid) {
+      onSend(parsedDraft.text);
+      changeDraft('');
+    }
+  }
 
   return (
     <>
@@ -50,20 +57,20 @@ export function MessageComposer({ role, onSend }: MessageComposerProps): ReactEl
         <TextInput
           aria-label={t('chat.placeholder')}
           placeholder={t('chat.placeholder')}
-          value={field.value}
-          onChangeText={field.onChange}
+          value={draft}
+          onChangeText={changeDraft}
           maxLength={MAX_MESSAGE_LENGTH}
           enterKeyHint="send"
           submitBehavior="submit"
-          onSubmitEditing={() => void submitDraft()}
+          onSubmitEditing={submitDraft}
           style={[styles.input, { backgroundColor: colors.surface }]}
         />
         <IconButton
           icon={ArrowUp}
           label={t('common.actions.send')}
           variant="primary"
-          isDisabled={!formState.isValid}
-          onPress={() => void submitDraft()}
+          isDisabled={isInvalid}
+          onPress={submitDraft}
         />
       </Row>
     </>

@@ -1,18 +1,31 @@
 import { useTranslation } from 'react-i18next';
-import { requestRetried } from '../api/send-request.ts';
+import { requestRetried, retriesEnded, type RequestRetry } from '../api/send-request.ts';
 import { useActionListener } from '../state/use-action-listener.ts';
 import { useToast } from '../ui/toast.tsx';
 
 /** Tells the user about a timeout or a failed write while the request is being retried. */
 export function useRetryToasts(): void {
   const { t } = useTranslation();
-  const { showToast } = useToast();
+  const { showToast, hideToast } = useToast();
 
-  useActionListener(requestRetried, ({ kind, error }) => {
+  function findMessage({ kind, error }: RequestRetry): string | null {
     if (kind !== 'background' && error.code === 'timeout') {
-      showToast(t('device.retryingAfterTimeout'), 'danger');
-    } else if (kind === 'mutation') {
-      showToast(t('device.retryingWrite'), 'danger');
+      return t('device.retryingAfterTimeout');
+    }
+    return kind === 'mutation' ? t('device.retryingWrite') : null;
+  }
+
+  useActionListener(requestRetried, (retry) => {
+    const message = findMessage(retry);
+    if (message) {
+      showToast(message, 'danger');
+    }
+  });
+
+  useActionListener(retriesEnded, (lastRetry) => {
+    const message = findMessage(lastRetry);
+    if (message) {
+      hideToast(message);
     }
   });
 }

@@ -16,6 +16,8 @@ const TOAST_DURATION_MS = 4000;
 interface ToastApi {
   /** Replaces the current toast. The function's identity is stable. */
   showToast: (message: string, tone?: Toast['tone'], detail?: string) => void;
+  /** Removes the current toast only if it displays `message`. */
+  hideToast: (message: string) => void;
 }
 
 const ToastContext = createContext<ToastApi | null>(null);
@@ -23,7 +25,11 @@ const ToastContext = createContext<ToastApi | null>(null);
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
   const api = useMemo<ToastApi>(
-    () => ({ showToast: (message, tone = 'info', detail) => setToast({ message, tone, detail }) }),
+    () => ({
+      showToast: (message, tone = 'info', detail) => setToast({ message, tone, detail }),
+      hideToast: (message) =>
+        setToast((currentToast) => (currentToast?.message === message ? null : currentToast)),
+    }),
     [],
   );
 

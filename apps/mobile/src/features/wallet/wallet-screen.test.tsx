@@ -1,6 +1,7 @@
+import { buildUser } from '@mobility/domain/test';
 import { screen, userEvent } from '@testing-library/react-native';
 import { createErrorResponse, createPage } from '../../../test/fake-api.ts';
-import { renderApp } from '../../../test/render-app.tsx';
+import { advanceTime, renderApp } from '../../../test/render-app.tsx';
 
 describe('WalletScreen', () => {
   it('displays the bonus balance', async () => {
@@ -28,6 +29,24 @@ describe('WalletScreen', () => {
     });
 
     expect(await screen.findByText('No bonus activity yet')).toBeOnTheScreen();
+  });
+
+  it('removes the retry toast when a retry succeeds', async () => {
+    const respondToUpdate = jest
+      .fn()
+      .mockReturnValueOnce(createErrorResponse('internal_error'))
+      .mockReturnValueOnce(buildUser({ defaultPayment: 'cash' }));
+    await renderApp({
+      route: { name: 'Wallet' },
+      user: { defaultPayment: 'bonus' },
+      responses: { 'PATCH /profile': respondToUpdate },
+    });
+
+    await userEvent.press(screen.getByRole('radio', { name: /^Cash/ }));
+    await advanceTime(1000);
+
+    expect(respondToUpdate).toHaveBeenCalledTimes(2);
+    expect(screen.queryByText(/Trying again/)).not.toBeOnTheScreen();
   });
 
   it('keeps the default payment method when the server rejects the change', async () => {

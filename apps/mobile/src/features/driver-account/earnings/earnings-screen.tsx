@@ -21,8 +21,8 @@ export function EarningsScreen({ navigation }: ScreenProps<'Earnings'>): ReactEl
   const [weekOffset, setWeekOffset] = useState(0);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const weekStart = fromCityTime(addWeeks(startOfISOWeek(toCityTime(now)), weekOffset));
-  // The current week has no argument, so that it shares its cache entry with Driver home.
-  const query = useGetEarningsQuery(weekOffset === 0 ? undefined : getCityDate(weekStart));
+  // The current week is requested by today's date, to share its cache entry with Driver home.
+  const query = useGetEarningsQuery(getCityDate(weekOffset === 0 ? now : weekStart));
 
   async function refreshEarnings(): Promise<void> {
     setIsRefreshing(true);

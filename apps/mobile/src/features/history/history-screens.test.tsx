@@ -3,11 +3,12 @@ import {
   buildArrivedOrder,
   buildCompletedOrder,
   buildDriver,
+  buildEstimate,
   buildScheduledOrder,
 } from '@mobility/domain/test';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { createPage, type Responses } from '../../../test/fake-api.ts';
+import { createPage, type RecordedRequest, type Responses } from '../../../test/fake-api.ts';
 import { layOutList } from '../../../test/lay-out-list.ts';
 import { pressButton } from '../../../test/press-button.ts';
 import { renderApp } from '../../../test/render-app.tsx';
@@ -74,6 +75,18 @@ describe('HistoryScreen', () => {
     );
   });
 
+  it('appends the next page at the end of the list', async () => {
+    const firstPage = createPage([buildCompletedOrder()], 'second-page');
+    const secondPage = createPage([buildCompletedOrder({ id: 'older-order', finalFare: 4700 })]);
+
+    await renderHistory(({ query }: RecordedRequest) =>
+      query.cursor === 'second-page' ? secondPage : firstPage,
+    );
+
+    expect(await screen.findByText('4,700₮')).toBeOnTheScreen();
+    expect(screen.getByText('11,300₮')).toBeOnTheScreen();
+  });
+
   it('keeps a bounded number of rows mounted with 5,000 orders', async () => {
     const orders = range(5000).map((index) => buildCompletedOrder({ id: `order-${index}` }));
 
@@ -121,6 +134,31 @@ describe('OrderDetailScreen', () => {
 
     expect(screen.queryByText('How was your ride?')).toBeNull();
     expect(screen.queryByRole('button', { name: 'Book again' })).toBeNull();
+  });
+
+  it('prices the same trip for now on Book again', async () => {
+    const order = buildCompletedOrder({ scheduledAt: '2027-01-10T02:00:00.000Z' });
+    const { api } = await renderOrderDetail(order);
+
+    await pressButton('Book again');
+
+    await waitFor(() =>
+      expect(api.listRequests('POST /estimate').at(-1)?.body).toMatchObject({
+        pickup: { label: 'State Department Store' },
+        dropoff: { label: 'Narantuul Market' },
+        scheduledAt: null,
+      }),
+    );
+  });
+
+  it('preselects the class of the order on Book again', async () => {
+    await renderOrderDetail(buildCompletedOrder({ rideClass: 'premium' }), {
+      responses: { 'POST /estimate': buildEstimate() },
+    });
+
+    await pressButton('Book again');
+
+    expect(await screen.findByRole('radio', { name: /^Premium/ })).toBeChecked();
   });
 
   it('sends the rating of an unrated order', async () => {

@@ -31,7 +31,7 @@ export const licenceNumberSchema = type('string').pipe(
   type(/^[\dA-ZА-ЯЁӨҮ]{5,12}$/).describe('5 to 12 letters or digits'),
 );
 
-export const vehicleSchema = type({
+const vehicleSchema = type({
   '+': 'delete',
   model: createLineSchema({ minLength: 1, maxLength: MAX_VEHICLE_MODEL_LENGTH }),
   plate: plateSchema,

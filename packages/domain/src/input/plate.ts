@@ -21,7 +21,7 @@ function convertLatinLetters(plate: string): string {
 }
 
 /** Returns `1234 УБА`. Latin input is ambiguous, so a form shows the result for confirmation. */
-export function normalizePlate(input: string): string {
+function normalizePlate(input: string): string {
   return convertLatinLetters(removeSeparators(input).toUpperCase()).replace(
     /^(\d{4})(?=\D)/,
     '$1 ',

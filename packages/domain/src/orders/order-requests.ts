@@ -13,7 +13,7 @@ export const MAX_NOTE_LENGTH = 200;
 export const MAX_COMMENT_LENGTH = 500;
 export const MAX_SUPPORT_MESSAGE_LENGTH = 1000;
 
-export const noteSchema = createTextSchema({ maxLength: MAX_NOTE_LENGTH });
+const noteSchema = createTextSchema({ maxLength: MAX_NOTE_LENGTH });
 
 /** Required for the `driverHire` class. */
 export const customerCarSchema = type({

@@ -14,7 +14,7 @@ export type OrderState = (typeof ORDER_STATES)[number];
 export const ACTIVE_STATES: readonly OrderState[] = ['accepted', 'arrived', 'in_progress'];
 
 /** States in which the order has not ended. */
-export const OPEN_STATES: readonly OrderState[] = ['scheduled', 'searching', ...ACTIVE_STATES];
+const OPEN_STATES: readonly OrderState[] = ['scheduled', 'searching', ...ACTIVE_STATES];
 
 export const ORDER_ACTIONS = [
   'claim',

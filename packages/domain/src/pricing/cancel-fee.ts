@@ -2,7 +2,7 @@ import type { Tariff } from '../catalog/catalog.ts';
 import type { WaitingPeriod } from '../orders/order.ts';
 import { MINUTE_MS } from '../time/durations.ts';
 
-export const FREE_WAITING_MS = 3 * MINUTE_MS;
+const FREE_WAITING_MS = 3 * MINUTE_MS;
 const NO_SHOW_WAITING_MS = 5 * MINUTE_MS;
 const CANCEL_FEE_PERCENT = 30;
 export const MAX_ARRIVAL_DISTANCE_METERS = 300;

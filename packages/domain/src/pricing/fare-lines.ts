@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 
 const FACTOR_SCALE = 1_000_000;
 
-export type RateLineKind =
+type RateLineKind =
   | 'distance'
   | 'time'
   | 'rentalDays'

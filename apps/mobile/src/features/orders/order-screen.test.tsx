@@ -192,6 +192,14 @@ describe('navigation', () => {
     expect(screen.getByText('Finding your driver')).toBeOnTheScreen();
   });
 
+  it('reopens a scheduled order at the start once its driver is on the way', async () => {
+    const order = buildAcceptedOrder({ scheduledAt: '2027-01-11T04:20:00.000Z' });
+
+    await renderOrder(order, { route: undefined });
+
+    expect(screen.getByRole('button', { name: 'Share trip' })).toBeOnTheScreen();
+  });
+
   it('starts on Home with a scheduled order', async () => {
     await renderOrder(buildScheduledOrder(), { route: { name: 'Home' } });
 

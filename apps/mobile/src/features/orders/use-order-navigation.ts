@@ -9,9 +9,9 @@ import { selectUserId } from '../../state/session-slice.ts';
 import { useActionListener } from '../../state/use-action-listener.ts';
 
 /** A rental can last for weeks after its handover, and must not replace Home at every start. */
-function shouldReopen({ state, service, scheduledAt }: Order): boolean {
+function shouldReopen({ state, service }: Order): boolean {
   const isOngoingRental = service === 'rental' && state === 'in_progress';
-  return isOpenState(state) && scheduledAt === null && !isOngoingRental;
+  return isOpenState(state) && state !== 'scheduled' && !isOngoingRental;
 }
 
 /** While Home is in front, opens the current order after a restart and an order that has ended. */

@@ -85,7 +85,11 @@ export function syncWithServer(): AppThunk<Promise<void>> {
     }
 
     const { orders, offers, driverPositions } = result.data as SyncState;
-    orders.forEach((order) => dispatch(receiveOrder(order)));
+    // The response can predate a removal, such as that of an order which the driver cancelled.
+    const removedOrders = openOrders.filter(({ id }) => !selectOrder(getState(), id));
+    for (const order of differenceBy(orders, removedOrders, ({ id }) => id)) {
+      dispatch(receiveOrder(order));
+    }
     offers.forEach((offer) => dispatch(offerReceived(offer)));
     driverPositions.forEach((position) => dispatch(driverPositionReceived(position)));
 

@@ -7,6 +7,7 @@ import {
   NARANTUUL_MARKET,
 } from '@mobility/domain/test';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 import { advanceTime } from '../../../../test/render-app.tsx';
 import {
   listSentActions,
@@ -16,6 +17,13 @@ import {
 } from '../test/render-driver-app.ts';
 
 const ARRIVAL_TIME = '2027-01-11T04:05:00.000Z';
+
+async function cancelForVehicleProblem() {
+  await pressGuardedButton('Order options');
+  await pressGuardedButton('Cancel order');
+  await fireEvent.press(screen.getByRole('radio', { name: 'A problem with my vehicle' }));
+  await pressGuardedButton('Cancel order');
+}
 
 describe('DriverOrderScreen', () => {
   it('keeps the screen awake during an order', async () => {
@@ -102,16 +110,26 @@ describe('DriverOrderScreen', () => {
 
   it('cancels with the chosen reason and returns to Home', async () => {
     const { api } = await renderDriverApp({ orders: [buildAcceptedOrder()] });
-    await pressGuardedButton('Order options');
-    await pressGuardedButton('Cancel order');
-
-    await fireEvent.press(screen.getByRole('radio', { name: 'A problem with my vehicle' }));
-    await pressGuardedButton('Cancel order');
+    await cancelForVehicleProblem();
 
     expect(api.listRequests(TRANSITION_ROUTE)).toMatchObject([
       { body: { action: 'cancel', reason: 'vehicleProblem' } },
     ]);
     expect(await screen.findByText('Waiting for offers')).toBeOnTheScreen();
+  });
+
+  it('does not restore a cancelled order from an earlier sync response', async () => {
+    const order = buildAcceptedOrder();
+    const syncState = { orders: [order], offers: [], driverPositions: [] };
+    await renderDriverApp({
+      orders: [order],
+      responses: { 'GET /sync': () => delay(5000).then(() => syncState) },
+    });
+
+    await cancelForVehicleProblem();
+    await advanceTime(5000);
+
+    expect(screen.queryByRole('button', { name: 'I’ve arrived' })).not.toBeOnTheScreen();
   });
 
   it('remembers the chosen navigation app', async () => {

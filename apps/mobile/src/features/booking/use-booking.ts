@@ -86,7 +86,7 @@ export function useBooking({
   const [payment, setPayment] = useState(previousOrder?.payment ?? defaultPayment);
   const [initialNote] = useState(previousOrder?.note ?? '');
   const [note, setNote] = useState(initialNote);
-  const [submitError, setSubmitError] = useState<RequestError>();
+  const [rejection, setRejection] = useState<{ estimateId: string; error: RequestError }>();
 
   const liveEstimate = useLiveEstimate(request);
   const { estimate, isExpired, isFetching } = liveEstimate;
@@ -101,12 +101,12 @@ export function useBooking({
     if (!estimate || !option) {
       return;
     }
-    setSubmitError(undefined);
+    setRejection(undefined);
     const order = { estimateId: estimate.id, rideClass: option.rideClass, payment, note, details };
     submitOrder(order).catch((cause: unknown) => {
       const error = toRequestError(cause);
       const rejectedDetail = findRejectedDetail(error, details);
-      setSubmitError(error);
+      setRejection({ estimateId: estimate.id, error });
       if (rejectedDetail && onDetailRejected) {
         onDetailRejected(rejectedDetail);
         return;
@@ -119,6 +119,8 @@ export function useBooking({
   };
 
   function getFieldError(field: string): string | undefined {
+    // A corrected point or time has a new estimate, to which the rejection does not apply.
+    const submitError = rejection?.estimateId === estimate?.id ? rejection?.error : undefined;
     const fieldError = [liveEstimate.error, submitError].find((error) => error?.field === field);
     return fieldError && getErrorMessage(fieldError);
   }

@@ -3,7 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import { createErrorResponse } from '../../../../test/fake-api.ts';
 import { pressButton } from '../../../../test/press-button.ts';
+import { advanceTime } from '../../../../test/render-app.tsx';
 import { pasteText, pressOption, renderBooking } from '../test/render-booking.ts';
+
+const TOAST_DURATION_MS = 4000;
 
 describe('DeliveryBookingScreen', () => {
   async function sendParcel(recipientPhone: string) {
@@ -42,6 +45,22 @@ describe('DeliveryBookingScreen', () => {
     await sendParcel('99112233');
 
     expect(await screen.findByRole('alert')).toHaveTextContent('Enter an 8-digit mobile number.');
+  });
+
+  it('removes the error of a rejected time when the time changes', async () => {
+    const rejection = createErrorResponse('schedule_too_soon', { field: 'scheduledAt' });
+    const { api } = await renderBooking('DeliveryBooking', {
+      draft: { scheduledAt: '2027-01-11T04:30:00.000Z' },
+      responses: { 'POST /orders': rejection },
+    });
+    await sendParcel('99112233');
+    api.responses['POST /estimate'] = buildEstimate({ id: 'immediate-estimate' });
+
+    await pressButton(/^Pickup time/);
+    await pressButton('Now');
+    await advanceTime(TOAST_DURATION_MS);
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
   it('disables booking until the price of a changed parcel size has arrived', async () => {

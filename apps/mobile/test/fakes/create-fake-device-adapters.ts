@@ -60,6 +60,12 @@ export function createFakeDeviceAdapters(device: FakeDevice): FakeDeviceAdapters
       ...createFakePermission(device, 'notificationPermission'),
       createChannels: () => Promise.resolve(),
       getPushToken: () => Promise.resolve(pushToken),
+      watchMessages: (listener) =>
+        device.subscribe(({ receivedPushMessage }) => {
+          if (receivedPushMessage) {
+            listener(receivedPushMessage);
+          }
+        }),
       watchTaps: (listener) =>
         device.watchValue('tappedNotification', (data) => {
           if (data) {

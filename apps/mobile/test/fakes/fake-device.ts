@@ -10,6 +10,7 @@ export interface DeviceState {
   locationPermission: PermissionStatus;
   notificationPermission: PermissionStatus;
   cameraPermission: PermissionStatus;
+  receivedPushMessage: UserNotification | null;
   tappedNotification: UserNotification['data'] | null;
 
   // What the app did to the device.
@@ -28,6 +29,7 @@ const DEFAULT_STATE: DeviceState = {
   locationPermission: 'granted',
   notificationPermission: 'granted',
   cameraPermission: 'granted',
+  receivedPushMessage: null,
   tappedNotification: null,
   isScreenKeptAwake: false,
   isOfferAlertPlaying: false,

@@ -33,6 +33,14 @@ async function createChannels(names: ChannelNames): Promise<void> {
   ]);
 }
 
+function watchMessages(listener: (notification: UserNotification) => void): Unsubscribe {
+  const subscription = Notifications.addNotificationReceivedListener(({ request }) => {
+    const { title, body, data } = request.content;
+    listener({ title: title ?? '', body: body ?? '', data: data as UserNotification['data'] });
+  });
+  return () => subscription.remove();
+}
+
 function watchTaps(listener: (data: UserNotification['data']) => void): Unsubscribe {
   function handleResponse({ notification }: Notifications.NotificationResponse): void {
     // Otherwise the next subscriber, such as another account, would receive the tap again.
@@ -48,7 +56,7 @@ function watchTaps(listener: (data: UserNotification['data']) => void): Unsubscr
   return () => subscription.remove();
 }
 
-/** The active app displays the same content from the WebSocket. */
+/** The active app displays a toast instead. */
 function getPresentation(): Promise<Notifications.NotificationBehavior> {
   const isVisible = AppState.currentState !== 'active';
   return Promise.resolve({
@@ -69,6 +77,7 @@ export function createNotificationAdapter(monitoring: MonitoringAdapter): Notifi
     ...createPermissionAdapter(expoPermission, monitoring),
     createChannels,
     getPushToken: async () => (await Notifications.getExpoPushTokenAsync()).data,
+    watchMessages,
     watchTaps,
   };
 }

@@ -162,3 +162,27 @@ describe('a notification from the WebSocket', () => {
     expect(screen.queryByText('Notification title')).not.toBeOnTheScreen();
   });
 });
+
+describe('a push message in the foreground', () => {
+  async function receivePushMessage({ isWebSocketBlocked }: { isWebSocketBlocked: boolean }) {
+    const { device } = await renderApp({ route: WALLET_ROUTE, device: { isWebSocketBlocked } });
+    const receivedPushMessage: UserNotification = {
+      title: 'Notification title',
+      body: 'Notification body',
+      data: { kind: 'approach', orderId: order.id },
+    };
+    await act(() => device.setState({ receivedPushMessage }));
+  }
+
+  it('is displayed while the WebSocket is closed', async () => {
+    await receivePushMessage({ isWebSocketBlocked: true });
+
+    expect(screen.getByText('Notification title')).toBeOnTheScreen();
+  });
+
+  it('is not displayed while the WebSocket is open', async () => {
+    await receivePushMessage({ isWebSocketBlocked: false });
+
+    expect(screen.queryByText('Notification title')).not.toBeOnTheScreen();
+  });
+});

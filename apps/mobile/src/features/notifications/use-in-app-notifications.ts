@@ -1,21 +1,23 @@
 import type { UserNotification } from '@mobility/domain';
 import { isEqual } from 'es-toolkit';
+import { useEffect, useEffectEvent } from 'react';
 import { AppState as NativeAppState } from 'react-native';
-import { useStore } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { useAdapters } from '../../adapters/adapters.ts';
 import type { AppState } from '../../api/app-thunk.ts';
 import { useNavigationContainer } from '../../navigation/use-navigation-container.ts';
-import { serverEventReceived } from '../../state/connection-slice.ts';
+import { selectIsSocketOpen, serverEventReceived } from '../../state/connection-slice.ts';
 import { useActionListener } from '../../state/use-action-listener.ts';
 import { useToast } from '../../ui/toast.tsx';
 import { findNotificationTarget } from './notification-target.ts';
 
-/** Displays a notification from the WebSocket as a toast, unless its own screen is in front. */
+/** Displays a notification as a toast in the open app, unless its own screen is in front. */
 export function useInAppNotifications(): void {
   const store = useStore<AppState>();
   const navigationContainer = useNavigationContainer();
-  const { feedback } = useAdapters();
+  const { feedback, notifications } = useAdapters();
   const { showToast } = useToast();
+  const isSocketOpen = useSelector(selectIsSocketOpen);
 
   function needsToast(data: UserNotification['data']): boolean {
     if (data.kind === 'approach') {
@@ -27,17 +29,32 @@ export function useInAppNotifications(): void {
     return target !== null && !isTargetInFront;
   }
 
-  useActionListener(serverEventReceived, (event) => {
+  function showNotification({ title, body, data }: UserNotification): void {
     // In the background, the system displays the push message with the same content.
-    if (event.type !== 'notification' || NativeAppState.currentState === 'background') {
+    if (NativeAppState.currentState === 'background') {
       return;
     }
-    const { title, body, data } = event.notification;
     if (needsToast(data)) {
       showToast(title, 'info', body);
     }
     if (data.kind === 'approach') {
       feedback.playHaptic('warning');
     }
+  }
+
+  useActionListener(serverEventReceived, (event) => {
+    if (event.type === 'notification') {
+      showNotification(event.notification);
+    }
   });
+
+  // An open socket delivers the same content as each push message.
+  const handlePushMessage = useEffectEvent(showNotification);
+  useEffect(
+    () =>
+      isSocketOpen
+        ? undefined
+        : notifications.watchMessages((notification) => handlePushMessage(notification)),
+    [isSocketOpen, notifications],
+  );
 }

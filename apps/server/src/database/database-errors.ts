@@ -1,6 +1,7 @@
 import pg from 'pg';
 
 const UNIQUE_VIOLATION = '23505';
+const FEATURE_NOT_SUPPORTED = '0A000';
 
 /** SQLSTATE classes: connection failure, rollback, insufficient resources, operator intervention. */
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57|25P03|55000)/;
@@ -16,6 +17,15 @@ export function getViolatedConstraint(error: unknown): string | undefined {
     : undefined;
 }
 
+/** Returns whether a migration changed the result columns of a prepared statement. */
+export function isStaleStatementError(error: unknown): boolean {
+  return (
+    error instanceof pg.DatabaseError &&
+    error.code === FEATURE_NOT_SUPPORTED &&
+    error.routine === 'RevalidateCachedQuery'
+  );
+}
+
 /** A refused connection to a host with several addresses is an AggregateError without a message. */
 function getFailureMessage(error: unknown): string {
   if (error instanceof AggregateError) {
@@ -27,7 +37,7 @@ function getFailureMessage(error: unknown): string {
 /** Returns whether the same request can succeed when it is retried. */
 export function isTransientDatabaseError(error: unknown): boolean {
   if (error instanceof pg.DatabaseError) {
-    return TRANSIENT_SQLSTATE_PATTERN.test(error.code ?? '');
+    return TRANSIENT_SQLSTATE_PATTERN.test(error.code ?? '') || isStaleStatementError(error);
   }
   return CONNECTION_FAILURE_PATTERN.test(getFailureMessage(error));
 }

@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { prepareStatements } from './prepare-statements.ts';
 import type { AccountTables } from './tables/account-tables.ts';
 import type { CatalogTables } from './tables/catalog-tables.ts';
 import type { CommunicationTables } from './tables/communication-tables.ts';
@@ -33,6 +34,8 @@ export function createPool(databaseUrl: string, onError: (error: Error) => void)
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
+    // Idle connections stay open, and so keep their prepared statements.
+    min: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_IN_TRANSACTION_TIMEOUT_MS,
@@ -45,7 +48,7 @@ export function createPool(databaseUrl: string, onError: (error: Error) => void)
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: prepareStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -14,13 +14,19 @@ export interface UnitOfWork {
   afterCommit: (effect: Effect) => void;
 }
 
-export async function runInTransaction<Result>(
+type Work<Result> = (unit: UnitOfWork) => Promise<Result>;
+
+/** Resolves once the changes of `run` are committed. */
+type CommitScope<Result> = (run: (db: Database) => Promise<Result>) => Promise<Result>;
+
+async function runUnitOfWork<Result>(
   context: ServerContext,
-  work: (unit: UnitOfWork) => Promise<Result>,
+  work: Work<Result>,
+  runAndCommit: CommitScope<Result>,
 ): Promise<Result> {
   const messages: BusMessage[] = [];
   const effects: Effect[] = [];
-  const result = await context.db.transaction().execute((db) =>
+  const result = await runAndCommit((db) =>
     work({
       db,
       now: context.clock.getTime(),
@@ -38,4 +44,19 @@ export async function runInTransaction<Result>(
     }
   }
   return result;
+}
+
+export function runInTransaction<Result>(
+  context: ServerContext,
+  work: Work<Result>,
+): Promise<Result> {
+  return runUnitOfWork(context, work, (run) => context.db.transaction().execute(run));
+}
+
+/** For work that executes one statement, which is atomic without the round trips of BEGIN and COMMIT. */
+export function runWithAutocommit<Result>(
+  context: ServerContext,
+  work: Work<Result>,
+): Promise<Result> {
+  return runUnitOfWork(context, work, (run) => run(context.db));
 }

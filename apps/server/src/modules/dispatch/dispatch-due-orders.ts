@@ -1,4 +1,5 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { sql } from 'kysely';
 import type { OrderRow } from '../../database/tables/order-tables.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { runInTransaction, type UnitOfWork } from '../../unit-of-work.ts';
@@ -25,7 +26,8 @@ function claimDueOrders({ db, clock }: ServerContext): Promise<OrderRow[]> {
           .select('id')
           .where('nextDispatchAt', '<=', now)
           .orderBy('nextDispatchAt')
-          .limit(BATCH_SIZE)
+          // With a parameter as the limit, PostgreSQL would plan the statement at every poll.
+          .limit(sql.lit(BATCH_SIZE))
           .forNoKeyUpdate()
           .skipLocked(),
     )

@@ -5,8 +5,8 @@ import {
   type Service,
 } from '@mobility/domain';
 import { subSeconds } from 'date-fns/subSeconds';
-import { type SelectQueryBuilder, sql } from 'kysely';
-import type { Database, Tables } from '../../database/database.ts';
+import { type AliasedRawBuilder, type RawBuilder, sql } from 'kysely';
+import type { Database } from '../../database/database.ts';
 import type { OrderRow } from '../../database/tables/order-tables.ts';
 import { hasActiveOrder } from '../drivers/driver-queries.ts';
 import { getOpenOrderPickup } from '../orders/order-rows.ts';
@@ -29,6 +29,10 @@ export interface NearbyDriver extends Coordinates {
   driverId: string;
 }
 
+interface NearbyPosition extends NearbyDriver {
+  distanceMeters: number;
+}
+
 interface DriverSearch {
   now: Date;
   limit: number;
@@ -37,37 +41,36 @@ interface DriverSearch {
   isSequential: boolean;
 }
 
-type DriverQuery = SelectQueryBuilder<Tables, 'driverPositions' | 'drivers', NearbyDriver>;
-
-/** Selects the online, recently located drivers without an active order. */
-export function selectAvailableDrivers(db: Database, now: Date): DriverQuery {
-  return db
-    .selectFrom('driverPositions')
-    .innerJoin('drivers', 'drivers.userId', 'driverPositions.driverId')
-    .select(['driverId', 'lat', 'lng'])
-    .where('recordedAt', '>=', subSeconds(now, MAX_POSITION_AGE_SECONDS))
-    .where('online', '=', true)
-    .where((eb) => eb.not(hasActiveOrder(eb.ref('drivers.userId'))));
+/** A condition on `drivers` and their positions: online, recently located and without an order. */
+export function isDriverAvailable(now: Date): RawBuilder<boolean> {
+  return sql`(
+    online
+    AND recorded_at >= ${subSeconds(now, MAX_POSITION_AGE_SECONDS)}
+    AND NOT ${hasActiveOrder(sql`drivers.user_id`)}
+  )`;
 }
 
-/** Selects the available drivers within `radiusMeters` of `center`, nearest first. */
-function selectNearbyDrivers(
-  db: Database,
+/** Sorts before any join, so that a query with a limit checks only the nearest drivers. */
+function selectNearbyPositions(
   center: Coordinates,
   radiusMeters: number,
-  now: Date,
-): DriverQuery {
+): AliasedRawBuilder<NearbyPosition, 'nearbyPositions'> {
   const metersPerLongitudeDegree = calculateDistanceMeters(center, {
     lat: center.lat,
     lng: center.lng + 1,
   });
-  const distanceMeters = sql<number>`sqrt(
-    ((lat - ${center.lat}) * ${METERS_PER_LATITUDE_DEGREE}) ^ 2 + ((lng - ${center.lng}) * ${metersPerLongitudeDegree}) ^ 2
-  )`;
-  return selectAvailableDrivers(db, now)
-    .where('gridCell', '=', sql<number>`ANY(${listGridCells(center, radiusMeters)}::bigint[])`)
-    .where(distanceMeters, '<=', radiusMeters)
-    .orderBy(distanceMeters);
+  return sql<NearbyPosition>`(
+    SELECT driver_id, lat, lng, recorded_at, distance_meters
+    FROM driver_positions, LATERAL (
+      SELECT sqrt(
+        ((lat - ${center.lat}) * ${METERS_PER_LATITUDE_DEGREE}) ^ 2
+        + ((lng - ${center.lng}) * ${metersPerLongitudeDegree}) ^ 2
+      ) AS distance_meters
+    ) AS distances
+    WHERE grid_cell = ANY(${listGridCells(center, radiusMeters)}::bigint[])
+      AND distance_meters <= ${radiusMeters}
+    ORDER BY distance_meters
+  )`.as('nearbyPositions');
 }
 
 /** Returns the eligible drivers for `order` by ascending straight-line distance to its pickup. */
@@ -88,10 +91,15 @@ export async function findNearestDrivers(
 
   let drivers: NearbyDriver[] = [];
   for (const radiusMeters of [...INNER_RADII_METERS, SEARCH_RADIUS_METERS[order.service]]) {
-    drivers = await selectNearbyDrivers(db, getOpenOrderPickup(order), radiusMeters, search.now)
+    drivers = await db
+      .selectFrom(selectNearbyPositions(getOpenOrderPickup(order), radiusMeters))
+      .innerJoin('drivers', 'userId', 'driverId')
+      .select(['driverId', 'lat', 'lng'])
+      .where(isDriverAvailable(search.now))
       .where(sql<boolean>`${order.requiredCapability} = ANY(capabilities)`)
       .where('driverId', '<>', sql<string>`ALL(${excludedUserIds}::uuid[])`)
       .$if(search.isSequential, (query) => query.where(holdsNoSequentialOffer))
+      .orderBy('distanceMeters')
       .limit(search.limit)
       .execute();
     if (drivers.length === search.limit) {

@@ -9,7 +9,7 @@ import { round } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { PositionRow } from '../positions/driver-positions.ts';
-import { selectAvailableDrivers } from './find-nearest-drivers.ts';
+import { isDriverAvailable } from './find-nearest-drivers.ts';
 import { VehicleIndex } from './vehicle-index.ts';
 
 const REFRESH_INTERVAL_MS = 5000;
@@ -38,8 +38,11 @@ function coarsenPosition({ lat, lng, heading }: Omit<PositionRow, 'recordedAt'>)
 }
 
 async function loadFleet(db: Database, now: Date): Promise<Fleet> {
-  const rows = await selectAvailableDrivers(db, now)
-    .select(['heading', APPROVALS_COLUMN])
+  const rows = await db
+    .selectFrom('driverPositions')
+    .innerJoin('drivers', 'userId', 'driverId')
+    .select(['driverId', 'lat', 'lng', 'heading', APPROVALS_COLUMN])
+    .where(isDriverAvailable(now))
     .execute();
   const drivers = rows.map((row) => ({
     driverId: row.driverId,

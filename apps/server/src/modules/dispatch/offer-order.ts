@@ -2,10 +2,11 @@ import { OFFER_TIMEOUT_MS, SEQUENTIAL_OFFER_COUNT } from '@mobility/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import { min } from 'date-fns/min';
+import { chunk } from 'es-toolkit';
 import type { OfferRow, OrderRow } from '../../database/tables/order-tables.ts';
 import type { ServerContext } from '../../server-context.ts';
-import { runInTransaction, type UnitOfWork } from '../../unit-of-work.ts';
-import { getOpenOrderPickup, lockOrder } from '../orders/order-rows.ts';
+import { runWithAutocommit } from '../../unit-of-work.ts';
+import { getOpenOrderPickup } from '../orders/order-rows.ts';
 import { findNearestDrivers } from './find-nearest-drivers.ts';
 import { type Candidate, rankByRoadTime, rankByStraightLine } from './rank-candidates.ts';
 import { sendOffers } from './send-offers.ts';
@@ -32,14 +33,13 @@ function isSequentialPhase(order: OrderRow, previousOffers: OfferRow[], now: Dat
   );
 }
 
-async function planOffers(context: ServerContext, order: OrderRow): Promise<OfferPlan> {
+async function planOffers(
+  context: ServerContext,
+  order: OrderRow,
+  previousOffers: OfferRow[],
+): Promise<OfferPlan> {
   const { db, clock } = context;
   const now = clock.getTime();
-  const previousOffers = await db
-    .selectFrom('offers')
-    .selectAll()
-    .where('orderId', '=', order.id)
-    .execute();
   const isSequential = isSequentialPhase(order, previousOffers, now);
 
   // A driver who let a sequential offer expire receives the widened offer too.
@@ -59,43 +59,45 @@ async function planOffers(context: ServerContext, order: OrderRow): Promise<Offe
   };
 }
 
-/** Sends the planned offers and returns the time of the next step. */
+/** Sends the planned offers and schedules the next step, unless the order changed during routing. */
 async function executePlan(
-  unit: UnitOfWork,
+  context: ServerContext,
   order: OrderRow,
   { isSequential, candidates }: OfferPlan,
-): Promise<Date> {
+): Promise<void> {
+  const now = context.clock.getTime();
   const getDeadline = (delayMs: number): Date =>
-    min([addMilliseconds(unit.now, delayMs), order.searchExpiresAt ?? unit.now]);
-  const terms = { isSequential, expiresAt: getDeadline(OFFER_TIMEOUT_MS) };
-  if (!isSequential) {
-    await sendOffers(unit, order, candidates, terms);
-    return getDeadline(RESCAN_INTERVAL_MS);
-  }
+    min([addMilliseconds(now, delayMs), order.searchExpiresAt ?? now]);
+  const expiresAt = getDeadline(OFFER_TIMEOUT_MS);
+  const rescanAt = getDeadline(RESCAN_INTERVAL_MS);
+  const terms = { isSequential, expiresAt, nextDispatchAt: isSequential ? expiresAt : rescanAt };
 
-  for (const candidate of candidates) {
-    const sentCount = await sendOffers(unit, order, [candidate], terms);
+  for (const recipients of chunk(candidates, isSequential ? 1 : WIDENED_OFFERS_PER_STEP)) {
+    const sentCount = await runWithAutocommit(context, (unit) =>
+      sendOffers(unit, order, recipients, terms),
+    );
     if (sentCount > 0) {
-      return terms.expiresAt;
+      return;
     }
   }
-  return getDeadline(RESCAN_INTERVAL_MS);
+  await context.db
+    .updateTable('orders')
+    .set({ nextDispatchAt: rescanAt, version: order.version + 1 })
+    .where((eb) => eb.and({ id: order.id, version: order.version }))
+    .execute();
+}
+
+/** Runs the first step of a search, which has no previous offers to load. */
+export async function startSearch(context: ServerContext, order: OrderRow): Promise<void> {
+  await executePlan(context, order, await planOffers(context, order, []));
 }
 
 /** Runs one step of the search for a `searching` order that has no pending sequential offer. */
 export async function offerOrder(context: ServerContext, order: OrderRow): Promise<void> {
-  const plan = await planOffers(context, order);
-  await runInTransaction(context, async (unit) => {
-    const { version } = await lockOrder(unit.db, order.id);
-    if (version !== order.version) {
-      // A transition or another instance's step changed the order during routing.
-      return;
-    }
-    const nextDispatchAt = await executePlan(unit, order, plan);
-    await unit.db
-      .updateTable('orders')
-      .set({ nextDispatchAt, version: version + 1 })
-      .where('id', '=', order.id)
-      .execute();
-  });
+  const previousOffers = await context.db
+    .selectFrom('offers')
+    .selectAll()
+    .where('orderId', '=', order.id)
+    .execute();
+  await executePlan(context, order, await planOffers(context, order, previousOffers));
 }

@@ -1,7 +1,7 @@
 import type { OrderRow } from '../../database/tables/order-tables.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
 import { type OrderChanges, updateOrder } from '../orders/order-rows.ts';
-import { offerOrder } from './offer-order.ts';
+import { startSearch } from './offer-order.ts';
 import { createSearchFields } from './search-fields.ts';
 
 /** Removes the driver of a locked order, if it has one, and starts a new search. */
@@ -19,6 +19,6 @@ export async function restartSearch(
     isApproachNotified: false,
     ...changes,
   });
-  unit.afterCommit((context) => offerOrder(context, searchingOrder));
+  unit.afterCommit((context) => startSearch(context, searchingOrder));
   return searchingOrder;
 }

@@ -1,40 +1,62 @@
 import { roundTripMeasurement } from '@mobility/domain';
+import { sql } from 'kysely';
+import type { Database } from '../../database/database.ts';
 import type { OfferRow, OrderRow } from '../../database/tables/order-tables.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
 import { notifyOfferedDrivers } from '../notifications/order-notifications.ts';
 import { presentOffer } from './offer-queries.ts';
 import type { Candidate } from './rank-candidates.ts';
 
+interface OfferTerms extends Pick<OfferRow, 'isSequential' | 'expiresAt'> {
+  nextDispatchAt: Date;
+}
+
 /**
- * Stores and delivers one offer per candidate, and returns how many it sent. A unique index skips
- * a candidate who received another order's sequential offer since the search.
+ * Inserts nothing if a transition or another instance's step has changed the order's version. A
+ * unique index skips a candidate who received another order's sequential offer since the search.
+ */
+async function insertOffers(
+  db: Database,
+  order: OrderRow,
+  candidates: Candidate[],
+  { isSequential, expiresAt, nextDispatchAt }: OfferTerms,
+): Promise<OfferRow[]> {
+  const pickupTrips = candidates.map(({ travelTime }) => roundTripMeasurement(travelTime));
+  const { rows } = await sql<OfferRow>`
+    WITH locked_order AS (
+      SELECT id FROM orders WHERE id = ${order.id} AND version = ${order.version} FOR NO KEY UPDATE
+    ), new_offers AS (
+      INSERT INTO offers (
+        order_id, is_sequential, expires_at, driver_id, pickup_distance_km, pickup_duration_min
+      )
+      SELECT locked_order.id, ${isSequential}, ${expiresAt}, candidates.*
+      FROM locked_order, unnest(
+        ${candidates.map(({ driverId }) => driverId)}::uuid[],
+        ${pickupTrips.map(({ distanceKm }) => distanceKm)}::float8[],
+        ${pickupTrips.map(({ durationMin }) => Math.max(1, durationMin))}::integer[]
+      ) AS candidates (driver_id, distance_km, duration_min)
+      ON CONFLICT DO NOTHING
+      RETURNING *
+    ), next_step AS (
+      UPDATE orders SET next_dispatch_at = ${nextDispatchAt}, version = version + 1
+      WHERE id = ${order.id} AND EXISTS (SELECT FROM new_offers)
+    )
+    SELECT * FROM new_offers
+  `.execute(db);
+  return rows;
+}
+
+/**
+ * In one statement, stores an offer per candidate and, if it stored any, schedules the next step of
+ * the search. Delivers the offers and returns their count.
  */
 export async function sendOffers(
   unit: UnitOfWork,
   order: OrderRow,
   candidates: Candidate[],
-  terms: Pick<OfferRow, 'isSequential' | 'expiresAt'>,
+  terms: OfferTerms,
 ): Promise<number> {
-  if (candidates.length === 0) {
-    return 0;
-  }
-  const newOffers = candidates.map(({ driverId, travelTime }) => {
-    const { distanceKm, durationMin } = roundTripMeasurement(travelTime);
-    return {
-      orderId: order.id,
-      driverId,
-      pickupDistanceKm: distanceKm,
-      pickupDurationMin: Math.max(1, durationMin),
-      ...terms,
-    };
-  });
-  const offers = await unit.db
-    .insertInto('offers')
-    .values(newOffers)
-    .onConflict((conflict) => conflict.doNothing())
-    .returningAll()
-    .execute();
-
+  const offers = await insertOffers(unit.db, order, candidates, terms);
   for (const offer of offers) {
     unit.publish({
       kind: 'event',

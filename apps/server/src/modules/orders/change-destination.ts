@@ -7,7 +7,12 @@ import type { ServerContext } from '../../server-context.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
 import { notifyDriver } from '../notifications/order-notifications.ts';
 import { calculateDestinationEstimate } from '../pricing/calculate-destination-estimate.ts';
-import { getUnexpiredEstimate, type NewEstimate, selectOption } from '../pricing/estimates.ts';
+import {
+  getUnexpiredEstimate,
+  type NewEstimate,
+  selectEstimateRoute,
+  selectOption,
+} from '../pricing/estimates.ts';
 import { getOrder } from './order-queries.ts';
 import { getCustomerOrder, lockCustomerOrder, updateOrder } from './order-rows.ts';
 
@@ -59,7 +64,7 @@ export async function changeDestination(
   // The next read plans the leg again, from the driver's position at that time.
   await unit.db
     .updateTable('orderRoutes')
-    .set({ tripRoute: estimate.route, leg: null })
+    .set({ tripRoute: selectEstimateRoute(estimateId), leg: null })
     .where('orderId', '=', orderId)
     .execute();
   notifyDriver(unit, changedOrder, 'destinationChanged');

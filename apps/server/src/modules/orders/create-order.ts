@@ -10,9 +10,9 @@ import type { Database } from '../../database/database.ts';
 import type { OrderRow, OrderTables } from '../../database/tables/order-tables.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
 import { getRequiredCapability } from '../dispatch/capabilities.ts';
-import { offerOrder } from '../dispatch/offer-order.ts';
+import { startSearch } from '../dispatch/offer-order.ts';
 import { createSearchFields } from '../dispatch/search-fields.ts';
-import { getUnexpiredEstimate, selectOption } from '../pricing/estimates.ts';
+import { getUnexpiredEstimate, selectEstimateRoute, selectOption } from '../pricing/estimates.ts';
 import { assertProfileComplete, lockCaller } from '../users/user-queries.ts';
 import { attachOutstandingFees } from '../wallet/outstanding-fees.ts';
 import { publishOrder } from './order-rows.ts';
@@ -36,12 +36,19 @@ async function assertBelowOpenOrderLimit(db: Database, customerId: string): Prom
   }
 }
 
+/** Inserts the order together with the route of its estimate. */
 async function insertOrder(
   db: Database,
-  order: Insertable<OrderTables['orders']>,
+  order: Insertable<OrderTables['orders']> & { id: string },
 ): Promise<OrderRow> {
+  const routes = { orderId: order.id, tripRoute: selectEstimateRoute(order.estimateId) };
   try {
-    return await db.insertInto('orders').values(order).returningAll().executeTakeFirstOrThrow();
+    return await db
+      .with('routes', (query) => query.insertInto('orderRoutes').values(routes))
+      .insertInto('orders')
+      .values(order)
+      .returningAll()
+      .executeTakeFirstOrThrow();
   } catch (error) {
     throw match(getViolatedConstraint(error))
       .with(
@@ -110,11 +117,10 @@ export async function createOrder(
     createdAt: now,
     ...dispatchFields,
   });
-  await db.insertInto('orderRoutes').values({ orderId, tripRoute: estimate.route }).execute();
 
   publishOrder(unit, order);
   if (order.state === 'searching') {
-    unit.afterCommit((context) => offerOrder(context, order));
+    unit.afterCommit((context) => startSearch(context, order));
   }
   return presentOrder({ ...order, customer, driver: null }, customerId);
 }

@@ -7,11 +7,17 @@ import {
   type RideClass,
 } from '@mobility/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { type RawBuilder, sql } from 'kysely';
 import { ApiError } from '../../api-error.ts';
 import type { EstimateRow, PricedOption } from '../../database/tables/order-tables.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
 
 export type NewEstimate = Omit<EstimateRow, 'id' | 'expiresAt' | 'isApplied'>;
+
+export type EstimateTerms = Omit<
+  EstimateRow,
+  'route' | 'customerId' | 'isApplied' | 'isApproximate'
+>;
 
 export function presentOption({ tariff, ...option }: PricedOption): EstimateOption {
   return { ...option, surgeFactor: tariff.surgeFactor };
@@ -44,10 +50,11 @@ export async function saveEstimate(
 export async function getUnexpiredEstimate(
   { db, now }: Pick<UnitOfWork, 'db' | 'now'>,
   { id, customerId, orderId }: Pick<EstimateRow, 'id' | 'customerId' | 'orderId'>,
-): Promise<EstimateRow> {
+): Promise<EstimateTerms> {
   const estimate = await db
     .selectFrom('estimates')
-    .selectAll()
+    .select(['id', 'orderId', 'expiresAt', 'selection', 'pickup', 'dropoff', 'scheduledAt'])
+    .select(['distanceKm', 'durationMin', 'options'])
     .where('id', '=', id)
     .where('customerId', '=', customerId)
     .executeTakeFirst();
@@ -66,7 +73,12 @@ export async function getUnexpiredEstimate(
   return estimate;
 }
 
-export function selectOption(estimate: EstimateRow, rideClass: RideClass | null): PricedOption {
+/** A subquery that copies the polyline within PostgreSQL, so that the server does not parse it. */
+export function selectEstimateRoute(estimateId: string): RawBuilder<EstimateRow['route']> {
+  return sql`(SELECT route FROM estimates WHERE id = ${estimateId})`;
+}
+
+export function selectOption(estimate: EstimateTerms, rideClass: RideClass | null): PricedOption {
   const selectedOption = estimate.options.find((option) => option.rideClass === rideClass);
   if (!selectedOption) {
     const message = `rideClass=${String(rideClass)} is not an option of estimateId=${estimate.id}`;

@@ -8,10 +8,9 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { range } from 'es-toolkit';
 import { ApiError } from '../../api-error.ts';
-import type { EstimateRow } from '../../database/tables/order-tables.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { getTypicalSpeedKmh, listMeasuredSpeeds } from '../routing/typical-speeds.ts';
-import { getUnexpiredEstimate, presentOption } from './estimates.ts';
+import { type EstimateTerms, getUnexpiredEstimate, presentOption } from './estimates.ts';
 import { priceOption } from './price-options.ts';
 
 const SLOT_MINUTES = 30;
@@ -29,7 +28,7 @@ function listLaterDepartures(now: Date): Date[] {
   return range(1, LATER_SLOT_COUNT + 1).map((index) => addMinutes(slotStart, index * SLOT_MINUTES));
 }
 
-function createSlot(estimate: EstimateRow, departureAt: Date, speedKmh: number): ForecastSlot {
+function createSlot(estimate: EstimateTerms, departureAt: Date, speedKmh: number): ForecastSlot {
   const { distanceKm, selection } = estimate;
   const durationMin = Math.max(1, Math.round((distanceKm / speedKmh) * 60));
   return {

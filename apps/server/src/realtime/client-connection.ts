@@ -1,4 +1,9 @@
-import { clientMessageSchema, SESSION_ENDED_CLOSE_CODE, type ServerEvent } from '@mobility/domain';
+import {
+  clientMessageSchema,
+  HEARTBEAT_INTERVAL_MS,
+  SESSION_ENDED_CLOSE_CODE,
+  type ServerEvent,
+} from '@mobility/domain';
 import type { WebSocket } from 'ws';
 import { ApiError } from '../api-error.ts';
 import { assertJsonDepth } from '../http/assert-json-depth.ts';
@@ -27,7 +32,7 @@ export class ClientConnection {
   readonly #socket: WebSocket;
   readonly #context: ServerContext;
   readonly #positionBuffer: PositionBuffer;
-  #hasAnsweredPing = true;
+  #isAwaitingPong = false;
   #canReportPositions = false;
   #frameCount = 0;
 
@@ -51,10 +56,15 @@ export class ClientConnection {
     });
     socket.on('ping', () => this.#countFrame());
     socket.on('pong', () => {
-      this.#hasAnsweredPing = true;
+      this.#isAwaitingPong = false;
     });
     // After a protocol error, such as an oversized frame, ws closes the socket with the cause.
     socket.on('error', () => context.logger.debug('A WebSocket client violated the protocol'));
+
+    // A timer per socket spreads the heartbeats. One loop over all sockets would block requests.
+    const heartbeatTimer = setInterval(() => this.#sendHeartbeat(), HEARTBEAT_INTERVAL_MS);
+    socket.on('close', () => clearInterval(heartbeatTimer));
+    this.#sendServerTime();
   }
 
   /** Terminates the socket of a client that does not read its events. It resyncs on reconnection. */
@@ -66,24 +76,26 @@ export class ClientConnection {
     this.#socket.send(JSON.stringify(event));
   }
 
-  /** Terminates the socket if the client did not answer the previous heartbeat. */
-  sendHeartbeat(): void {
-    if (!this.#hasAnsweredPing) {
+  closeEndedSession(): void {
+    this.#socket.close(SESSION_ENDED_CLOSE_CODE, 'Session ended');
+  }
+
+  /** Pings a client that sent no frame since the last heartbeat, and terminates it without a pong. */
+  #sendHeartbeat(): void {
+    if (this.#isAwaitingPong) {
       this.#socket.terminate();
       return;
     }
-    this.#hasAnsweredPing = false;
+    if (this.#frameCount === 0) {
+      this.#isAwaitingPong = true;
+      this.#socket.ping();
+    }
     this.#frameCount = 0;
-    this.#socket.ping();
-    this.sendServerTime();
+    this.#sendServerTime();
   }
 
-  sendServerTime(): void {
+  #sendServerTime(): void {
     this.sendEvent({ type: 'heartbeat', serverTime: this.#context.clock.getTime().toISOString() });
-  }
-
-  closeEndedSession(): void {
-    this.#socket.close(SESSION_ENDED_CLOSE_CODE, 'Session ended');
   }
 
   #countFrame(): void {
@@ -107,7 +119,7 @@ export class ClientConnection {
         this.#positionBuffer.addFixes(this.session.userId, message.locations);
         return;
       }
-      await this.#positionBuffer.storeFixes(this.session.userId, message.locations);
+      await this.#positionBuffer.storeFixesAtNextFlush(this.session.userId, message.locations);
       this.sendEvent({ type: 'ack', requestId });
     } catch (error) {
       const { code, message } =

@@ -1,11 +1,6 @@
 import { type IncomingMessage, STATUS_CODES } from 'node:http';
 import type { Duplex } from 'node:stream';
-import {
-  HEARTBEAT_INTERVAL_MS,
-  REALTIME_PATH,
-  REALTIME_PROTOCOL,
-  type ServerEvent,
-} from '@mobility/domain';
+import { REALTIME_PATH, REALTIME_PROTOCOL, type ServerEvent } from '@mobility/domain';
 import { match } from 'ts-pattern';
 import { type WebSocket, WebSocketServer } from 'ws';
 import { findSession, listEndedSessionIds, type Session } from '../modules/auth/sessions.ts';
@@ -17,6 +12,7 @@ import type { BusMessage } from './event-bus.ts';
 
 const MAX_FRAME_BYTES = 100 * 1024;
 const MAX_CONNECTIONS_PER_USER = 10;
+const SESSION_CHECK_INTERVAL_MS = 25_000;
 const GOING_AWAY_CLOSE_CODE = 1001;
 
 /** Browsers cannot set headers on a WebSocket, so the token is the second subprotocol. */
@@ -37,14 +33,14 @@ export class RealtimeGateway {
   readonly #positionBuffer: PositionBuffer;
   readonly #server = new WebSocketServer({ noServer: true, maxPayload: MAX_FRAME_BYTES });
   readonly #connectionsByUserId = new Map<string, ClientConnection[]>();
-  readonly #heartbeatTimer: NodeJS.Timeout;
+  readonly #sessionCheckTimer: NodeJS.Timeout;
 
   constructor(context: ServerContext, positionBuffer: PositionBuffer) {
     this.#context = context;
     this.#positionBuffer = positionBuffer;
-    this.#heartbeatTimer = setInterval(() => {
-      context.backgroundTasks.trackTask('checkConnections', this.#checkConnections());
-    }, HEARTBEAT_INTERVAL_MS);
+    this.#sessionCheckTimer = setInterval(() => {
+      context.backgroundTasks.trackTask('closeEndedSessions', this.#closeEndedSessions());
+    }, SESSION_CHECK_INTERVAL_MS);
   }
 
   getSocketCount(): number {
@@ -80,7 +76,7 @@ export class RealtimeGateway {
   }
 
   close(): void {
-    clearInterval(this.#heartbeatTimer);
+    clearInterval(this.#sessionCheckTimer);
     this.#server.close();
     for (const socket of this.#server.clients) {
       socket.close(GOING_AWAY_CLOSE_CODE);
@@ -117,7 +113,6 @@ export class RealtimeGateway {
       connection,
     ]);
     socket.on('close', () => this.#removeConnection(connection));
-    connection.sendServerTime();
   }
 
   #removeConnection(closedConnection: ClientConnection): void {
@@ -145,11 +140,9 @@ export class RealtimeGateway {
     }
   }
 
-  /** Also closes sessions that expired, or whose `sessionEnded` message this instance missed. */
-  async #checkConnections(): Promise<void> {
+  /** Covers sessions that expired, or whose `sessionEnded` message this instance missed. */
+  async #closeEndedSessions(): Promise<void> {
     const connections = [...this.#connectionsByUserId.values()].flat();
-    connections.forEach((connection) => connection.sendHeartbeat());
-
     const sessionIds = connections.map((connection) => connection.session.id);
     const endedSessionIds = new Set(await listEndedSessionIds(this.#context, sessionIds));
     connections

@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
-import { difference } from 'es-toolkit';
 import { sql } from 'kysely';
 import { ApiError } from '../../api-error.ts';
 import type { ServerContext } from '../../server-context.ts';
@@ -67,16 +66,13 @@ export async function listEndedSessionIds(
   { db, clock }: ServerContext,
   sessionIds: string[],
 ): Promise<string[]> {
-  const validSessions = await db
-    .selectFrom('sessions')
-    .select('id')
-    .where('id', '=', sql<string>`ANY(${sessionIds}::uuid[])`)
-    .where('expiresAt', '>', clock.getTime())
-    .execute();
-  return difference(
-    sessionIds,
-    validSessions.map((session) => session.id),
-  );
+  const { rows } = await sql<{ id: string }>`
+    SELECT id FROM unnest(${sessionIds}::uuid[]) AS checked (id)
+    WHERE NOT EXISTS (
+      SELECT FROM sessions WHERE sessions.id = checked.id AND expires_at > ${clock.getTime()}
+    )
+  `.execute(db);
+  return rows.map((row) => row.id);
 }
 
 /** Deletes the matching sessions with their push tokens, and closes their sockets. */

@@ -18,6 +18,8 @@ export class PositionBuffer {
   #allWrites: Promise<void> = Promise.resolve();
   /** The scheduled write that will contain `#pendingFixes`. */
   #nextWrite: Promise<void> | undefined;
+  /** The callbacks that wait for the write of `#pendingFixes`. */
+  readonly #writeListeners: ((write: Promise<void>) => void)[] = [];
 
   constructor(context: ServerContext) {
     this.#context = context;
@@ -42,7 +44,13 @@ export class PositionBuffer {
     }
   }
 
-  /** Resolves when the fixes are committed. */
+  /** Resolves when the fixes are committed. All reports of one flush interval share that commit. */
+  storeFixesAtNextFlush(driverId: string, fixes: LocationFix[]): Promise<void> {
+    this.addFixes(driverId, fixes);
+    return new Promise((resolve) => this.#writeListeners.push(resolve));
+  }
+
+  /** Resolves when the fixes are committed, without waiting for the flush interval. */
   storeFixes(driverId: string, fixes: LocationFix[]): Promise<void> {
     this.addFixes(driverId, fixes);
     return this.#scheduleWrite();
@@ -68,7 +76,9 @@ export class PositionBuffer {
     this.#nextWrite = undefined;
     this.#pendingCountsByDriverId.clear();
     if (this.#pendingFixes.length > 0) {
-      await savePositions(this.#context, this.#pendingFixes.splice(0));
+      const write = savePositions(this.#context, this.#pendingFixes.splice(0));
+      this.#writeListeners.splice(0).forEach((listener) => listener(write));
+      await write;
     }
   }
 }

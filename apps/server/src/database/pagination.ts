@@ -15,17 +15,24 @@ export const pageRequestSchema = type({
 });
 export type PageRequest = typeof pageRequestSchema.infer;
 
+/** Selects one row more than the page holds, which shows whether another page follows. */
+export function limitToPage<Table extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, Table, Row>,
+  page: PageRequest,
+): SelectQueryBuilder<Tables, Table, Row> {
+  return query
+    .where(sql.ref('sequence'), '<', page.cursor)
+    .orderBy(sql.ref('sequence'), 'desc')
+    .limit(page.limit + 1);
+}
+
 /** Executes `query` for one page, newest row first. */
 export async function queryPage<Table extends keyof Tables, Row extends { sequence: number }, Item>(
   query: SelectQueryBuilder<Tables, Table, Row>,
   page: PageRequest,
   presentRow: (row: Row) => Item,
 ): Promise<Page<Item>> {
-  const rows = await query
-    .where(sql.ref('sequence'), '<', page.cursor)
-    .orderBy(sql.ref('sequence'), 'desc')
-    .limit(page.limit + 1)
-    .execute();
+  const rows = await limitToPage(query, page).execute();
   const pageRows = rows.slice(0, page.limit);
   const hasNextPage = rows.length > page.limit;
   return {

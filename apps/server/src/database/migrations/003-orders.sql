@@ -83,12 +83,16 @@ CREATE UNIQUE INDEX orders_one_active_per_driver ON orders (driver_id)
 CREATE UNIQUE INDEX orders_one_immediate_taxi_per_customer ON orders (customer_id)
   WHERE service = 'taxi' AND scheduled_at IS NULL AND ended_at IS NULL;
 CREATE INDEX orders_open_by_customer ON orders (customer_id) WHERE ended_at IS NULL;
-CREATE INDEX ON orders (customer_id, sequence);
+CREATE INDEX ON orders (sequence);
+-- With `service` in the history indexes, a filtered list reads only the rows that it returns.
+CREATE INDEX ON orders (customer_id, sequence, service);
+CREATE INDEX ON orders (driver_id, sequence, service) WHERE driver_id IS NOT NULL;
 CREATE INDEX orders_with_driver_cancellations ON orders (id) WHERE driver_cancellations <> '{}';
-CREATE INDEX ON orders (driver_id, sequence) WHERE driver_id IS NOT NULL;
 CREATE INDEX ON orders (driver_id, ended_at) WHERE ended_at IS NOT NULL;
 CREATE INDEX ON orders (next_dispatch_at) WHERE next_dispatch_at IS NOT NULL;
 CREATE INDEX ON orders (driver_id, scheduled_at) WHERE state = 'scheduled';
+CREATE INDEX orders_unclaimed_jobs ON orders (scheduled_at, sequence, required_capability)
+  WHERE state = 'scheduled' AND driver_id IS NULL;
 CREATE INDEX orders_completed_city_trips ON orders (started_at)
   WHERE state = 'completed' AND service IN ('taxi', 'delivery');
 

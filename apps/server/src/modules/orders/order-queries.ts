@@ -1,10 +1,12 @@
 import type { Order, OrderFilter, Page } from '@mobility/domain';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database, Tables } from '../../database/database.ts';
-import { type PageRequest, queryPage } from '../../database/pagination.ts';
+import { limitToPage, type PageRequest, queryPage } from '../../database/pagination.ts';
 import { IS_ORDER_ACTIVE } from '../drivers/driver-queries.ts';
 import { createOrderNotFoundError } from './order-rows.ts';
 import { type OrderWithParties, presentOrder } from './present-order.ts';
+
+const USER_ID_COLUMNS = { customer: 'customerId', driver: 'driverId' } as const;
 
 const CUSTOMER_COLUMN = sql<OrderWithParties['customer']>`(
   SELECT json_build_object('name', name, 'phone', phone, 'bonusBalance', bonus_balance)
@@ -52,18 +54,19 @@ export function listOrders(
   { role, status, service }: OrderFilter,
   page: PageRequest,
 ): Promise<Page<Order>> {
-  let query = selectOrdersWithParties(db);
-  if (role) {
-    query = query.where(role === 'customer' ? 'customerId' : 'driverId', '=', userId);
-  } else {
-    query = query.where((eb) => eb.or({ customerId: userId, driverId: userId }));
-  }
+  let orderIds = db.selectFrom('orders').select('id');
   if (status) {
-    query = query.where('endedAt', status === 'open' ? 'is' : 'is not', null);
+    orderIds = orderIds.where('endedAt', status === 'open' ? 'is' : 'is not', null);
   }
   if (service) {
-    query = query.where('service', '=', service);
+    orderIds = orderIds.where('service', '=', service);
   }
+  // One page per role, because a condition on both columns would sort all of the user's orders.
+  const columns = role ? [USER_ID_COLUMNS[role]] : Object.values(USER_ID_COLUMNS);
+  const rolePages = columns.map((column) => limitToPage(orderIds.where(column, '=', userId), page));
+  const query = selectOrdersWithParties(db).where(
+    sql<boolean>`id IN (${sql.join(rolePages, sql` UNION ALL `)})`,
+  );
   return queryPage(query, page, (order) => presentOrder(order, userId));
 }
 

@@ -1,4 +1,4 @@
-import type { Order, OrderState, Page } from '@mobility/domain';
+import { isOpenState, type Order, type OrderState, type Page } from '@mobility/domain';
 import { pick } from 'es-toolkit';
 import type { Database } from '../../../database/database.ts';
 import { createSinglePage, type PageRequest, queryPage } from '../../../database/pagination.ts';
@@ -47,7 +47,10 @@ export async function searchOrders(
     query = query.where((eb) => eb.or({ customerId: user.id, driverId: user.id }));
   }
   if (state) {
-    query = query.where('state', '=', state);
+    // The condition on `endedAt` lets the index of open orders serve an open state.
+    query = query
+      .where('state', '=', state)
+      .where('endedAt', isOpenState(state) ? 'is' : 'is not', null);
   }
   return queryPage(query, page, presentOperatorOrder);
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useSelector } from 'react-redux';
 import type { Unsubscribe } from '../adapters/adapter-types.ts';
+import { watchForeground } from '../adapters/watch-foreground.ts';
 import {
   selectIsOnline,
   selectIsSocketOpen,
@@ -27,13 +27,9 @@ function connectRealtime(token: string): AppThunk<Unsubscribe> {
     }
     connect();
     // The operating system can end a suspended app's socket without a close event.
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') {
-        connect();
-      }
-    });
+    const stopWatching = watchForeground(connect);
     return () => {
-      subscription.remove();
+      stopWatching();
       realtimeClient.stop();
     };
   };

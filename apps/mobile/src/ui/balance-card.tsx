@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 import { DisplayAmount } from './display-amount.tsx';
 import { Illustration } from './illustration.tsx';
+import { Skeleton } from './skeleton.tsx';
 import { Text } from './text.tsx';
 import { useTheme } from './theme.tsx';
 import { RADII, SPACING } from './tokens.ts';
@@ -39,6 +40,10 @@ export function BalanceCard({ label, amount, caption }: BalanceCardProps): React
       </Text>
     </View>
   );
+}
+
+export function BalanceCardSkeleton(): ReactElement {
+  return <Skeleton height={168} radius="sheet" />;
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,4 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +9,6 @@ import { useTheme } from './theme.tsx';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-const SECOND_MS = 1000;
 const SIZE = 76;
 const STROKE_WIDTH = 6;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
@@ -33,7 +33,10 @@ export function CountdownRing({ label, remainingMs, totalMs }: CountdownRingProp
   const { colors } = useTheme();
   const dashOffset = CIRCUMFERENCE * (1 - clamp(remainingMs / totalMs, 0, 1));
   const arcProps = useAnimatedProps(() => ({
-    strokeDashoffset: withTiming(dashOffset, { duration: SECOND_MS, easing: Easing.linear }),
+    strokeDashoffset: withTiming(dashOffset, {
+      duration: millisecondsInSecond,
+      easing: Easing.linear,
+    }),
   }));
 
   return (
@@ -50,7 +53,7 @@ export function CountdownRing({ label, remainingMs, totalMs }: CountdownRingProp
         </Svg>
       </View>
       <Text variant="heading" isTabular>
-        {Math.max(0, Math.ceil(remainingMs / SECOND_MS))}
+        {Math.max(0, Math.ceil(remainingMs / millisecondsInSecond))}
       </Text>
     </View>
   );

@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from './column.tsx';
 import { Row } from './row.tsx';
+import { SkeletonGroup } from './skeleton-group.tsx';
 import { Skeleton } from './skeleton.tsx';
 
 const LEADING_SHAPES = {
@@ -17,9 +17,8 @@ interface ListSkeletonProps {
 }
 
 export function ListSkeleton({ rowCount = 4, leading = 'icon' }: ListSkeletonProps): ReactElement {
-  const { t } = useTranslation();
   return (
-    <Column accessible role="progressbar" aria-label={t('common.loading')} gap="lg" paddingY="sm">
+    <SkeletonGroup gap="lg" paddingY="sm">
       {range(rowCount).map((index) => (
         <Row key={index} gap="md">
           <Skeleton {...LEADING_SHAPES[leading]} />
@@ -30,6 +29,6 @@ export function ListSkeleton({ rowCount = 4, leading = 'icon' }: ListSkeletonPro
           <Skeleton width={56} height={16} />
         </Row>
       ))}
-    </Column>
+    </SkeletonGroup>
   );
 }

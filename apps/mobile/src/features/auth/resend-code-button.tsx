@@ -1,12 +1,11 @@
 import { formatCountdown } from '@mobility/domain';
+import { millisecondsInSecond } from 'date-fns/constants';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CodeDelivery } from '../../navigation/routes.ts';
 import { useServerTime } from '../../state/use-server-time.ts';
 import { Button } from '../../ui/button.tsx';
 import { useCodeRequest } from './use-code-request.ts';
-
-const SECOND_MS = 1000;
 
 interface ResendCodeButtonProps {
   phone: string;
@@ -22,8 +21,8 @@ export function ResendCodeButton({
 }: ResendCodeButtonProps): ReactElement {
   const { t } = useTranslation();
   const { requestCode, isRequesting } = useCodeRequest();
-  const nowMs = useServerTime(SECOND_MS).getTime();
-  const [resendAtMs] = useState(nowMs + delaySeconds * SECOND_MS);
+  const nowMs = useServerTime(millisecondsInSecond).getTime();
+  const [resendAtMs] = useState(nowMs + delaySeconds * millisecondsInSecond);
   const remainingMs = resendAtMs - nowMs;
 
   async function resendCode(): Promise<void> {

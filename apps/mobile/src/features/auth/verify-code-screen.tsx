@@ -1,8 +1,9 @@
-import { CODE_LENGTH, COUNTRY_CALLING_CODE, formatPhone } from '@mobility/domain';
+import { CODE_LENGTH } from '@mobility/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRetryableError, toRequestError } from '../../api/request-error.ts';
 import { useErrorMessage } from '../../api/use-error-message.ts';
+import { formatInternationalPhone } from '../../i18n/format-international-phone.ts';
 import type { CodeDelivery, ScreenProps } from '../../navigation/routes.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
@@ -23,7 +24,7 @@ export function VerifyCodeScreen({ navigation, route }: ScreenProps<'VerifyCode'
   const [code, setCode] = useState('');
   const [delivery, setDelivery] = useState(route.params.delivery);
   const [resendCount, setResendCount] = useState(0);
-  const fullPhone = `${COUNTRY_CALLING_CODE} ${formatPhone(phone)}`.replaceAll(' ', NO_BREAK_SPACE);
+  const fullPhone = formatInternationalPhone(phone).replaceAll(' ', NO_BREAK_SPACE);
 
   async function submitCode(completeCode: string): Promise<void> {
     const { error } = await verifyCode({ phone, code: completeCode });

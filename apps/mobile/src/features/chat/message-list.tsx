@@ -7,6 +7,7 @@ import { formatTime } from '../../i18n/format-dates.ts';
 import { selectUserId } from '../../state/session-slice.ts';
 import { Column } from '../../ui/column.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { SkeletonGroup } from '../../ui/skeleton-group.tsx';
 import { Skeleton } from '../../ui/skeleton.tsx';
 import { SIZES, SPACING } from '../../ui/tokens.ts';
 import { QueryErrorState } from '../lists/query-error-state.tsx';
@@ -87,20 +88,13 @@ function ListPlaceholder({ conversation }: { conversation: Conversation }): Reac
     return <QueryErrorState query={query} isCompact />;
   }
   return (
-    <Column
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      flex={1}
-      justify="flex-end"
-      gap="lg"
-    >
+    <SkeletonGroup flex={1} justify="flex-end" gap="lg">
       <Skeleton width="55%" height={SIZES.touchTarget} radius="control" />
       <Column align="flex-end">
         <Skeleton width="40%" height={SIZES.touchTarget} radius="control" />
       </Column>
       <Skeleton width="70%" height={SIZES.touchTarget} radius="control" />
-    </Column>
+    </SkeletonGroup>
   );
 }
 

@@ -1,11 +1,11 @@
-import { type Coordinates, getRoutePoints, type Route } from '@mobility/domain';
-import { compact } from 'es-toolkit';
+import type { Coordinates, Route } from '@mobility/domain';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import type { MapCamera } from '../../adapters/map/map-adapter.ts';
 import { RADII } from '../../ui/tokens.ts';
 import { CityMap } from './city-map.tsx';
+import { createFitCamera } from './create-fit-camera.ts';
 import { selectIsMapAvailable } from './map-slice.ts';
 import { RouteLine } from './route-line.tsx';
 import { StopMarkers } from './stop-markers.tsx';
@@ -24,9 +24,9 @@ interface RoutePreviewProps {
 export function RoutePreview({ pickup, dropoff, route }: RoutePreviewProps): ReactElement | null {
   const isMapAvailable = useSelector(selectIsMapAvailable);
   const camera = useMemo<MapCamera>(() => {
-    const points = compact([pickup, dropoff, ...(route ? getRoutePoints(route) : [])]);
-    return points.length > 1
-      ? { type: 'fit', points }
+    const fitCamera = createFitCamera([pickup, dropoff], route);
+    return fitCamera.points.length > 1
+      ? fitCamera
       : { type: 'center', center: pickup, zoom: SINGLE_POINT_ZOOM };
   }, [dropoff, pickup, route]);
   if (!isMapAvailable) {

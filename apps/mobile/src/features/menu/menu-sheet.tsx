@@ -1,4 +1,3 @@
-import { COUNTRY_CALLING_CODE, formatPhone } from '@mobility/domain';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -8,6 +7,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { formatInternationalPhone } from '../../i18n/format-international-phone.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { selectMode, selectUser } from '../../state/session-slice.ts';
 import { Avatar } from '../../ui/avatar.tsx';
@@ -51,7 +51,7 @@ export function MenuSheet({ isOpen, onClose }: MenuSheetProps): ReactElement | n
       <ListRow
         leading={<Avatar name={user.name} />}
         title={user.name}
-        subtitle={`${COUNTRY_CALLING_CODE} ${formatPhone(user.phone)}`}
+        subtitle={formatInternationalPhone(user.phone)}
       />
       <Divider />
       <Column>

@@ -1,8 +1,6 @@
-import { type Address, canChangeDestination, getRoutePoints, type Order } from '@mobility/domain';
-import { compact } from 'es-toolkit';
+import { type Address, canChangeDestination, type Order } from '@mobility/domain';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MapCamera } from '../../adapters/map/map-adapter.ts';
 import { isRetryableError, toRequestError } from '../../api/request-error.ts';
 import { useErrorMessage, useWriteErrorToast } from '../../api/use-error-message.ts';
 import { type ScreenProps, useAppNavigation } from '../../navigation/routes.ts';
@@ -14,6 +12,7 @@ import { MapSheet } from '../../ui/map-sheet.tsx';
 import { MapTopBar } from '../../ui/map-top-bar.tsx';
 import { RouteStops } from '../../ui/route-stops.tsx';
 import { useToast } from '../../ui/toast.tsx';
+import { createFitCamera } from '../map/create-fit-camera.ts';
 import { MapBackButton } from '../map/map-back-button.tsx';
 import { RouteLine } from '../map/route-line.tsx';
 import { ScreenMap } from '../map/screen-map.tsx';
@@ -47,13 +46,7 @@ function DestinationChange({ order, dropoff }: { order: Order; dropoff: Address 
   const estimate =
     estimateQuery.isFetching || estimateQuery.isError ? undefined : estimateQuery.data;
   const route = estimateQuery.currentData?.route;
-  const camera = useMemo<MapCamera>(
-    () => ({
-      type: 'fit',
-      points: compact([pickup, dropoff, ...(route ? getRoutePoints(route) : [])]),
-    }),
-    [dropoff, pickup, route],
-  );
+  const camera = useMemo(() => createFitCamera([pickup, dropoff], route), [dropoff, pickup, route]);
 
   const shouldClose = isSuccess || !canChangeDestination(order);
   useEffect(() => {

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Card } from '../../ui/card.tsx';
-import { Column } from '../../ui/column.tsx';
 import { DisplayAmount } from '../../ui/display-amount.tsx';
+import { SkeletonGroup } from '../../ui/skeleton-group.tsx';
 import { Skeleton } from '../../ui/skeleton.tsx';
 import { Text } from '../../ui/text.tsx';
 
@@ -21,18 +21,12 @@ export function DestinationEstimate({ order, estimate }: DestinationEstimateProp
   if (!option) {
     return (
       <Card>
-        <Column
-          accessible
-          role="progressbar"
-          aria-label={t('common.loading')}
-          align="center"
-          gap="sm"
-        >
+        <SkeletonGroup align="center" gap="sm">
           <Skeleton width="60%" height={16} />
           <Skeleton width="75%" height={34} />
           <Skeleton width="40%" height={12} />
           <Skeleton width="50%" height={12} />
-        </Column>
+        </SkeletonGroup>
       </Card>
     );
   }

@@ -1,8 +1,9 @@
 import type { SavedPlace } from '@mobility/domain';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../api/use-error-message.ts';
+import { useSheet } from '../../navigation/use-sheet.ts';
 import { ConfirmSheet } from '../../ui/confirm-sheet.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { formatAddress } from './format-address.ts';
@@ -17,13 +18,13 @@ interface DeletePlaceButtonProps {
 export function DeletePlaceButton({ place, onDeleted }: DeletePlaceButtonProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const sheet = useSheet();
   const [deleteSavedPlace, deletion] = useDeleteSavedPlaceMutation();
 
   async function confirmDeletion(): Promise<void> {
     const { error } = await deleteSavedPlace(place.id);
     if (!error) {
-      setIsConfirming(false);
+      sheet.close();
       onDeleted();
     }
   }
@@ -35,11 +36,11 @@ export function DeletePlaceButton({ place, onDeleted }: DeletePlaceButtonProps):
         label={t('places.saved.delete')}
         variant="plain"
         color="danger"
-        onPress={() => setIsConfirming(true)}
+        onPress={sheet.open}
       />
       <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
         title={t('places.saved.deleteTitle')}
         message={`${formatSavedPlaceName(t, place)} · ${formatAddress(t, place.address)}`}
         confirmLabel={t('common.actions.delete')}

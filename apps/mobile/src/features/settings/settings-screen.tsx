@@ -1,9 +1,9 @@
-import { COUNTRY_CALLING_CODE, formatPhone } from '@mobility/domain';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { formatInternationalPhone } from '../../i18n/format-international-phone.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { selectUser } from '../../state/session-slice.ts';
 import { Column } from '../../ui/column.tsx';
@@ -28,7 +28,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   return (
     <Screen
       title={t('settings.title')}
-      subtitle={`${COUNTRY_CALLING_CODE} ${formatPhone(user.phone)}`}
+      subtitle={formatInternationalPhone(user.phone)}
       onBack={() => navigation.goBack()}
       gap="sm"
     >

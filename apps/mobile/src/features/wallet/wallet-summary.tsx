@@ -4,15 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useWriteErrorToast } from '../../api/use-error-message.ts';
 import { selectUser } from '../../state/session-slice.ts';
-import { BalanceCard } from '../../ui/balance-card.tsx';
+import { BalanceCard, BalanceCardSkeleton } from '../../ui/balance-card.tsx';
 import { Banner } from '../../ui/banner.tsx';
 import { Column } from '../../ui/column.tsx';
 import { SectionTitle } from '../../ui/section-title.tsx';
-import { Skeleton } from '../../ui/skeleton.tsx';
 import { useUpdateProfileMutation } from '../profile/profile-endpoints.ts';
 import { PaymentMethodRows } from './payment-method-rows.tsx';
-
-const BALANCE_CARD_HEIGHT = 168;
 
 export function WalletSummary({ wallet }: { wallet: Wallet | undefined }): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +30,7 @@ export function WalletSummary({ wallet }: { wallet: Wallet | undefined }): React
             caption={t('wallet.rewardHint', { percent: REWARD_PERCENT })}
           />
         ) : (
-          <Skeleton height={BALANCE_CARD_HEIGHT} radius="sheet" />
+          <BalanceCardSkeleton />
         )}
         {wallet && wallet.outstandingFeeAmount > 0 && (
           <Banner

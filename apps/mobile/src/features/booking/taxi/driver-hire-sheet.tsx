@@ -1,11 +1,10 @@
 import { formatFareRange, TRANSMISSIONS } from '@mobility/domain';
 import type { ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AmountRow } from '../../../ui/amount-row.tsx';
-import { FormTextField } from '../../../ui/form-text-field.tsx';
 import { ModalSheet } from '../../../ui/modal-sheet.tsx';
-import { PlateConfirmation } from '../../../ui/plate-confirmation.tsx';
+import { PlateField } from '../../../ui/plate-field.tsx';
 import { SegmentedControl } from '../../../ui/segmented-control.tsx';
 import { formatPayment } from '../../orders/order-labels.ts';
 import { BookButton } from '../form/book-button.tsx';
@@ -28,7 +27,6 @@ export function DriverHireSheet({
   const { t } = useTranslation();
   const { control, handleSubmit, setError } = form;
   const { field: transmissionField } = useController({ control, name: 'transmission' });
-  const typedPlate = useWatch({ control, name: 'plate' });
   const submitForm = handleSubmit((car) =>
     booking.submit(car, (name) => setError(name, { type: 'server' })),
   );
@@ -54,16 +52,11 @@ export function DriverHireSheet({
         </>
       }
     >
-      <FormTextField
+      <PlateField
         control={control}
         name="plate"
-        label={t('booking.driverHire.plate')}
-        placeholder={t('booking.driverHire.platePlaceholder')}
-        errorMessage={t('booking.driverHire.plateError')}
-        autoCapitalize="characters"
-        autoCorrect={false}
+        confirmationHint={t('booking.driverHire.plateConfirmation')}
       />
-      <PlateConfirmation input={typedPlate} hint={t('booking.driverHire.plateConfirmation')} />
       <SegmentedControl
         label={t('booking.driverHire.transmission')}
         options={TRANSMISSIONS.map((value) => ({

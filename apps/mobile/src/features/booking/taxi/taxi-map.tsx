@@ -1,8 +1,7 @@
-import { CITY_CENTER, type Estimate, getRoutePoints } from '@mobility/domain';
-import { compact } from 'es-toolkit';
+import { CITY_CENTER, type Estimate } from '@mobility/domain';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MapCamera } from '../../../adapters/map/map-adapter.ts';
+import { createFitCamera } from '../../map/create-fit-camera.ts';
 import { RouteLine } from '../../map/route-line.tsx';
 import { ScreenMap } from '../../map/screen-map.tsx';
 import { StopCallout, StopMarkers } from '../../map/stop-markers.tsx';
@@ -28,10 +27,10 @@ export function TaxiMap({
   const { t } = useTranslation();
   const { pickupTime, dropoffTime } = useStopTimes(timing);
   const route = estimate?.route;
-  const camera = useMemo((): MapCamera => {
-    const routePoints = route ? getRoutePoints(route) : [];
-    return { type: 'fit', points: compact([pickup ?? CITY_CENTER, dropoff, ...routePoints]) };
-  }, [pickup, dropoff, route]);
+  const camera = useMemo(
+    () => createFitCamera([pickup ?? CITY_CENTER, dropoff], route),
+    [pickup, dropoff, route],
+  );
 
   return (
     <ScreenMap camera={camera} sheetHeight={sheetHeight}>

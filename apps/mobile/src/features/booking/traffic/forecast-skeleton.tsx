@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Column } from '../../../ui/column.tsx';
 import { Row } from '../../../ui/row.tsx';
+import { SkeletonGroup } from '../../../ui/skeleton-group.tsx';
 import { Skeleton } from '../../../ui/skeleton.tsx';
 import { SIZES } from '../../../ui/tokens.ts';
 
 const BAR_HEIGHTS = [112, 136, 128, 104, 80, 68, 56];
 
 export function ForecastSkeleton(): ReactElement {
-  const { t } = useTranslation();
   return (
-    <Column accessible role="progressbar" aria-label={t('common.loading')} gap="md">
+    <SkeletonGroup gap="md">
       <Skeleton width="70%" height={28} />
       <Skeleton width="85%" height={16} />
       <Row align="flex-end">
@@ -20,6 +18,6 @@ export function ForecastSkeleton(): ReactElement {
       </Row>
       <Skeleton height={88} radius="control" />
       <Skeleton height={SIZES.control} radius="control" />
-    </Column>
+    </SkeletonGroup>
   );
 }

@@ -3,19 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { useServerTime } from '../../../state/use-server-time.ts';
-import { BalanceCard } from '../../../ui/balance-card.tsx';
+import { BalanceCard, BalanceCardSkeleton } from '../../../ui/balance-card.tsx';
 import { Column } from '../../../ui/column.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { SectionTitle } from '../../../ui/section-title.tsx';
-import { Skeleton } from '../../../ui/skeleton.tsx';
 import { useGetEarningsQuery } from '../../driver/driver-endpoints.ts';
 import { PagedList } from '../../lists/paged-list.tsx';
 import { useListLedgerEntriesInfiniteQuery } from '../driver-account-endpoints.ts';
 import { formatLedgerBalance } from './format-ledger-balance.ts';
 import { LedgerEntryRow } from './ledger-entry-row.tsx';
-
-const BALANCE_CARD_HEIGHT = 168;
 
 export function DriverLedgerScreen({ navigation }: ScreenProps<'DriverLedger'>): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +25,7 @@ export function DriverLedgerScreen({ navigation }: ScreenProps<'DriverLedger'>):
       {earningsQuery.data && (
         <BalanceCard {...formatLedgerBalance(t, earningsQuery.data.owedAmount)} />
       )}
-      {earningsQuery.isLoading && <Skeleton height={BALANCE_CARD_HEIGHT} radius="sheet" />}
+      {earningsQuery.isLoading && <BalanceCardSkeleton />}
       <SectionTitle>{t('driverAccount.ledger.activity')}</SectionTitle>
     </Column>
   );

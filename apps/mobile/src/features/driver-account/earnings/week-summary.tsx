@@ -8,6 +8,7 @@ import { Column } from '../../../ui/column.tsx';
 import { DisplayAmount } from '../../../ui/display-amount.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
+import { SkeletonGroup } from '../../../ui/skeleton-group.tsx';
 import { Skeleton } from '../../../ui/skeleton.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { WeekChart } from '../../driver/week-chart.tsx';
@@ -58,14 +59,12 @@ export function WeekSummary({ days, now }: { days: DailyEarnings[]; now: Date })
 }
 
 export function WeekSummarySkeleton(): ReactElement {
-  const { t } = useTranslation();
-
   return (
-    <Column accessible role="progressbar" aria-label={t('common.loading')} gap="lg" align="center">
+    <SkeletonGroup gap="lg" align="center">
       <Skeleton width="55%" height={44} />
       <Skeleton width="20%" height={16} />
       <Skeleton height={154} radius="control" />
       <Skeleton height={68} radius="control" />
-    </Column>
+    </SkeletonGroup>
   );
 }

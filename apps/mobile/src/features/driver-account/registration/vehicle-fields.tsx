@@ -1,9 +1,8 @@
 import { MAX_VEHICLE_MODEL_LENGTH } from '@mobility/domain';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../ui/form-text-field.tsx';
-import { PlateConfirmation } from '../../../ui/plate-confirmation.tsx';
+import { PlateField } from '../../../ui/plate-field.tsx';
 import { SectionTitle } from '../../../ui/section-title.tsx';
 import { CategoryField } from './category-field.tsx';
 import { ColourField } from './colour-field.tsx';
@@ -13,7 +12,6 @@ import type { RegistrationControl } from './use-registration-form.ts';
 
 export function VehicleFields({ control }: { control: RegistrationControl }): ReactElement {
   const { t } = useTranslation();
-  const plate = useWatch({ control, name: 'vehicle.plate' });
 
   return (
     <>
@@ -29,16 +27,11 @@ export function VehicleFields({ control }: { control: RegistrationControl }): Re
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <FormTextField
+      <PlateField
         control={control}
         name="vehicle.plate"
-        label={t('booking.driverHire.plate')}
-        placeholder={t('booking.driverHire.platePlaceholder')}
-        errorMessage={t('booking.driverHire.plateError')}
-        autoCapitalize="characters"
-        autoCorrect={false}
+        confirmationHint={t('driverAccount.registration.plateConfirmation')}
       />
-      <PlateConfirmation input={plate} hint={t('driverAccount.registration.plateConfirmation')} />
       <ColourField control={control} />
       <SeatsField control={control} />
       <PhotoField control={control} subject="vehicle" />

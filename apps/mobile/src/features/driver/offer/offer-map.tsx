@@ -1,10 +1,10 @@
-import { getRoutePoints, type Offer } from '@mobility/domain';
-import { compact } from 'es-toolkit';
+import type { Offer } from '@mobility/domain';
 import { type ReactElement, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import type { MapCamera } from '../../../adapters/map/map-adapter.ts';
 import { selectStablePosition } from '../../location/location-slice.ts';
+import { createFitCamera } from '../../map/create-fit-camera.ts';
 import { RouteLine } from '../../map/route-line.tsx';
 import { ScreenMap } from '../../map/screen-map.tsx';
 import { StopMarkers } from '../../map/stop-markers.tsx';
@@ -29,8 +29,7 @@ export function OfferMap({
     if (!canFitRoute) {
       return { type: 'center', center: pickup, zoom: PICKUP_ZOOM };
     }
-    const routePoints = route ? getRoutePoints(route) : [];
-    return { type: 'fit', points: compact([position, pickup, dropoff, ...routePoints]) };
+    return createFitCamera([position, pickup, dropoff], route);
   }, [canFitRoute, dropoff, pickup, position, route]);
   return (
     <ScreenMap camera={camera} sheetHeight={sheetHeight} topBarHeight={0}>

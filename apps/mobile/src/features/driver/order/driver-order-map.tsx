@@ -1,15 +1,9 @@
-import {
-  CITY_CENTER,
-  type Coordinates,
-  getRoutePoints,
-  type Order,
-  type Route,
-} from '@mobility/domain';
-import { compact } from 'es-toolkit';
+import { CITY_CENTER, type Coordinates, type Order, type Route } from '@mobility/domain';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import type { MapCamera } from '../../../adapters/map/map-adapter.ts';
 import { selectStablePosition } from '../../location/location-slice.ts';
+import { createFitCamera } from '../../map/create-fit-camera.ts';
 import { RouteLine } from '../../map/route-line.tsx';
 import { ScreenMap } from '../../map/screen-map.tsx';
 import { StopMarkers } from '../../map/stop-markers.tsx';
@@ -24,8 +18,7 @@ function createCamera(
   stop: Coordinates | null,
   route: Route | undefined,
 ): MapCamera {
-  const routePoints = route ? getRoutePoints(route) : [];
-  return { type: 'fit', points: compact([position, stop ?? CITY_CENTER, ...routePoints]) };
+  return createFitCamera([position, stop ?? CITY_CENTER], route);
 }
 
 interface DriverOrderMapProps {

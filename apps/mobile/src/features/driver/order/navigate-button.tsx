@@ -1,10 +1,11 @@
 import type { Coordinates } from '@mobility/domain';
 import Navigation from 'lucide-react-native/icons/navigation';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useAdapters } from '../../../adapters/adapters.ts';
+import { useSheet } from '../../../navigation/use-sheet.ts';
 import { Icon } from '../../../ui/icon.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { useTheme } from '../../../ui/theme.tsx';
@@ -22,20 +23,20 @@ export function NavigateButton({ destination }: { destination: Coordinates }): R
   const { linking } = useAdapters();
   const { showToast } = useToast();
   const chosenAppId = useSelector(selectNavigationAppId);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useSheet();
 
   function openApp(appId: NavigationAppId): void {
     const { name, createUrl } = NAVIGATION_APPS[appId];
     linking.openUrl(createUrl(destination)).catch(() => {
       showToast(t('driver.order.navigationFailed', { name }), 'danger');
-      setIsSheetOpen(true);
+      sheet.open();
     });
   }
 
   return (
     <>
       <Touchable
-        onPress={() => (chosenAppId ? openApp(chosenAppId) : setIsSheetOpen(true))}
+        onPress={() => (chosenAppId ? openApp(chosenAppId) : sheet.open())}
         style={[styles.button, { backgroundColor: colors.accentSurface }]}
       >
         <Icon icon={Navigation} color="accent" />
@@ -43,11 +44,7 @@ export function NavigateButton({ destination }: { destination: Coordinates }): R
           {t('driver.order.navigate')}
         </Text>
       </Touchable>
-      <NavigationAppSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        onChoose={openApp}
-      />
+      <NavigationAppSheet isOpen={sheet.isOpen} onClose={sheet.close} onChoose={openApp} />
     </>
   );
 }

@@ -1,8 +1,9 @@
 import { formatMoney } from '@mobility/domain';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../../api/use-error-message.ts';
+import { useSheet } from '../../../navigation/use-sheet.ts';
 import { Button } from '../../../ui/button.tsx';
 import { ConfirmSheet } from '../../../ui/confirm-sheet.tsx';
 import { useTransitionOrderMutation } from '../../orders/order-endpoints.ts';
@@ -11,18 +12,18 @@ export function NoShowButton({ orderId, fee }: { orderId: string; fee: number })
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const [transitionOrder, { isLoading, error }] = useTransitionOrderMutation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useSheet();
   return (
     <>
       <Button
         label={t('driver.waiting.noShow')}
         icon={UserRoundX}
         variant="danger"
-        onPress={() => setIsSheetOpen(true)}
+        onPress={sheet.open}
       />
       <ConfirmSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
         title={t('driver.waiting.noShowTitle')}
         message={
           fee > 0

@@ -1,19 +1,16 @@
 import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Column } from '../../../ui/column.tsx';
 import { Divider } from '../../../ui/divider.tsx';
 import { Row } from '../../../ui/row.tsx';
+import { SkeletonGroup } from '../../../ui/skeleton-group.tsx';
 import { Skeleton } from '../../../ui/skeleton.tsx';
 import { ROUTE_PREVIEW_HEIGHT } from '../../map/route-preview.tsx';
 
 const FARE_ROW_COUNT = 4;
 
 export function OrderDetailSkeleton(): ReactElement {
-  const { t } = useTranslation();
-
   return (
-    <Column accessible role="progressbar" aria-label={t('common.loading')} gap="lg">
+    <SkeletonGroup gap="lg">
       <Skeleton height={ROUTE_PREVIEW_HEIGHT} radius="control" />
       <Skeleton width="50%" height={28} />
       <Skeleton width="75%" height={20} />
@@ -25,6 +22,6 @@ export function OrderDetailSkeleton(): ReactElement {
           <Skeleton width={64} height={16} />
         </Row>
       ))}
-    </Column>
+    </SkeletonGroup>
   );
 }

@@ -3,14 +3,13 @@ import {
   calculateRouteProgress,
   CITY_CENTER,
   type Coordinates,
-  getRoutePoints,
   type Order,
   type OrderRoutes,
 } from '@mobility/domain';
-import { compact } from 'es-toolkit';
 import { useMemo } from 'react';
 import { match } from 'ts-pattern';
 import type { MapCamera } from '../../../adapters/map/map-adapter.ts';
+import { createFitCamera } from '../../map/create-fit-camera.ts';
 import { useDriverPosition } from '../use-driver-position.ts';
 import { getNextStop, selectLegRoute } from '../use-leg-progress.ts';
 
@@ -29,25 +28,20 @@ function isSameView(order: Order, previous?: Coordinates, next?: Coordinates): b
   return calculateDistanceMeters(previous, next) < refitMeters;
 }
 
-function listVisiblePoints(
-  order: Order,
-  routes?: OrderRoutes,
-  position?: Coordinates,
-): Coordinates[] {
-  return match(order.state)
-    .with('searching', 'expired', 'cancelled', 'completed', () => compact([order.pickup]))
-    .with('scheduled', () => {
-      const routePoints = routes?.tripRoute ? getRoutePoints(routes.tripRoute) : [];
-      return compact([order.pickup, order.dropoff, ...routePoints]);
-    })
+function createOrderCamera(order: Order, routes?: OrderRoutes, position?: Coordinates): MapCamera {
+  const fitCamera = match(order.state)
+    .with('searching', 'expired', 'cancelled', 'completed', () => createFitCamera([order.pickup]))
+    .with('scheduled', () => createFitCamera([order.pickup, order.dropoff], routes?.tripRoute))
     .with('accepted', 'arrived', 'in_progress', () => {
       const leg = routes && selectLegRoute(order, routes);
       const remainingLeg =
         leg && position ? calculateRouteProgress(leg, position).remainingRoute : leg;
-      const routePoints = remainingLeg ? getRoutePoints(remainingLeg) : [];
-      return compact([getNextStop(order) ?? order.pickup, position, ...routePoints]);
+      return createFitCamera([getNextStop(order) ?? order.pickup, position], remainingLeg);
     })
     .exhaustive();
+  return fitCamera.points.length > 1
+    ? fitCamera
+    : { type: 'center', center: fitCamera.points[0] ?? CITY_CENTER, zoom: PICKUP_ZOOM };
 }
 
 /** Returns the camera for the order's state. Most position reports do not change it. */
@@ -55,10 +49,5 @@ export function useOrderCamera(order: Order, routes: OrderRoutes | undefined): M
   const position = useDriverPosition(order.id, (previous, next) =>
     isSameView(order, previous, next),
   );
-  return useMemo(() => {
-    const points = listVisiblePoints(order, routes, position);
-    return points.length > 1
-      ? { type: 'fit', points }
-      : { type: 'center', center: points[0] ?? CITY_CENTER, zoom: PICKUP_ZOOM };
-  }, [order, position, routes]);
+  return useMemo(() => createOrderCamera(order, routes, position), [order, position, routes]);
 }

@@ -24,12 +24,12 @@ import { OrderDetailScreen } from '../features/history/detail/order-detail-scree
 import { HistoryScreen } from '../features/history/history-screen.tsx';
 import { SupportScreen } from '../features/history/support/support-screen.tsx';
 import { HomeScreen } from '../features/home/home-screen.tsx';
-import { ChangeDestinationScreen } from '../features/orders/change-destination-screen.tsx';
+import { ChangeDestinationScreen } from '../features/orders/destination/change-destination-screen.tsx';
 import { OrderScreen } from '../features/orders/order-screen.tsx';
-import { EditSavedPlaceScreen } from '../features/places/edit-saved-place-screen.tsx';
-import { MapPinScreen } from '../features/places/map-pin-screen.tsx';
-import { PlaceSearchScreen } from '../features/places/place-search-screen.tsx';
-import { SavedPlacesScreen } from '../features/places/saved-places-screen.tsx';
+import { MapPinScreen } from '../features/places/pin/map-pin-screen.tsx';
+import { EditSavedPlaceScreen } from '../features/places/saved/edit-saved-place-screen.tsx';
+import { SavedPlacesScreen } from '../features/places/saved/saved-places-screen.tsx';
+import { PlaceSearchScreen } from '../features/places/search/place-search-screen.tsx';
 import { SettingsScreen } from '../features/settings/settings-screen.tsx';
 import { WalletScreen } from '../features/wallet/wallet-screen.tsx';
 import type { RouteParams } from '../navigation/routes.ts';

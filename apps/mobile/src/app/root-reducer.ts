@@ -2,14 +2,14 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { pick } from 'es-toolkit';
 import { api } from '../api/api.ts';
 import { savedResponsesSlice } from '../api/saved-responses-slice.ts';
+import { locationSlice } from '../common/location/location-slice.ts';
+import { mapSlice } from '../common/map/map-slice.ts';
 import { signupBonusSlice } from '../features/auth/signup-bonus-slice.ts';
-import { bookingDraftSlice } from '../features/booking/booking-draft-slice.ts';
 import { chatDraftsSlice } from '../features/chat/chat-drafts-slice.ts';
 import { chatOutboxSlice } from '../features/chat/chat-outbox-slice.ts';
-import { navigationAppSlice } from '../features/driver/order/navigation-app-slice.ts';
-import { outboxSlice } from '../features/driver/outbox/outbox-slice.ts';
-import { locationSlice } from '../features/location/location-slice.ts';
-import { mapSlice } from '../features/map/map-slice.ts';
+import { navigationAppSlice } from '../features/driver/navigation-app/navigation-app-slice.ts';
+import { driverOutboxSlice } from '../features/driver/outbox/driver-outbox-slice.ts';
+import { bookingDraftSlice } from '../state/booking-draft-slice.ts';
 import { clockSlice } from '../state/clock-slice.ts';
 import { connectionSlice } from '../state/connection-slice.ts';
 import { offersSlice } from '../state/offers-slice.ts';
@@ -29,7 +29,7 @@ const combinedReducer = combineSlices(
   navigationAppSlice,
   offersSlice,
   ordersSlice,
-  outboxSlice,
+  driverOutboxSlice,
   savedResponsesSlice,
   sessionSlice,
   signupBonusSlice,

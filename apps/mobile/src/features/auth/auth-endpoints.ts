@@ -7,8 +7,8 @@ import type {
 } from '@mobility/domain';
 import { noop } from 'es-toolkit';
 import { api } from '../../api/api.ts';
+import { storeUserResponse } from '../../common/account/profile-endpoints.ts';
 import { signedIn } from '../../state/session-slice.ts';
-import { storeUserResponse } from '../profile/profile-endpoints.ts';
 
 export const authApi = api.injectEndpoints({
   endpoints: (build) => ({

@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useWriteErrorToast } from '../../api/use-error-message.ts';
+import { useEndSessionMutation } from '../../common/account/account-endpoints.ts';
 import { useLanguage } from '../../i18n/use-language.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { languageChosen, signedOut } from '../../state/session-slice.ts';
@@ -16,7 +17,6 @@ import { FormTextField } from '../../ui/form-text-field.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useEndSessionMutation } from '../settings/settings-endpoints.ts';
 import { useCompleteProfileMutation } from './auth-endpoints.ts';
 
 const formSchema = completeProfileSchema.pick('name');

@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { formatPhoneInput } from '../../i18n/format-phone-input.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { selectIsOnline } from '../../state/connection-slice.ts';
 import { selectHasSessionExpired } from '../../state/session-slice.ts';
@@ -16,7 +17,6 @@ import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { FormTextField } from '../../ui/form-text-field.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { formatPhoneInput } from './format-phone-input.ts';
 import { SignInHero } from './sign-in-hero.tsx';
 import { useCodeRequest } from './use-code-request.ts';
 

@@ -8,7 +8,7 @@ import type {
   TrafficForecast,
 } from '@mobility/domain';
 import { api } from '../../api/api.ts';
-import { storeOrderResponse } from '../orders/order-endpoints.ts';
+import { storeOrderResponse } from '../../common/orders/order-endpoints.ts';
 
 export const {
   useCreateOrderMutation,

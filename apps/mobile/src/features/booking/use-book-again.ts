@@ -1,7 +1,7 @@
 import type { Order, RideClass } from '@mobility/domain';
 import { useDispatch } from 'react-redux';
 import { BOOKING_ROUTES, useAppNavigation } from '../../navigation/routes.ts';
-import { draftChanged } from './booking-draft-slice.ts';
+import { draftChanged } from '../../state/booking-draft-slice.ts';
 
 /** Returns a function that opens the booking screen of `order` above Home, filled from it. */
 export function useBookAgain(): (order: Order, rideClass?: RideClass) => void {

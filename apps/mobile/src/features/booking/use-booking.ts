@@ -12,10 +12,10 @@ import { useAdapters } from '../../adapters/adapters.ts';
 import { type RequestError, toRequestError } from '../../api/request-error.ts';
 import { useErrorMessage, useWriteErrorToast } from '../../api/use-error-message.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
+import { type DiscardPrompt, useDiscardPrompt } from '../../navigation/use-discard-prompt.ts';
+import { draftCleared } from '../../state/booking-draft-slice.ts';
 import { selectIsOnline } from '../../state/connection-slice.ts';
 import { selectUser } from '../../state/session-slice.ts';
-import { draftCleared } from './booking-draft-slice.ts';
-import { type DiscardPrompt, useDiscardPrompt } from './use-discard-prompt.ts';
 import { type LiveEstimate, useLiveEstimate } from './use-live-estimate.ts';
 import { useOrderSubmission } from './use-order-submission.ts';
 

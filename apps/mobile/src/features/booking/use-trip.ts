@@ -1,6 +1,10 @@
 import { useDispatch, useSelector } from 'react-redux';
+import {
+  type BookingDraft,
+  draftChanged,
+  selectBookingDraft,
+} from '../../state/booking-draft-slice.ts';
 import { usePickup } from '../places/use-pickup.ts';
-import { type BookingDraft, draftChanged, selectBookingDraft } from './booking-draft-slice.ts';
 
 export interface Trip extends BookingDraft {
   setScheduledAt: (scheduledAt: string | null) => void;

@@ -2,8 +2,8 @@ import type { ChatMessage, Order, OrderParty, OrderRole } from '@mobility/domain
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useFallbackPollingInterval } from '../../api/use-server-sync.ts';
+import type { PagedQuery } from '../../common/lists/paged-list.tsx';
 import { selectUserId } from '../../state/session-slice.ts';
-import type { PagedQuery } from '../lists/paged-list.tsx';
 import { useListMessagesInfiniteQuery } from './chat-endpoints.ts';
 
 export interface Conversation {

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useAdapters } from '../../adapters/adapters.ts';
+import { selectLocationPermission } from '../../common/location/location-slice.ts';
 import { Banner } from '../../ui/banner.tsx';
-import { selectLocationPermission } from '../location/location-slice.ts';
 
 /** Renders nothing unless the location permission is denied. */
 export function LocationBanner({ message }: { message: string }): ReactElement | null {

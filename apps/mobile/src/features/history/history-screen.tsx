@@ -3,6 +3,7 @@ import { sortBy } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { OrderCard } from '../../common/orders/order-card.tsx';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { selectCustomerOrders } from '../../state/orders-slice.ts';
 import { ChipRow } from '../../ui/chip-row.tsx';
@@ -11,7 +12,6 @@ import { Column } from '../../ui/column.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SectionTitle } from '../../ui/section-title.tsx';
-import { OrderCard } from '../home/order-card.tsx';
 import { PastOrderList } from './past-order-list.tsx';
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElement {

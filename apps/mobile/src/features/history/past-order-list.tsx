@@ -1,9 +1,9 @@
 import { MINUTE_MS, type OrderRole, type Service } from '@mobility/domain';
 import type { ReactElement } from 'react';
+import { DayHeading } from '../../common/lists/day-heading.tsx';
+import { PagedList } from '../../common/lists/paged-list.tsx';
 import { useServerTime } from '../../state/use-server-time.ts';
 import { Column } from '../../ui/column.tsx';
-import { DayHeading } from '../lists/day-heading.tsx';
-import { PagedList } from '../lists/paged-list.tsx';
 import { useListPastOrdersInfiniteQuery } from './history-endpoints.ts';
 import { PastOrderRow } from './past-order-row.tsx';
 

@@ -3,15 +3,15 @@ import { compact } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatOrderTitle } from '../../common/orders/format-order-title.ts';
+import { getOrderIllustration } from '../../common/orders/order-labels.ts';
+import { formatAddress } from '../../i18n/format-address.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useLanguage } from '../../i18n/use-language.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { Thumbnail } from '../../ui/thumbnail.tsx';
-import { getOrderIllustration } from '../orders/order-labels.ts';
-import { formatAddress } from '../places/format-address.ts';
-import { formatOrderTitle } from './format-order-title.ts';
 
 function formatOutcome(t: TFunction, { isVoided, state }: Order): string | null {
   if (isVoided) {

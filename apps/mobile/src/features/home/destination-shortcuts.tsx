@@ -3,8 +3,8 @@ import { partition } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Column } from '../../ui/column.tsx';
 import { ListSkeleton } from '../../ui/list-skeleton.tsx';
-import { AddPlaceRow } from '../places/add-place-row.tsx';
 import { KnownPlaceRows } from '../places/known-place-rows.tsx';
+import { AddPlaceRow } from '../places/saved/add-place-row.tsx';
 import { useKnownPlaces } from '../places/use-known-places.ts';
 
 const MAX_RECENT_COUNT = 3;

@@ -10,13 +10,13 @@ import { noop } from 'es-toolkit';
 import { createPage, type RecordedRequest } from '../../../test/fake-api.ts';
 import { pressButton } from '../../../test/press-button.ts';
 import { advanceTime, renderApp } from '../../../test/render-app.tsx';
-import { draftChanged } from '../booking/booking-draft-slice.ts';
+import { assignMarkerKeys } from '../../common/supply/assign-marker-keys.ts';
+import { draftChanged } from '../../state/booking-draft-slice.ts';
 import {
   chooseSukhbaatarSquare,
   HOME_PLACE,
   SUKHBAATAR_SQUARE,
 } from '../places/test/place-fixtures.ts';
-import { assignMarkerKeys } from './assign-marker-keys.ts';
 
 const DARKHAN = { lat: 49.487, lng: 105.923 };
 

@@ -5,6 +5,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { selectLocationPermission } from '../../common/location/location-slice.ts';
+import { formatAddress } from '../../i18n/format-address.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Card } from '../../ui/card.tsx';
@@ -12,8 +14,6 @@ import { Icon } from '../../ui/icon.tsx';
 import { RouteStops } from '../../ui/route-stops.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/touchable.tsx';
-import { selectLocationPermission } from '../location/location-slice.ts';
-import { formatAddress } from '../places/format-address.ts';
 
 interface PickupNoticeProps {
   chosenPickup: Address | null;

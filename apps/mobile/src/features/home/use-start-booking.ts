@@ -1,8 +1,8 @@
 import type { Address, Service } from '@mobility/domain';
 import { useDispatch, useSelector } from 'react-redux';
+import { selectStablePosition } from '../../common/location/location-slice.ts';
 import { BOOKING_ROUTES, useAppNavigation } from '../../navigation/routes.ts';
-import { type BookingDraft, draftChanged } from '../booking/booking-draft-slice.ts';
-import { selectStablePosition } from '../location/location-slice.ts';
+import { type BookingDraft, draftChanged } from '../../state/booking-draft-slice.ts';
 
 type StartBooking = (service: Service, choices?: Partial<BookingDraft>) => void;
 

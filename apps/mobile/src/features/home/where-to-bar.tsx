@@ -3,7 +3,6 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSheet } from '../../navigation/use-sheet.ts';
 import { Card } from '../../ui/card.tsx';
 import { Chip } from '../../ui/chip.tsx';
 import { Icon } from '../../ui/icon.tsx';
@@ -11,6 +10,7 @@ import { Row } from '../../ui/row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SIZES, SPACING } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/touchable.tsx';
+import { useSheet } from '../../ui/use-sheet.ts';
 import { ScheduleSheet } from '../booking/form/schedule-sheet.tsx';
 
 interface WhereToBarProps {

@@ -1,8 +1,8 @@
 import Menu from 'lucide-react-native/icons/menu';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSheet } from '../../navigation/use-sheet.ts';
 import { IconButton } from '../../ui/icon-button.tsx';
+import { useSheet } from '../../ui/use-sheet.ts';
 import { MenuSheet } from './menu-sheet.tsx';
 
 /** The floating button of both home screens, with the menu of the current mode. */

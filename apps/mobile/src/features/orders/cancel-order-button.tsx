@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { toRequestError } from '../../api/request-error.ts';
 import { useErrorMessage } from '../../api/use-error-message.ts';
-import { useSheet } from '../../navigation/use-sheet.ts';
+import { useTransitionOrderMutation } from '../../common/orders/order-endpoints.ts';
 import { selectClockOffsetMs } from '../../state/clock-slice.ts';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { ConfirmSheet } from '../../ui/confirm-sheet.tsx';
 import { DisplayAmount } from '../../ui/display-amount.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useTransitionOrderMutation } from './order-endpoints.ts';
+import { useSheet } from '../../ui/use-sheet.ts';
 
 /** Unmounting it closes its confirmation, so that one never outlives the state that it describes. */
 export function CancelOrderButton({ order, flex }: { order: Order; flex?: number }): ReactElement {

@@ -1,6 +1,6 @@
 import type { Address, Estimate, Order, RatingRequest, ShareLink } from '@mobility/domain';
 import { api } from '../../api/api.ts';
-import { storeOrderResponse } from './order-endpoints.ts';
+import { storeOrderResponse } from '../../common/orders/order-endpoints.ts';
 
 export const {
   useChangeDestinationMutation,

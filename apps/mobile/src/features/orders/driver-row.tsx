@@ -4,12 +4,12 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { usePhotoSource } from '../../api/use-photo-source.ts';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Column } from '../../ui/column.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Row } from '../../ui/row.tsx';
 import { Text } from '../../ui/text.tsx';
-import { usePhotoSource } from './use-photo-source.ts';
 
 export function DriverRow({
   driver,

@@ -5,6 +5,7 @@ import { Fragment, type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { match } from 'ts-pattern';
 import { type AppThunk, useAppDispatch } from '../../api/app-thunk.ts';
+import { OrderLoader } from '../../common/orders/order-loader.tsx';
 import { type ScreenProps, useAppNavigation } from '../../navigation/routes.ts';
 import { orderRemoved, selectOrder } from '../../state/orders-slice.ts';
 import { Column } from '../../ui/column.tsx';
@@ -16,7 +17,6 @@ import { CancelledSheet } from './ended/cancelled-sheet.tsx';
 import { NoDriverSheet } from './ended/no-driver-sheet.tsx';
 import { RatingForm } from './ended/rating-form.tsx';
 import { OrderMap } from './map/order-map.tsx';
-import { OrderLoader } from './order-loader.tsx';
 import { ScheduledSheet } from './scheduled-sheet.tsx';
 import { SearchingSheet } from './searching-sheet.tsx';
 

@@ -2,6 +2,13 @@ import { canChangeDestination, formatFareRange, formatMoney, type Order } from '
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import {
+  formatOrderVariant,
+  formatPayment,
+  getOrderIllustration,
+} from '../../common/orders/order-labels.ts';
+import { ServiceDetails } from '../../common/orders/service-details.tsx';
+import { formatAddress } from '../../i18n/format-address.ts';
 import { useLanguage } from '../../i18n/use-language.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { Card } from '../../ui/card.tsx';
@@ -11,9 +18,6 @@ import { Illustration } from '../../ui/illustration.tsx';
 import { RouteStops } from '../../ui/route-stops.tsx';
 import { Row } from '../../ui/row.tsx';
 import { Text } from '../../ui/text.tsx';
-import { formatAddress } from '../places/format-address.ts';
-import { formatOrderVariant, formatPayment, getOrderIllustration } from './order-labels.ts';
-import { ServiceDetails } from './service-details.tsx';
 
 /** What the customer booked: the stops, the service's details and the price. */
 export function OrderSummary({ order }: { order: Order }): ReactElement {

@@ -7,6 +7,7 @@ import {
 import { millisecondsInSecond } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Countdown } from '../../common/orders/countdown.tsx';
 import { formatTime } from '../../i18n/format-dates.ts';
 import { useHasPassed } from '../../state/use-has-passed.ts';
 import { useServerTime } from '../../state/use-server-time.ts';
@@ -15,7 +16,6 @@ import { Heading } from '../../ui/heading.tsx';
 import { MapSheet } from '../../ui/map-sheet.tsx';
 import { SegmentedProgress } from '../../ui/segmented-progress.tsx';
 import { CancelOrderButton } from './cancel-order-button.tsx';
-import { Countdown } from './countdown.tsx';
 import type { OrderSheetProps } from './order-sheet-props.ts';
 import { OrderSummary } from './order-summary.tsx';
 

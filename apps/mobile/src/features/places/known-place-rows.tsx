@@ -2,12 +2,12 @@ import { type Address, calculateDistanceMeters, type Coordinates } from '@mobili
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatAddress } from '../../i18n/format-address.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Column } from '../../ui/column.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
-import { formatAddress } from './format-address.ts';
-import { formatSavedPlaceName } from './format-saved-place-name.ts';
 import { SAVED_PLACE_ICONS } from './place-icons.ts';
+import { formatSavedPlaceName } from './saved/format-saved-place-name.ts';
 import type { KnownPlace } from './use-known-places.ts';
 
 interface KnownPlaceRowsProps {

@@ -2,7 +2,7 @@ import type { Address } from '@mobility/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { selectStablePosition } from '../location/location-slice.ts';
+import { selectStablePosition } from '../../common/location/location-slice.ts';
 import { usePointAddress } from './use-point-address.ts';
 
 /** Returns the device's location as an address, or null without a position. */

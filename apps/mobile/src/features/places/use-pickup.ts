@@ -1,6 +1,6 @@
 import type { Address } from '@mobility/domain';
 import { useSelector } from 'react-redux';
-import { selectBookingDraft } from '../booking/booking-draft-slice.ts';
+import { selectBookingDraft } from '../../state/booking-draft-slice.ts';
 import { useCurrentAddress } from './use-current-address.ts';
 
 /** Returns the draft's pickup, else the current location, else null. */

@@ -2,8 +2,8 @@ import { type Address, arePointsTooClose, type Coordinates } from '@mobility/dom
 import { useDispatch, useSelector } from 'react-redux';
 import { match } from 'ts-pattern';
 import { BOOKING_ROUTES, type PlacePurpose, useAppNavigation } from '../../navigation/routes.ts';
+import { draftChanged, selectBookingDraft } from '../../state/booking-draft-slice.ts';
 import { selectOrders } from '../../state/orders-slice.ts';
-import { draftChanged, selectBookingDraft } from '../booking/booking-draft-slice.ts';
 import { usePickup } from './use-pickup.ts';
 
 interface PlaceChoice {

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { toRequestError } from '../../api/request-error.ts';
 import { useErrorMessage } from '../../api/use-error-message.ts';
-import { useSheet } from '../../navigation/use-sheet.ts';
+import { useDeleteAccountMutation } from '../../common/account/account-endpoints.ts';
 import { selectOrders } from '../../state/orders-slice.ts';
 import { signedOut } from '../../state/session-slice.ts';
 import { Banner } from '../../ui/banner.tsx';
@@ -16,9 +16,9 @@ import { Column } from '../../ui/column.tsx';
 import { ConfirmSheet } from '../../ui/confirm-sheet.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { useToast } from '../../ui/toast.tsx';
+import { useSheet } from '../../ui/use-sheet.ts';
 import { useGetEarningsQuery } from '../driver/driver-endpoints.ts';
 import { useGetWalletQuery } from '../wallet/wallet-endpoints.ts';
-import { useDeleteAccountMutation } from './settings-endpoints.ts';
 
 export function DeleteAccountRow({ isDriver }: { isDriver: boolean }): ReactElement {
   const { t } = useTranslation();

@@ -3,11 +3,11 @@ import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWriteErrorToast } from '../../api/use-error-message.ts';
+import { useUpdateProfileMutation } from '../../common/account/profile-endpoints.ts';
 import { useLanguage } from '../../i18n/use-language.ts';
-import { useSheet } from '../../navigation/use-sheet.ts';
 import { ListRow } from '../../ui/list-row.tsx';
 import { OptionSheet } from '../../ui/option-sheet.tsx';
-import { useUpdateProfileMutation } from '../profile/profile-endpoints.ts';
+import { useSheet } from '../../ui/use-sheet.ts';
 
 export function LanguageRow(): ReactElement {
   const { t } = useTranslation();

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import type { PermissionStatus } from '../../adapters/adapter-types.ts';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { useWriteErrorToast } from '../../api/use-error-message.ts';
+import { useUpdateProfileMutation } from '../../common/account/profile-endpoints.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Column } from '../../ui/column.tsx';
 import { SwitchRow } from '../../ui/switch-row.tsx';
-import { useUpdateProfileMutation } from '../profile/profile-endpoints.ts';
 
 export function NotificationSetting({ isEnabled }: { isEnabled: boolean }): ReactElement {
   const { t } = useTranslation();

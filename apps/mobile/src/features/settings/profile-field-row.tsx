@@ -7,13 +7,13 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWriteErrorToast } from '../../api/use-error-message.ts';
-import { useSheet } from '../../navigation/use-sheet.ts';
+import { useUpdateProfileMutation } from '../../common/account/profile-endpoints.ts';
 import { Button } from '../../ui/button.tsx';
 import { FormTextField } from '../../ui/form-text-field.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { ModalSheet } from '../../ui/modal-sheet.tsx';
 import { useToast } from '../../ui/toast.tsx';
-import { useUpdateProfileMutation } from '../profile/profile-endpoints.ts';
+import { useSheet } from '../../ui/use-sheet.ts';
 
 const optionalEmailSchema = type('string.trim').pipe(
   (email) => (email === '' ? null : email),

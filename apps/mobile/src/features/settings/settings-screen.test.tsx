@@ -3,7 +3,7 @@ import { act, screen, userEvent, within } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../test/fake-api.ts';
 import { pressButton } from '../../../test/press-button.ts';
 import { advanceTime, renderApp } from '../../../test/render-app.tsx';
-import { type QueuedStep, stepQueued } from '../driver/outbox/outbox-slice.ts';
+import { type QueuedStep, stepQueued } from '../driver/outbox/driver-outbox-slice.ts';
 
 const SNAPSHOT_WRITE_DELAY_MS = 100;
 const CONFIRMATION_TITLES = { 'Sign out': 'Sign out?', 'Delete account': 'Delete your account?' };

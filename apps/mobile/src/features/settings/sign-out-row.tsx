@@ -4,14 +4,14 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { useSheet } from '../../navigation/use-sheet.ts';
+import { useEndSessionMutation } from '../../common/account/account-endpoints.ts';
 import { selectOrders } from '../../state/orders-slice.ts';
 import { signedOut } from '../../state/session-slice.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { ConfirmSheet } from '../../ui/confirm-sheet.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
-import { selectHasUndeliveredSteps } from '../driver/outbox/outbox-slice.ts';
-import { useEndSessionMutation } from './settings-endpoints.ts';
+import { useSheet } from '../../ui/use-sheet.ts';
+import { selectHasUndeliveredSteps } from '../driver/outbox/driver-outbox-slice.ts';
 
 export function SignOutRow({ isDriver }: { isDriver: boolean }): ReactElement {
   const { t } = useTranslation();

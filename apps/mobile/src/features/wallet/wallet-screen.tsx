@@ -1,11 +1,11 @@
 import { MINUTE_MS, REWARD_PERCENT } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PagedList } from '../../common/lists/paged-list.tsx';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useServerTime } from '../../state/use-server-time.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { PagedList } from '../lists/paged-list.tsx';
 import { BonusTransactionRow } from './bonus-transaction-row.tsx';
 import { useGetWalletQuery, useListBonusTransactionsInfiniteQuery } from './wallet-endpoints.ts';
 import { WalletSummary } from './wallet-summary.tsx';

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useWriteErrorToast } from '../../api/use-error-message.ts';
+import { useUpdateProfileMutation } from '../../common/account/profile-endpoints.ts';
 import { selectUser } from '../../state/session-slice.ts';
 import { BalanceCard, BalanceCardSkeleton } from '../../ui/balance-card.tsx';
 import { Banner } from '../../ui/banner.tsx';
 import { Column } from '../../ui/column.tsx';
 import { SectionTitle } from '../../ui/section-title.tsx';
-import { useUpdateProfileMutation } from '../profile/profile-endpoints.ts';
 import { PaymentMethodRows } from './payment-method-rows.tsx';
 
 export function WalletSummary({ wallet }: { wallet: Wallet | undefined }): ReactElement {

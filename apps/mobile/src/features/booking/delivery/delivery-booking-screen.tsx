@@ -8,9 +8,9 @@ import {
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { formatPhoneInput } from '../../../i18n/format-phone-input.ts';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { FormTextField } from '../../../ui/form-text-field.tsx';
-import { formatPhoneInput } from '../../auth/format-phone-input.ts';
 import { BookingFormScreen } from '../form/booking-form-screen.tsx';
 import { NoteField } from '../form/note-field.tsx';
 import { RouteField } from '../form/route-field.tsx';

@@ -2,6 +2,7 @@ import type { Service } from '@mobility/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../../api/use-error-message.ts';
+import { DiscardSheet } from '../../../navigation/discard-sheet.tsx';
 import { useAppNavigation } from '../../../navigation/routes.ts';
 import { Banner } from '../../../ui/banner.tsx';
 import { Column } from '../../../ui/column.tsx';
@@ -9,7 +10,6 @@ import { Screen } from '../../../ui/screen.tsx';
 import { Text } from '../../../ui/text.tsx';
 import type { Booking } from '../use-booking.ts';
 import { BookButton } from './book-button.tsx';
-import { DiscardSheet } from './discard-sheet.tsx';
 import { PriceSummary } from './price-summary.tsx';
 
 /** The estimate's request fields whose errors the form components display themselves. */

@@ -1,10 +1,10 @@
 import type { Catalog, Order, Service } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { QueryErrorState } from '../../../common/lists/query-error-state.tsx';
 import { useAppNavigation } from '../../../navigation/routes.ts';
 import { ListSkeleton } from '../../../ui/list-skeleton.tsx';
 import { Screen } from '../../../ui/screen.tsx';
-import { QueryErrorState } from '../../lists/query-error-state.tsx';
 import { useGetCatalogQuery } from '../booking-endpoints.ts';
 
 /** The props of a booking form that a `CatalogLoader` renders. */

@@ -2,11 +2,11 @@ import type { Address } from '@mobility/domain';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatAddress } from '../../../i18n/format-address.ts';
 import { useAppNavigation } from '../../../navigation/routes.ts';
 import { Column } from '../../../ui/column.tsx';
 import { FieldError } from '../../../ui/field-error.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
-import { formatAddress } from '../../places/format-address.ts';
 
 interface LocationFieldProps {
   label: string;

@@ -1,10 +1,10 @@
 import { formatMoney, type PaymentMethod } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSheet } from '../../../navigation/use-sheet.ts';
+import { formatPayment } from '../../../common/orders/order-labels.ts';
 import { InlineButton } from '../../../ui/inline-button.tsx';
 import { ModalSheet } from '../../../ui/modal-sheet.tsx';
-import { formatPayment } from '../../orders/order-labels.ts';
+import { useSheet } from '../../../ui/use-sheet.ts';
 import { PAYMENT_ICONS, PaymentMethodRows } from '../../wallet/payment-method-rows.tsx';
 import { useGetWalletQuery } from '../../wallet/wallet-endpoints.ts';
 

@@ -2,9 +2,9 @@ import { MINUTE_MS } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
-import { useSheet } from '../../../navigation/use-sheet.ts';
 import { useServerTime } from '../../../state/use-server-time.ts';
 import { SelectField } from '../../../ui/select-field.tsx';
+import { useSheet } from '../../../ui/use-sheet.ts';
 import { ScheduleSheet } from './schedule-sheet.tsx';
 
 interface ScheduleFieldProps {

@@ -1,8 +1,8 @@
 import type { Address } from '@mobility/domain';
 import { useTranslation } from 'react-i18next';
+import { formatAddress } from '../../../i18n/format-address.ts';
 import { useAppNavigation } from '../../../navigation/routes.ts';
-import { formatAddress } from '../../places/format-address.ts';
-import type { BookingDraft } from '../booking-draft-slice.ts';
+import type { BookingDraft } from '../../../state/booking-draft-slice.ts';
 
 const PLACEHOLDER_KEYS = {
   pickup: 'booking.choosePickup',

@@ -1,5 +1,5 @@
 import type { EstimateRequest, FreightScope, FreightVehicle } from '@mobility/domain';
-import type { BookingDraft } from '../booking-draft-slice.ts';
+import type { BookingDraft } from '../../../state/booking-draft-slice.ts';
 
 interface FreightInputs {
   scope: FreightScope;

@@ -6,9 +6,9 @@ import {
 } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getServiceTypeIllustration } from '../../../common/orders/order-labels.ts';
 import { useLanguage } from '../../../i18n/use-language.ts';
 import { OptionRow } from '../../../ui/option-row.tsx';
-import { getServiceTypeIllustration } from '../../orders/order-labels.ts';
 
 interface ServiceTypeRowProps {
   serviceType: ServiceType;

@@ -1,5 +1,5 @@
 import type { EstimateRequest } from '@mobility/domain';
-import type { BookingDraft } from '../booking-draft-slice.ts';
+import type { BookingDraft } from '../../../state/booking-draft-slice.ts';
 
 export function createTaxiRequest({
   pickup,

@@ -2,7 +2,7 @@ import { MIN_TRIP_DISTANCE_METERS } from '@mobility/domain';
 import type { TFunction } from 'i18next';
 import { match } from 'ts-pattern';
 import type { RequestError } from '../../../api/request-error.ts';
-import type { BookingDraft } from '../booking-draft-slice.ts';
+import type { BookingDraft } from '../../../state/booking-draft-slice.ts';
 
 /** Why the trip has no price, and the field whose change resolves it. */
 export interface TripProblem {

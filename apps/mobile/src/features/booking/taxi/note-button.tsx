@@ -2,10 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSheet } from '../../../navigation/use-sheet.ts';
 import { Button } from '../../../ui/button.tsx';
 import { Chip } from '../../../ui/chip.tsx';
 import { ModalSheet } from '../../../ui/modal-sheet.tsx';
+import { useSheet } from '../../../ui/use-sheet.ts';
 import { NoteField } from '../form/note-field.tsx';
 import type { Booking } from '../use-booking.ts';
 

@@ -2,9 +2,9 @@ import { RIDE_CLASSES, type RideClass, type Supply } from '@mobility/domain';
 import { sortBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { QueryErrorState } from '../../../common/lists/query-error-state.tsx';
 import { Column } from '../../../ui/column.tsx';
 import { ListSkeleton } from '../../../ui/list-skeleton.tsx';
-import { QueryErrorState } from '../../lists/query-error-state.tsx';
 import type { Booking } from '../use-booking.ts';
 import { RideClassRow } from './ride-class-row.tsx';
 

@@ -4,7 +4,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { createErrorResponse, createPage } from '../../../../test/fake-api.ts';
 import { pressButton } from '../../../../test/press-button.ts';
 import { advanceTime } from '../../../../test/render-app.tsx';
-import { selectBookingDraft } from '../booking-draft-slice.ts';
+import { selectBookingDraft } from '../../../state/booking-draft-slice.ts';
 import { pasteText, pressOption, renderBooking } from '../test/render-booking.ts';
 
 /** Longer than the HTTP client's retries. */

@@ -1,12 +1,12 @@
 import { CITY_CENTER, type Estimate } from '@mobility/domain';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createFitCamera } from '../../map/create-fit-camera.ts';
-import { RouteLine } from '../../map/route-line.tsx';
-import { ScreenMap } from '../../map/screen-map.tsx';
-import { StopCallout, StopMarkers } from '../../map/stop-markers.tsx';
-import { formatAddress } from '../../places/format-address.ts';
-import type { BookingDraft } from '../booking-draft-slice.ts';
+import { createFitCamera } from '../../../common/map/create-fit-camera.ts';
+import { RouteLine } from '../../../common/map/route-line.tsx';
+import { ScreenMap } from '../../../common/map/screen-map.tsx';
+import { StopCallout, StopMarkers } from '../../../common/map/stop-markers.tsx';
+import { formatAddress } from '../../../i18n/format-address.ts';
+import type { BookingDraft } from '../../../state/booking-draft-slice.ts';
 import { type TripTiming, useStopTimes } from './use-stop-times.ts';
 
 interface TaxiMapProps {

@@ -9,7 +9,7 @@ import {
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { advanceTime, renderApp } from '../../../../test/render-app.tsx';
 import type { RouteParams } from '../../../navigation/routes.ts';
-import { type BookingDraft, draftChanged } from '../booking-draft-slice.ts';
+import { type BookingDraft, draftChanged } from '../../../state/booking-draft-slice.ts';
 
 const CATALOG: Catalog = {
   tariffs: [buildTariff({ service: 'service', variant: 'towing' })],

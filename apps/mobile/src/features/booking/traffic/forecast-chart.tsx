@@ -2,9 +2,9 @@ import type { ForecastSlot } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { CONGESTION_COLORS } from '../../../common/map/route-line.tsx';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { BarChart } from '../../../ui/bar-chart.tsx';
-import { CONGESTION_COLORS } from '../../map/route-line.tsx';
 
 /** The tallest bar's share of the window height. */
 const MAX_BAR_HEIGHT_FRACTION = 0.12;

@@ -1,11 +1,11 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { type ReactElement, useState } from 'react';
+import { QueryErrorState } from '../../../common/lists/query-error-state.tsx';
+import { MapBackButton } from '../../../common/map/map-back-button.tsx';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { Column } from '../../../ui/column.tsx';
 import { MapSheet } from '../../../ui/map-sheet.tsx';
 import { MapTopBar } from '../../../ui/map-top-bar.tsx';
-import { QueryErrorState } from '../../lists/query-error-state.tsx';
-import { MapBackButton } from '../../map/map-back-button.tsx';
 import { useGetForecastQuery } from '../booking-endpoints.ts';
 import { createTaxiRequest } from '../taxi/create-taxi-request.ts';
 import { TaxiMap } from '../taxi/taxi-map.tsx';

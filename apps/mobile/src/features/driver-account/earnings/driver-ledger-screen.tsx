@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PagedList } from '../../../common/lists/paged-list.tsx';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { useServerTime } from '../../../state/use-server-time.ts';
 import { BalanceCard, BalanceCardSkeleton } from '../../../ui/balance-card.tsx';
@@ -9,9 +10,8 @@ import { EmptyState } from '../../../ui/empty-state.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { SectionTitle } from '../../../ui/section-title.tsx';
 import { useGetEarningsQuery } from '../../driver/driver-endpoints.ts';
-import { PagedList } from '../../lists/paged-list.tsx';
+import { formatLedgerBalance } from '../../driver/earnings/format-ledger-balance.ts';
 import { useListLedgerEntriesInfiniteQuery } from '../driver-account-endpoints.ts';
-import { formatLedgerBalance } from './format-ledger-balance.ts';
 import { LedgerEntryRow } from './ledger-entry-row.tsx';
 
 export function DriverLedgerScreen({ navigation }: ScreenProps<'DriverLedger'>): ReactElement {

@@ -4,14 +4,14 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { QueryErrorState } from '../../../common/lists/query-error-state.tsx';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { useServerTime } from '../../../state/use-server-time.ts';
 import { Column } from '../../../ui/column.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { useGetEarningsQuery } from '../../driver/driver-endpoints.ts';
-import { QueryErrorState } from '../../lists/query-error-state.tsx';
-import { LedgerBalanceRow } from './ledger-balance-row.tsx';
+import { LedgerBalanceRow } from '../../driver/earnings/ledger-balance-row.tsx';
 import { WeekSelector } from './week-selector.tsx';
 import { WeekSummary, WeekSummarySkeleton } from './week-summary.tsx';
 

@@ -11,7 +11,7 @@ import { ListRow } from '../../../ui/list-row.tsx';
 import { SkeletonGroup } from '../../../ui/skeleton-group.tsx';
 import { Skeleton } from '../../../ui/skeleton.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { WeekChart } from '../../driver/week-chart.tsx';
+import { WeekChart } from '../../driver/earnings/week-chart.tsx';
 
 export function WeekSummary({ days, now }: { days: DailyEarnings[]; now: Date }): ReactElement {
   const { t } = useTranslation();

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { api } from '../../../api/api.ts';
 import { useErrorMessage } from '../../../api/use-error-message.ts';
+import { useTransitionOrderMutation } from '../../../common/orders/order-endpoints.ts';
 import { Banner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { useToast } from '../../../ui/toast.tsx';
-import { useTransitionOrderMutation } from '../../orders/order-endpoints.ts';
 
 /** Claims an available job or releases a claimed one. */
 export function JobAction({

@@ -3,6 +3,9 @@ import { compact } from 'es-toolkit';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatOrderTitle } from '../../../common/orders/format-order-title.ts';
+import { getOrderIllustration } from '../../../common/orders/order-labels.ts';
+import { formatAddress } from '../../../i18n/format-address.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useLanguage } from '../../../i18n/use-language.ts';
 import { Card } from '../../../ui/card.tsx';
@@ -11,9 +14,6 @@ import { Icon } from '../../../ui/icon.tsx';
 import { Illustration } from '../../../ui/illustration.tsx';
 import { Row } from '../../../ui/row.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { formatOrderTitle } from '../../history/format-order-title.ts';
-import { getOrderIllustration } from '../../orders/order-labels.ts';
-import { formatAddress } from '../../places/format-address.ts';
 
 export function JobCard({
   job,

@@ -2,6 +2,11 @@ import { formatFareRange, MINUTE_MS, SCHEDULE_LEAD_MS, type ScheduledJob } from 
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RoutePreview } from '../../../common/map/route-preview.tsx';
+import { formatOrderTitle } from '../../../common/orders/format-order-title.ts';
+import { formatPayment } from '../../../common/orders/order-labels.ts';
+import { ServiceDetails } from '../../../common/orders/service-details.tsx';
+import { formatAddress } from '../../../i18n/format-address.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useLanguage } from '../../../i18n/use-language.ts';
 import { Banner } from '../../../ui/banner.tsx';
@@ -11,11 +16,6 @@ import { DisplayAmount } from '../../../ui/display-amount.tsx';
 import { ModalSheet } from '../../../ui/modal-sheet.tsx';
 import { RouteStops } from '../../../ui/route-stops.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { formatOrderTitle } from '../../history/format-order-title.ts';
-import { RoutePreview } from '../../map/route-preview.tsx';
-import { formatPayment } from '../../orders/order-labels.ts';
-import { ServiceDetails } from '../../orders/service-details.tsx';
-import { formatAddress } from '../../places/format-address.ts';
 import { JobAction } from './job-action.tsx';
 
 interface JobSheetProps {

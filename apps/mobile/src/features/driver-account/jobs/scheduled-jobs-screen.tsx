@@ -1,16 +1,16 @@
 import { MINUTE_MS, type ScheduledJob } from '@mobility/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DayHeading } from '../../../common/lists/day-heading.tsx';
+import { PagedList } from '../../../common/lists/paged-list.tsx';
 import type { ScreenProps } from '../../../navigation/routes.ts';
-import { useSheet } from '../../../navigation/use-sheet.ts';
 import { useServerTime } from '../../../state/use-server-time.ts';
 import { Column } from '../../../ui/column.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { SegmentedControl } from '../../../ui/segmented-control.tsx';
+import { useSheet } from '../../../ui/use-sheet.ts';
 import { useListJobsInfiniteQuery } from '../../driver/driver-endpoints.ts';
-import { DayHeading } from '../../lists/day-heading.tsx';
-import { PagedList } from '../../lists/paged-list.tsx';
 import { JobCard } from './job-card.tsx';
 import { JobSheet } from './job-sheet.tsx';
 

@@ -2,10 +2,10 @@ import { VEHICLE_CATEGORIES, type VehicleCategory } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSheet } from '../../../navigation/use-sheet.ts';
 import { Illustration, type IllustrationName } from '../../../ui/illustration.tsx';
 import { OptionSheet } from '../../../ui/option-sheet.tsx';
 import { SelectField } from '../../../ui/select-field.tsx';
+import { useSheet } from '../../../ui/use-sheet.ts';
 import type { RegistrationControl } from './use-registration-form.ts';
 
 const CATEGORY_ILLUSTRATIONS: Record<VehicleCategory, IllustrationName> = {

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSheet } from '../../../navigation/use-sheet.ts';
 import { OptionSheet } from '../../../ui/option-sheet.tsx';
 import { SelectField } from '../../../ui/select-field.tsx';
 import { useTheme } from '../../../ui/theme.tsx';
 import { RADII } from '../../../ui/tokens.ts';
+import { useSheet } from '../../../ui/use-sheet.ts';
 import type { RegistrationControl } from './use-registration-form.ts';
 
 const SWATCH_COLORS: Record<VehicleColour, string> = {

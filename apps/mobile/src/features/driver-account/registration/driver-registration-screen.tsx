@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useSelector } from 'react-redux';
+import { QueryErrorState } from '../../../common/lists/query-error-state.tsx';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { selectUser } from '../../../state/session-slice.ts';
 import { ListSkeleton } from '../../../ui/list-skeleton.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { useGetDriverQuery } from '../../driver/driver-endpoints.ts';
-import { QueryErrorState } from '../../lists/query-error-state.tsx';
 import { RegistrationForm } from './registration-form.tsx';
 
 export function DriverRegistrationScreen({

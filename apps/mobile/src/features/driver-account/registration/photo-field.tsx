@@ -11,13 +11,13 @@ import type {
 } from '../../../adapters/photo-picker/photo-picker-adapter.ts';
 import { toRequestError } from '../../../api/request-error.ts';
 import { useErrorMessage } from '../../../api/use-error-message.ts';
-import { useSheet } from '../../../navigation/use-sheet.ts';
+import { usePhotoSource } from '../../../api/use-photo-source.ts';
 import { Banner } from '../../../ui/banner.tsx';
 import { Column } from '../../../ui/column.tsx';
 import { FieldError } from '../../../ui/field-error.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { ModalSheet } from '../../../ui/modal-sheet.tsx';
-import { usePhotoSource } from '../../orders/use-photo-source.ts';
+import { useSheet } from '../../../ui/use-sheet.ts';
 import { PhotoCard } from './photo-card.tsx';
 import { usePhotoUpload } from './use-photo-upload.ts';
 import { PHOTO_FIELD_NAMES, type RegistrationControl } from './use-registration-form.ts';

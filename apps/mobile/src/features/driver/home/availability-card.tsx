@@ -5,11 +5,11 @@ import { useSelector } from 'react-redux';
 import { match } from 'ts-pattern';
 import { useAdapters } from '../../../adapters/adapters.ts';
 import { useWriteErrorToast } from '../../../api/use-error-message.ts';
+import { selectLocationPermission } from '../../../common/location/location-slice.ts';
 import { selectIsOnline } from '../../../state/connection-slice.ts';
 import { selectActiveDriverOrder } from '../../../state/orders-slice.ts';
 import { Card } from '../../../ui/card.tsx';
 import { SwitchRow } from '../../../ui/switch-row.tsx';
-import { selectLocationPermission } from '../../location/location-slice.ts';
 import { useSetAvailabilityMutation } from '../driver-endpoints.ts';
 
 const APPEARANCES = {

@@ -1,12 +1,12 @@
 import type { Order } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getOrderIllustration } from '../../../common/orders/order-labels.ts';
+import { formatAddress } from '../../../i18n/format-address.ts';
 import { useAppNavigation } from '../../../navigation/routes.ts';
 import { Card } from '../../../ui/card.tsx';
 import { Illustration } from '../../../ui/illustration.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
-import { getOrderIllustration } from '../../orders/order-labels.ts';
-import { formatAddress } from '../../places/format-address.ts';
 import { getCurrentStop } from '../order/order-steps.ts';
 
 export function CurrentOrderCard({ order }: { order: Order }): ReactElement {

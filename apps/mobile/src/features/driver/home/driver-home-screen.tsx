@@ -2,19 +2,18 @@ import { CITY_CENTER } from '@mobility/domain';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { QueryErrorState } from '../../../common/lists/query-error-state.tsx';
+import { selectStablePosition } from '../../../common/location/location-slice.ts';
+import { selectIsTrafficVisible } from '../../../common/map/map-slice.ts';
+import { RecenterButton } from '../../../common/map/recenter-button.tsx';
+import { ScreenMap } from '../../../common/map/screen-map.tsx';
+import { TrafficToggle } from '../../../common/map/traffic-toggle.tsx';
+import { useFollowingCamera } from '../../../common/map/use-following-camera.ts';
 import { Column } from '../../../ui/column.tsx';
 import { ListSkeleton } from '../../../ui/list-skeleton.tsx';
 import { MapSheet } from '../../../ui/map-sheet.tsx';
 import { MapTopBar } from '../../../ui/map-top-bar.tsx';
 import { Skeleton } from '../../../ui/skeleton.tsx';
-import { RegistrationStatus } from '../../driver-account/registration-status.tsx';
-import { RecenterButton } from '../../home/recenter-button.tsx';
-import { useHomeCamera } from '../../home/use-home-camera.ts';
-import { QueryErrorState } from '../../lists/query-error-state.tsx';
-import { selectStablePosition } from '../../location/location-slice.ts';
-import { selectIsTrafficVisible } from '../../map/map-slice.ts';
-import { ScreenMap } from '../../map/screen-map.tsx';
-import { TrafficToggle } from '../../map/traffic-toggle.tsx';
 import { MenuButton } from '../../menu/menu-button.tsx';
 import { useGetDriverQuery } from '../driver-endpoints.ts';
 import { LocationBanner } from '../location-banner.tsx';
@@ -22,6 +21,7 @@ import { selectCurrentOrder } from '../outbox/driver-orders.ts';
 import { OwnVehicleMarker } from '../own-vehicle-marker.tsx';
 import { AvailabilityCard } from './availability-card.tsx';
 import { CurrentOrderCard } from './current-order-card.tsx';
+import { RegistrationStatus } from './registration-status.tsx';
 import { TodaySummarySkeleton } from './today-summary.tsx';
 import { VehicleHalo } from './vehicle-halo.tsx';
 import { WorkSummary } from './work-summary.tsx';
@@ -35,7 +35,7 @@ function HomeLayout({
 }): ReactElement {
   const center = useSelector(selectStablePosition) ?? CITY_CENTER;
   const isTrafficVisible = useSelector(selectIsTrafficVisible);
-  const { camera, startFollowing, stopFollowing } = useHomeCamera(center);
+  const { camera, startFollowing, stopFollowing } = useFollowingCamera(center);
   const [sheetHeight, setSheetHeight] = useState(0);
   return (
     <Column flex={1}>

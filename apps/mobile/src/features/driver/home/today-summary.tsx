@@ -8,7 +8,7 @@ import { Row } from '../../../ui/row.tsx';
 import { Skeleton } from '../../../ui/skeleton.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { Touchable } from '../../../ui/touchable.tsx';
-import { WeekChart } from '../week-chart.tsx';
+import { WeekChart } from '../earnings/week-chart.tsx';
 
 const CHART_WIDTH = 168;
 

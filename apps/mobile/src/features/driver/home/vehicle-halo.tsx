@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useAdapters } from '../../../adapters/adapters.ts';
+import { selectDevicePosition } from '../../../common/location/location-slice.ts';
 import { useTheme } from '../../../ui/theme.tsx';
 import { RADII } from '../../../ui/tokens.ts';
-import { selectDevicePosition } from '../../location/location-slice.ts';
 
 /** Makes the driver's own vehicle easy to find among the traffic colours. */
 export function VehicleHalo(): ReactElement | null {

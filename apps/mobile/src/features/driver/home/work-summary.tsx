@@ -9,8 +9,8 @@ import { Column } from '../../../ui/column.tsx';
 import { Divider } from '../../../ui/divider.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { ListSkeleton } from '../../../ui/list-skeleton.tsx';
-import { LedgerBalanceRow } from '../../driver-account/earnings/ledger-balance-row.tsx';
 import { useGetEarningsQuery, useListJobsInfiniteQuery } from '../driver-endpoints.ts';
+import { LedgerBalanceRow } from '../earnings/ledger-balance-row.tsx';
 import { TodaySummary, TodaySummarySkeleton } from './today-summary.tsx';
 
 /** No event announces a new job. */

@@ -5,10 +5,10 @@ import { useAdapters } from '../../../adapters/adapters.ts';
 import { useAppDispatch } from '../../../api/app-thunk.ts';
 import { toRequestError } from '../../../api/request-error.ts';
 import { useWriteErrorToast } from '../../../api/use-error-message.ts';
+import { useTransitionOrderMutation } from '../../../common/orders/order-endpoints.ts';
 import { selectIsOnline } from '../../../state/connection-slice.ts';
 import { offerClosed } from '../../../state/offers-slice.ts';
 import { Button } from '../../../ui/button.tsx';
-import { useTransitionOrderMutation } from '../../orders/order-endpoints.ts';
 import { removeSupersededOrders } from '../outbox/driver-orders.ts';
 
 /** Accept bypasses the outbox, because only the server can tell whether the offer is still open. */

@@ -1,12 +1,12 @@
 import type { Offer } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ServiceDetails } from '../../../common/orders/service-details.tsx';
+import { formatAddress } from '../../../i18n/format-address.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { Column } from '../../../ui/column.tsx';
 import { Divider } from '../../../ui/divider.tsx';
 import { RouteStops } from '../../../ui/route-stops.tsx';
-import { ServiceDetails } from '../../orders/service-details.tsx';
-import { formatAddress } from '../../places/format-address.ts';
 import { ScheduledTimeRow } from '../scheduled-time-row.tsx';
 
 export function OfferDetails({ offer }: { offer: Offer }): ReactElement {

@@ -2,6 +2,7 @@ import { formatFareRange, type Offer, OFFER_TIMEOUT_MS } from '@mobility/domain'
 import { millisecondsInSecond } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatOrderVariant, formatPayment } from '../../../common/orders/order-labels.ts';
 import { useLanguage } from '../../../i18n/use-language.ts';
 import { useServerTime } from '../../../state/use-server-time.ts';
 import { Column } from '../../../ui/column.tsx';
@@ -10,7 +11,6 @@ import { DisplayAmount } from '../../../ui/display-amount.tsx';
 import { Row } from '../../../ui/row.tsx';
 import { Tag } from '../../../ui/tag.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { formatOrderVariant, formatPayment } from '../../orders/order-labels.ts';
 
 function OfferTimer({ expiresAt }: { expiresAt: string }): ReactElement {
   const { t } = useTranslation();

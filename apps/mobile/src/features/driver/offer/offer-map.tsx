@@ -3,12 +3,12 @@ import { type ReactElement, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import type { MapCamera } from '../../../adapters/map/map-adapter.ts';
-import { selectStablePosition } from '../../location/location-slice.ts';
-import { createFitCamera } from '../../map/create-fit-camera.ts';
-import { RouteLine } from '../../map/route-line.tsx';
-import { ScreenMap } from '../../map/screen-map.tsx';
-import { StopMarkers } from '../../map/stop-markers.tsx';
-import { useGetOrderRoutesQuery } from '../../orders/order-endpoints.ts';
+import { selectStablePosition } from '../../../common/location/location-slice.ts';
+import { createFitCamera } from '../../../common/map/create-fit-camera.ts';
+import { RouteLine } from '../../../common/map/route-line.tsx';
+import { ScreenMap } from '../../../common/map/screen-map.tsx';
+import { StopMarkers } from '../../../common/map/stop-markers.tsx';
+import { useGetOrderRoutesQuery } from '../../../common/orders/order-endpoints.ts';
 import { OwnVehicleMarker } from '../own-vehicle-marker.tsx';
 
 const MIN_ROUTE_MAP_HEIGHT = 190;

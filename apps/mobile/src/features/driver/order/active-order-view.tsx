@@ -1,10 +1,10 @@
 import type { Order } from '@mobility/domain';
 import { type ReactElement, useState } from 'react';
+import { RecenterButton } from '../../../common/map/recenter-button.tsx';
 import { Column } from '../../../ui/column.tsx';
 import { MapSheet } from '../../../ui/map-sheet.tsx';
 import { MapTopBar } from '../../../ui/map-top-bar.tsx';
 import { Row } from '../../../ui/row.tsx';
-import { RecenterButton } from '../../home/recenter-button.tsx';
 import { DriverOrderMap } from './driver-order-map.tsx';
 import { NextStopCard } from './next-stop-card.tsx';
 import { OrderHeader } from './order-header.tsx';

@@ -4,8 +4,8 @@ import Route from 'lucide-react-native/icons/route';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../../adapters/adapters.ts';
+import { formatAddress } from '../../../i18n/format-address.ts';
 import { Banner } from '../../../ui/banner.tsx';
-import { formatAddress } from '../../places/format-address.ts';
 
 /** Stays until the driver dismisses it, because the driver may be in a navigation app. */
 export function DestinationChangeBanner({

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../../api/use-error-message.ts';
+import { useTransitionOrderMutation } from '../../../common/orders/order-endpoints.ts';
 import { Column } from '../../../ui/column.tsx';
 import { ConfirmSheet } from '../../../ui/confirm-sheet.tsx';
 import { RadioRow } from '../../../ui/radio-row.tsx';
 import { useToast } from '../../../ui/toast.tsx';
-import { useTransitionOrderMutation } from '../../orders/order-endpoints.ts';
 
 const CANCEL_REASONS = [
   'vehicleProblem',

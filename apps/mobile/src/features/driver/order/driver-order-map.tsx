@@ -2,12 +2,12 @@ import { CITY_CENTER, type Coordinates, type Order, type Route } from '@mobility
 import { type ReactElement, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import type { MapCamera } from '../../../adapters/map/map-adapter.ts';
-import { selectStablePosition } from '../../location/location-slice.ts';
-import { createFitCamera } from '../../map/create-fit-camera.ts';
-import { RouteLine } from '../../map/route-line.tsx';
-import { ScreenMap } from '../../map/screen-map.tsx';
-import { StopMarkers } from '../../map/stop-markers.tsx';
-import { useLegProgress } from '../../orders/use-leg-progress.ts';
+import { selectStablePosition } from '../../../common/location/location-slice.ts';
+import { createFitCamera } from '../../../common/map/create-fit-camera.ts';
+import { RouteLine } from '../../../common/map/route-line.tsx';
+import { ScreenMap } from '../../../common/map/screen-map.tsx';
+import { StopMarkers } from '../../../common/map/stop-markers.tsx';
+import { useLegProgress } from '../../../common/orders/use-leg-progress.ts';
 import { OwnVehicleMarker } from '../own-vehicle-marker.tsx';
 import { getCurrentStop } from './order-steps.ts';
 

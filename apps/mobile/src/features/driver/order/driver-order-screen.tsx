@@ -4,9 +4,9 @@ import { match, P } from 'ts-pattern';
 import type { AppState } from '../../../api/app-thunk.ts';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { selectLocalOrder } from '../outbox/driver-orders.ts';
+import { CancelledView } from '../outcome/cancelled-view.tsx';
+import { FareView } from '../outcome/fare-view.tsx';
 import { ActiveOrderView } from './active-order-view.tsx';
-import { CancelledView } from './cancelled-view.tsx';
-import { FareView } from './fare-view.tsx';
 
 export function DriverOrderScreen({
   navigation,

@@ -2,14 +2,14 @@ import type { Order } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { selectStablePosition } from '../../../common/location/location-slice.ts';
+import { useLegProgress } from '../../../common/orders/use-leg-progress.ts';
+import { formatAddress } from '../../../i18n/format-address.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { Card } from '../../../ui/card.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { type StopKind, StopSymbol } from '../../../ui/stop-symbol.tsx';
-import { selectStablePosition } from '../../location/location-slice.ts';
-import { useLegProgress } from '../../orders/use-leg-progress.ts';
-import { formatAddress } from '../../places/format-address.ts';
-import { NavigateButton } from './navigate-button.tsx';
+import { NavigateButton } from '../navigation-app/navigate-button.tsx';
 
 export function NextStopCard({ order }: { order: Order }): ReactElement | null {
   const { t } = useTranslation();

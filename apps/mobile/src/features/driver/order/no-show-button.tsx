@@ -3,10 +3,10 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../../api/use-error-message.ts';
-import { useSheet } from '../../../navigation/use-sheet.ts';
+import { useTransitionOrderMutation } from '../../../common/orders/order-endpoints.ts';
 import { Button } from '../../../ui/button.tsx';
 import { ConfirmSheet } from '../../../ui/confirm-sheet.tsx';
-import { useTransitionOrderMutation } from '../../orders/order-endpoints.ts';
+import { useSheet } from '../../../ui/use-sheet.ts';
 
 export function NoShowButton({ orderId, fee }: { orderId: string; fee: number }): ReactElement {
   const { t } = useTranslation();

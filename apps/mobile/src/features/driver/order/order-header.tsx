@@ -2,13 +2,13 @@ import { ACTIVE_STATES, type Order } from '@mobility/domain';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatPayment } from '../../../common/orders/order-labels.ts';
 import { useLanguage } from '../../../i18n/use-language.ts';
 import { Avatar } from '../../../ui/avatar.tsx';
 import { Column } from '../../../ui/column.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { SegmentedProgress } from '../../../ui/segmented-progress.tsx';
-import { ContactButtons } from '../../orders/contact-buttons.tsx';
-import { formatPayment } from '../../orders/order-labels.ts';
+import { ContactButtons } from '../../chat/contact-buttons.tsx';
 
 export function OrderHeader({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();

@@ -11,10 +11,10 @@ import { Column } from '../../../ui/column.tsx';
 import { IconButton } from '../../../ui/icon-button.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { ModalSheet } from '../../../ui/modal-sheet.tsx';
+import { NavigationAppSheet } from '../navigation-app/navigation-app-sheet.tsx';
+import { selectNavigationAppId } from '../navigation-app/navigation-app-slice.ts';
+import { NAVIGATION_APPS } from '../navigation-app/navigation-apps.ts';
 import { DriverCancelSheet } from './driver-cancel-sheet.tsx';
-import { NavigationAppSheet } from './navigation-app-sheet.tsx';
-import { selectNavigationAppId } from './navigation-app-slice.ts';
-import { NAVIGATION_APPS } from './navigation-apps.ts';
 import { OrderStopsCard } from './order-stops-card.tsx';
 
 /** The floating button and the sheets of the actions that a driver rarely needs. */

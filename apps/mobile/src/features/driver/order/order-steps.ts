@@ -6,7 +6,7 @@ import {
   type Order,
 } from '@mobility/domain';
 import type { StopKind } from '../../../ui/stop-symbol.tsx';
-import type { StepAction } from '../outbox/outbox-slice.ts';
+import type { StepAction } from '../outbox/driver-outbox-slice.ts';
 
 /** The screen advances at once, so the second tap of a double tap would press the next button. */
 export const DOUBLE_TAP_GUARD_MS = 700;

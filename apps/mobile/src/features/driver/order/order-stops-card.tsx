@@ -1,9 +1,9 @@
 import type { Order } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatAddress } from '../../../i18n/format-address.ts';
 import { Card } from '../../../ui/card.tsx';
 import { RouteStops } from '../../../ui/route-stops.tsx';
-import { formatAddress } from '../../places/format-address.ts';
 
 export function OrderStopsCard({ order: { pickup, dropoff } }: { order: Order }): ReactElement {
   const { t } = useTranslation();

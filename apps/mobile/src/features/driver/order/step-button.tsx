@@ -5,14 +5,14 @@ import { useStore } from 'react-redux';
 import { match } from 'ts-pattern';
 import { useAdapters } from '../../../adapters/adapters.ts';
 import { type AppState, useAppDispatch } from '../../../api/app-thunk.ts';
+import { selectDevicePosition } from '../../../common/location/location-slice.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useDebouncedValue } from '../../../state/use-debounced-value.ts';
 import { useHasPassed } from '../../../state/use-has-passed.ts';
 import { Button } from '../../../ui/button.tsx';
 import { ConfirmSheet } from '../../../ui/confirm-sheet.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { selectDevicePosition } from '../../location/location-slice.ts';
-import type { StepAction } from '../outbox/outbox-slice.ts';
+import type { StepAction } from '../outbox/driver-outbox-slice.ts';
 import { queueStep } from '../outbox/queue-step.ts';
 import {
   DOUBLE_TAP_GUARD_MS,

@@ -1,10 +1,10 @@
 import type { Order } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Countdown } from '../../../common/orders/countdown.tsx';
 import { useHasPassed } from '../../../state/use-has-passed.ts';
 import { Card } from '../../../ui/card.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
-import { Countdown } from '../../orders/countdown.tsx';
 import { NoShowButton } from './no-show-button.tsx';
 
 /** Counts down the free waiting time and then the time until a no-show can be reported. */

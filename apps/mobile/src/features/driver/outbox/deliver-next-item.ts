@@ -6,7 +6,12 @@ import { sendRequest } from '../../../api/send-request.ts';
 import { receiveOrder, refreshOrder } from '../../../api/sync.ts';
 import { selectIsOnline } from '../../../state/connection-slice.ts';
 import { selectActiveDriverOrder } from '../../../state/orders-slice.ts';
-import { type QueuedStep, selectQueuedSteps, stepDelivered, stepRejected } from './outbox-slice.ts';
+import {
+  type QueuedStep,
+  selectQueuedSteps,
+  stepDelivered,
+  stepRejected,
+} from './driver-outbox-slice.ts';
 import { postLocations } from './post-locations.ts';
 import type { FixBatch } from './trip-trace.ts';
 

@@ -10,7 +10,7 @@ import {
   type QueuedStep,
   selectProvisionalFares,
   selectQueuedSteps,
-} from './outbox-slice.ts';
+} from './driver-outbox-slice.ts';
 
 /** Ignores a step that the server's state has overtaken, as after a cancellation. */
 function applyStep(

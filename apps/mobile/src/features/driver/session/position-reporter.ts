@@ -1,9 +1,12 @@
 import { calculateDistanceMeters, type LocationFix } from '@mobility/domain';
 import type { DeviceFix } from '../../../adapters/location/location-adapter.ts';
 import type { AppDispatch, AppState, AppThunk } from '../../../api/app-thunk.ts';
+import {
+  devicePositionChanged,
+  selectDevicePosition,
+} from '../../../common/location/location-slice.ts';
 import { selectClockOffsetMs } from '../../../state/clock-slice.ts';
 import { selectIsOnline, selectIsSocketOpen } from '../../../state/connection-slice.ts';
-import { devicePositionChanged, selectDevicePosition } from '../../location/location-slice.ts';
 import { selectActiveLocalOrder } from '../outbox/driver-orders.ts';
 import type { OutboxSender } from '../outbox/outbox-sender.ts';
 import { postLocations } from '../outbox/post-locations.ts';

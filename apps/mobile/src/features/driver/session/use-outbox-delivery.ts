@@ -6,8 +6,8 @@ import { useWriteErrorToast } from '../../../api/use-error-message.ts';
 import { selectIsOnline } from '../../../state/connection-slice.ts';
 import { selectActiveDriverOrder } from '../../../state/orders-slice.ts';
 import { useActionListener } from '../../../state/use-action-listener.ts';
+import { selectQueuedSteps, stepRejected } from '../outbox/driver-outbox-slice.ts';
 import { OutboxSender } from '../outbox/outbox-sender.ts';
-import { selectQueuedSteps, stepRejected } from '../outbox/outbox-slice.ts';
 
 const RETRY_INTERVAL_MS = 5000;
 

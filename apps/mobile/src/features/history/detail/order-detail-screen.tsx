@@ -1,14 +1,17 @@
 import { isOpenState } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useSelector } from 'react-redux';
+import { QueryErrorState } from '../../../common/lists/query-error-state.tsx';
+import { RoutePreview } from '../../../common/map/route-preview.tsx';
+import {
+  useGetOrderQuery,
+  useGetOrderRoutesQuery,
+} from '../../../common/orders/order-endpoints.ts';
+import { ServiceDetails } from '../../../common/orders/service-details.tsx';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { selectUserId } from '../../../state/session-slice.ts';
 import { Column } from '../../../ui/column.tsx';
 import { Screen } from '../../../ui/screen.tsx';
-import { QueryErrorState } from '../../lists/query-error-state.tsx';
-import { RoutePreview } from '../../map/route-preview.tsx';
-import { useGetOrderQuery, useGetOrderRoutesQuery } from '../../orders/order-endpoints.ts';
-import { ServiceDetails } from '../../orders/service-details.tsx';
 import { CancelFeeBreakdown } from './cancel-fee-breakdown.tsx';
 import { FareBreakdown } from './fare-breakdown.tsx';
 import { OrderActions } from './order-actions.tsx';

@@ -1,10 +1,10 @@
 import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
+import { ROUTE_PREVIEW_HEIGHT } from '../../../common/map/route-preview.tsx';
 import { Divider } from '../../../ui/divider.tsx';
 import { Row } from '../../../ui/row.tsx';
 import { SkeletonGroup } from '../../../ui/skeleton-group.tsx';
 import { Skeleton } from '../../../ui/skeleton.tsx';
-import { ROUTE_PREVIEW_HEIGHT } from '../../map/route-preview.tsx';
 
 const FARE_ROW_COUNT = 4;
 

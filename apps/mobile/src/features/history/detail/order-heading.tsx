@@ -3,14 +3,14 @@ import { compact } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatOrderTitle } from '../../../common/orders/format-order-title.ts';
+import { getOrderIllustration } from '../../../common/orders/order-labels.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useLanguage } from '../../../i18n/use-language.ts';
 import { Column } from '../../../ui/column.tsx';
 import { Illustration } from '../../../ui/illustration.tsx';
 import { Row } from '../../../ui/row.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { getOrderIllustration } from '../../orders/order-labels.ts';
-import { formatOrderTitle } from '../format-order-title.ts';
 
 function formatCounterpart(t: TFunction, order: Order, role: OrderRole): string | null {
   if (role === 'driver') {

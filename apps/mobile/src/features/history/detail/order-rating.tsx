@@ -2,7 +2,6 @@ import type { Order } from '@mobility/domain';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSheet } from '../../../navigation/use-sheet.ts';
 import { Button } from '../../../ui/button.tsx';
 import { Card } from '../../../ui/card.tsx';
 import { Column } from '../../../ui/column.tsx';
@@ -11,6 +10,7 @@ import { ListRow } from '../../../ui/list-row.tsx';
 import { ModalSheet } from '../../../ui/modal-sheet.tsx';
 import { StarRating } from '../../../ui/star-rating.tsx';
 import { Text } from '../../../ui/text.tsx';
+import { useSheet } from '../../../ui/use-sheet.ts';
 import { RatingCommentField } from '../../orders/ended/rating-comment-field.tsx';
 import { useRatingForm } from '../../orders/ended/use-rating-form.ts';
 

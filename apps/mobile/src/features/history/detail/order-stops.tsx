@@ -3,10 +3,10 @@ import { compact } from 'es-toolkit';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatAddress } from '../../../i18n/format-address.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { Banner } from '../../../ui/banner.tsx';
 import { RouteStops } from '../../../ui/route-stops.tsx';
-import { formatAddress } from '../../places/format-address.ts';
 
 export function OrderStops({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();

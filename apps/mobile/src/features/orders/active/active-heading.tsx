@@ -2,12 +2,12 @@ import { getCityDate, MINUTE_MS, type Order } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { match } from 'ts-pattern';
+import { useLegProgress } from '../../../common/orders/use-leg-progress.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useHasPassed } from '../../../state/use-has-passed.ts';
 import { useServerTime } from '../../../state/use-server-time.ts';
 import { Heading } from '../../../ui/heading.tsx';
 import { useDriverPosition } from '../use-driver-position.ts';
-import { useLegProgress } from '../use-leg-progress.ts';
 
 export function ActiveHeading({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();

@@ -6,18 +6,18 @@ import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { useSheet } from '../../../navigation/use-sheet.ts';
+import { selectStablePosition } from '../../../common/location/location-slice.ts';
+import { usePhoneCall } from '../../../common/orders/use-phone-call.ts';
 import { Button } from '../../../ui/button.tsx';
 import { Card } from '../../../ui/card.tsx';
 import { IconButton } from '../../../ui/icon-button.tsx';
 import { ModalSheet } from '../../../ui/modal-sheet.tsx';
 import { PlateBadge } from '../../../ui/plate-badge.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { selectStablePosition } from '../../location/location-slice.ts';
+import { useSheet } from '../../../ui/use-sheet.ts';
 import { usePointAddress } from '../../places/use-point-address.ts';
 import { formatVehicle } from '../format-vehicle.ts';
 import { useDriverPosition } from '../use-driver-position.ts';
-import { usePhoneCall } from '../use-phone-call.ts';
 
 const EMERGENCY_SERVICES = [
   { name: 'police', phoneNumber: '102', icon: Siren },

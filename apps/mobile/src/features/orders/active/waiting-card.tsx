@@ -1,10 +1,10 @@
 import { formatMoney, type WaitingPeriod } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Countdown } from '../../../common/orders/countdown.tsx';
 import { useHasPassed } from '../../../state/use-has-passed.ts';
 import { Card } from '../../../ui/card.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
-import { Countdown } from '../countdown.tsx';
 
 export function WaitingCard({ waiting }: { waiting: WaitingPeriod }): ReactElement {
   const { t } = useTranslation();

@@ -2,12 +2,12 @@ import { calculateHeading, type LocationFix, type Order, type Route } from '@mob
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../../adapters/adapters.ts';
+import { RouteLine } from '../../../common/map/route-line.tsx';
+import { StopCallout } from '../../../common/map/stop-markers.tsx';
+import { getNextStop, useLegProgress } from '../../../common/orders/use-leg-progress.ts';
+import { formatAddress } from '../../../i18n/format-address.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
-import { RouteLine } from '../../map/route-line.tsx';
-import { StopCallout } from '../../map/stop-markers.tsx';
-import { formatAddress } from '../../places/format-address.ts';
 import { useDriverPosition } from '../use-driver-position.ts';
-import { getNextStop, useLegProgress } from '../use-leg-progress.ts';
 
 /** A fix without a heading takes the direction of the route. */
 function getVehicleHeading(position: LocationFix, remainingRoute?: Route): number {

@@ -9,9 +9,9 @@ import {
 import { useMemo } from 'react';
 import { match } from 'ts-pattern';
 import type { MapCamera } from '../../../adapters/map/map-adapter.ts';
-import { createFitCamera } from '../../map/create-fit-camera.ts';
+import { createFitCamera } from '../../../common/map/create-fit-camera.ts';
+import { getNextStop, selectLegRoute } from '../../../common/orders/use-leg-progress.ts';
 import { useDriverPosition } from '../use-driver-position.ts';
-import { getNextStop, selectLegRoute } from '../use-leg-progress.ts';
 
 const PICKUP_ZOOM = 14.5;
 

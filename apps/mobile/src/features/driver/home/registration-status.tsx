@@ -1,0 +1,113 @@
+import { type Driver, MINUTE_MS } from '@mobility/domain';
+import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { useFormatters } from '../../../i18n/use-formatters.ts';
+import { useAppNavigation } from '../../../navigation/routes.ts';
+import { modeChosen } from '../../../state/session-slice.ts';
+import { useServerTime } from '../../../state/use-server-time.ts';
+import { Banner } from '../../../ui/banner.tsx';
+import { Button } from '../../../ui/button.tsx';
+import { Card } from '../../../ui/card.tsx';
+import { Column } from '../../../ui/column.tsx';
+import { Heading } from '../../../ui/heading.tsx';
+import { Illustration } from '../../../ui/illustration.tsx';
+import { ListRow } from '../../../ui/list-row.tsx';
+import { Row } from '../../../ui/row.tsx';
+import { Screen } from '../../../ui/screen.tsx';
+import { MenuButton } from '../../menu/menu-button.tsx';
+
+const STATUS_ILLUSTRATIONS = {
+  pending: 'driverHire',
+  rejected: 'noResults',
+  suspended: 'error',
+} as const;
+
+/** The home screen of a driver who is not approved. Renders nothing for an approved one. */
+export function RegistrationStatus({ driver }: { driver: Driver }): ReactElement | null {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useAppNavigation();
+  const { status, reason } = driver;
+  if (status === 'approved') {
+    return null;
+  }
+
+  const isPending = status === 'pending';
+  const footer = (
+    <>
+      {status === 'rejected' && (
+        <Button
+          label={t('driverAccount.status.resubmit')}
+          onPress={() => navigation.navigate('DriverRegistration')}
+        />
+      )}
+      <Button
+        label={t('driverAccount.status.bookMeanwhile')}
+        variant="secondary"
+        onPress={() => dispatch(modeChosen('customer'))}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      gap="lg"
+      footer={footer}
+      headerContent={
+        <Row paddingX="md" paddingY="sm">
+          <MenuButton />
+        </Row>
+      }
+    >
+      <Card
+        tone={isPending ? 'accent' : 'neutral'}
+        align="center"
+        paddingY={isPending ? 'xl' : 'md'}
+      >
+        <Illustration name={STATUS_ILLUSTRATIONS[status]} width={232} />
+      </Card>
+      <Heading
+        variant="title"
+        title={t(`driverAccount.status.${status}.title`)}
+        subtitle={t(`driverAccount.status.${status}.message`)}
+      />
+      {isPending && <ReviewSteps driver={driver} />}
+      {!isPending && Boolean(reason) && (
+        <Banner tone="danger" title={t('driverAccount.status.reason')} message={reason} />
+      )}
+    </Screen>
+  );
+}
+
+function ReviewSteps({ driver }: { driver: Driver }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const now = useServerTime(MINUTE_MS);
+
+  return (
+    <Column>
+      <ListRow
+        icon={Check}
+        iconTone="successSolid"
+        title={t('driverAccount.status.steps.sent')}
+        subtitle={formatDateTime(driver.submittedAt, now)}
+      />
+      <ListRow
+        icon={Clock}
+        iconTone="bonusSolid"
+        title={t('driverAccount.status.steps.review')}
+        subtitle={t('driverAccount.status.steps.reviewHint', { plate: driver.vehicle.plate })}
+      />
+      <ListRow
+        icon={CarTaxiFront}
+        iconTone="muted"
+        title={t('driverAccount.status.steps.drive')}
+        titleColor="textSecondary"
+      />
+    </Column>
+  );
+}

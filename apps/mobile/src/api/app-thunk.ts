@@ -11,7 +11,7 @@ import type { HttpClient } from './http-client.ts';
 import type { RealtimeClient } from './realtime-client.ts';
 
 /** The state that thunks can read. A feature adds its own slice by declaration merging. */
-export interface AppState
+export interface StoreState
   extends
     WithSlice<typeof clockSlice>,
     WithSlice<typeof connectionSlice>,
@@ -27,7 +27,7 @@ export interface AppServices {
   realtimeClient: RealtimeClient;
 }
 
-export type AppThunk<Result = void> = ThunkAction<Result, AppState, AppServices, UnknownAction>;
-export type AppDispatch = ThunkDispatch<AppState, AppServices, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, StoreState, AppServices, UnknownAction>;
+export type AppDispatch = ThunkDispatch<StoreState, AppServices, UnknownAction>;
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();

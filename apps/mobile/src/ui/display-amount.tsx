@@ -15,7 +15,7 @@ interface DisplayAmountProps {
   align?: 'left' | 'center';
 }
 
-function selectVariant(size: AmountSize, textLength: number): TextVariant {
+function getTextVariant(size: AmountSize, textLength: number): TextVariant {
   if (size === 'extraLarge' && textLength <= MAX_DISPLAY_LARGE_LENGTH) {
     return 'displayLarge';
   }
@@ -34,7 +34,7 @@ export function DisplayAmount({
 }: DisplayAmountProps): ReactElement {
   return (
     <Text
-      variant={selectVariant(size, children.length)}
+      variant={getTextVariant(size, children.length)}
       color={color}
       align={align}
       numberOfLines={1}

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
-interface Sheet {
+interface SheetState {
   isOpen: boolean;
   open: () => void;
   close: () => void;
 }
 
 /** Whether a modal sheet is open. */
-export function useSheet(): Sheet {
+export function useSheet(): SheetState {
   const [isOpen, setIsOpen] = useState(false);
   return { isOpen, open: () => setIsOpen(true), close: () => setIsOpen(false) };
 }

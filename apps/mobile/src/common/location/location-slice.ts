@@ -13,7 +13,7 @@ interface LocationState {
 }
 
 declare module '../../api/app-thunk.ts' {
-  interface AppState {
+  interface StoreState {
     location: LocationState;
   }
 }

@@ -12,7 +12,7 @@ import { Column } from '../../ui/column.tsx';
 import { Illustration } from '../../ui/illustration.tsx';
 import { Row } from '../../ui/row.tsx';
 import { Text } from '../../ui/text.tsx';
-import { getOrderIllustration } from './order-labels.ts';
+import { getOrderIllustration } from './order-illustrations.ts';
 
 function formatHighlight(t: TFunction, { state, driver, rating }: Order): string {
   if (!driver) {

@@ -1,7 +1,7 @@
 import { isOpenState, type Order } from '@mobility/domain';
 import { type ReactElement, useEffect } from 'react';
 import { useSelector } from 'react-redux';
-import type { AppState } from '../../api/app-thunk.ts';
+import type { StoreState } from '../../api/app-thunk.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { selectOrder } from '../../state/orders-slice.ts';
 import { ListSkeleton } from '../../ui/list-skeleton.tsx';
@@ -17,7 +17,7 @@ interface OrderLoaderProps {
 
 /** Renders the stored order. It loads any other, and continues to OrderDetail if that has ended. */
 export function OrderLoader({ orderId, children }: OrderLoaderProps): ReactElement {
-  const order = useSelector((state: AppState) => selectOrder(state, orderId));
+  const order = useSelector((state: StoreState) => selectOrder(state, orderId));
   return order ? children(order) : <LoadingScreen orderId={orderId} />;
 }
 

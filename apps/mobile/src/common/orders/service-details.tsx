@@ -116,7 +116,7 @@ function FreightRows({
   const { t } = useTranslation();
   const { formatWeight } = useFormatters();
   const loadCount = calculateLoadCount(details.weightKg);
-  const cargoFacts = compact([
+  const cargoLabels = compact([
     formatWeight(details.weightKg),
     loadCount > 1 && t('orders.details.loads', { loadCount }),
     t(details.withLoaders ? 'orders.details.withLoaders' : 'orders.details.withoutLoaders'),
@@ -126,7 +126,7 @@ function FreightRows({
       <ListRow
         icon={Weight}
         title={details.cargoDescription ?? t('orders.details.cargo')}
-        subtitle={cargoFacts.join(' · ')}
+        subtitle={cargoLabels.join(' · ')}
       />
       {deposit > 0 && (
         <ListRow

@@ -1,50 +1,21 @@
 import {
-  calculateDistanceMeters,
   calculateRouteProgress,
   type Coordinates,
   OFF_ROUTE_METERS,
-  type Order,
-  type OrderRoutes,
   type Route,
   type RouteProgress,
 } from '@mobility/domain';
 import { secondsInMinute } from 'date-fns/constants';
 import { useEffect, useMemo } from 'react';
 import { useGetOrderRoutesQuery } from './order-endpoints.ts';
+import { findLegRoute, getNextStop, type LegOrder } from './order-leg.ts';
 
 const MIN_REFETCH_INTERVAL_MS = 15_000;
-
-type LegOrder = Pick<Order, 'id' | 'state' | 'pickup' | 'dropoff'>;
 
 interface LegProgress extends RouteProgress {
   distanceKm: number;
   /** Rounded, and at least 1. */
   durationMin: number;
-}
-
-/** Returns the stop that the driver is heading to, or null while the driver is at a stop. */
-export function getNextStop({ state, pickup, dropoff }: LegOrder): Order['pickup'] {
-  if (state === 'accepted') {
-    return pickup;
-  }
-  return state === 'in_progress' ? dropoff : null;
-}
-
-function isRouteToDropoff(route: Route, pickup: Coordinates, dropoff: Coordinates): boolean {
-  const endPoint = route.segments.at(-1)?.points.at(-1) ?? pickup;
-  return calculateDistanceMeters(endPoint, dropoff) < calculateDistanceMeters(endPoint, pickup);
-}
-
-/** After Start, the cached leg can still lead to the pickup, and the trip route replaces it. */
-export function selectLegRoute(
-  order: LegOrder,
-  { legRoute, tripRoute }: OrderRoutes,
-): Route | null {
-  const { state, pickup, dropoff } = order;
-  if (state === 'in_progress' && pickup && dropoff) {
-    return legRoute && isRouteToDropoff(legRoute, pickup, dropoff) ? legRoute : tripRoute;
-  }
-  return state === 'accepted' ? legRoute : null;
 }
 
 function calculateLegProgress(route: Route, position: Coordinates): LegProgress {
@@ -72,7 +43,7 @@ export function useLegProgress(
     startedTimeStamp = 0,
     refetch,
   } = useGetOrderRoutesQuery(order.id, { skip: !hasNextStop });
-  const route = routes && selectLegRoute(order, routes);
+  const route = routes && findLegRoute(order, routes);
   const progress = useMemo(
     () => (route && position ? calculateLegProgress(route, position) : null),
     [route, position],

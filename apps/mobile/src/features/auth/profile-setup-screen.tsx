@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { useWriteErrorToast } from '../../api/use-error-message.ts';
+import { useWriteErrorToast } from '../../api/use-write-error-toast.ts';
 import { useEndSessionMutation } from '../../common/account/account-endpoints.ts';
 import { useLanguage } from '../../i18n/use-language.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';

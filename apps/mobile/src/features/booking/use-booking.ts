@@ -10,7 +10,8 @@ import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { type RequestError, toRequestError } from '../../api/request-error.ts';
-import { useErrorMessage, useWriteErrorToast } from '../../api/use-error-message.ts';
+import { useErrorMessage } from '../../api/use-error-message.ts';
+import { useWriteErrorToast } from '../../api/use-write-error-toast.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { type DiscardPrompt, useDiscardPrompt } from '../../navigation/use-discard-prompt.ts';
 import { draftCleared } from '../../state/booking-draft-slice.ts';
@@ -31,7 +32,7 @@ interface BookingInputs {
 
 export interface Booking {
   liveEstimate: LiveEstimate;
-  /** The displayed price, which `submit` books. */
+  /** The displayed price, which `submitBooking` books. */
   option: EstimateOption | undefined;
   payment: PaymentMethod;
   setPayment: (payment: PaymentMethod) => void;
@@ -40,7 +41,7 @@ export interface Booking {
   canSubmit: boolean;
   isSubmitting: boolean;
   /** Calls `onDetailRejected` if the server rejects one of `details`. Other errors show a toast. */
-  submit: <Details extends BookingDetails>(
+  submitBooking: <Details extends BookingDetails>(
     details?: Details,
     onDetailRejected?: (name: keyof Details) => void,
   ) => void;
@@ -97,7 +98,7 @@ export function useBooking({
   const discardPrompt = useDiscardPrompt(!orderId && (hasTypedText || note !== initialNote));
   useOpenBookedOrder(orderId);
 
-  const submit: Booking['submit'] = (details, onDetailRejected) => {
+  const submitBooking: Booking['submitBooking'] = (details, onDetailRejected) => {
     if (!estimate || !option) {
       return;
     }
@@ -134,7 +135,7 @@ export function useBooking({
     setNote,
     canSubmit: option !== undefined && isOnline && !isExpired && !isFetching,
     isSubmitting,
-    submit,
+    submitBooking,
     getFieldError,
     discardPrompt,
   };

@@ -41,7 +41,7 @@ export const chatOutboxSlice = createSlice({
 });
 
 declare module '../../api/app-thunk.ts' {
-  interface AppState {
+  interface StoreState {
     chatOutbox: OutboxMessage[];
   }
 }

@@ -46,7 +46,7 @@ export function sendMessage(
 }
 
 /** Delivers, in order, the messages that failed or that a restart interrupted. */
-export function flushOutbox(): AppThunk<Promise<void>> {
+export function flushChatOutbox(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const listUnsentMessages = (): OutboxMessage[] =>
       selectOutboxMessages(getState()).filter(({ status }) => status !== 'sent');

@@ -8,7 +8,7 @@ import {
   socketStateChanged,
 } from '../../state/connection-slice.ts';
 import { useActionListener } from '../../state/use-action-listener.ts';
-import { flushOutbox, refreshMessages } from './chat-requests.ts';
+import { flushChatOutbox, refreshMessages } from './chat-requests.ts';
 
 /** Keeps conversations current, and sends the outbox after a restart or a reconnection. */
 export function useChatSync(): void {
@@ -30,7 +30,7 @@ export function useChatSync(): void {
 
   useEffect(() => {
     if (isOnline) {
-      void dispatch(flushOutbox());
+      void dispatch(flushChatOutbox());
     }
   }, [dispatch, isOnline]);
 }

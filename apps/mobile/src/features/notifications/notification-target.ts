@@ -1,6 +1,6 @@
 import type { OrderRole, UserNotification } from '@mobility/domain';
 import { match, P } from 'ts-pattern';
-import type { AppState } from '../../api/app-thunk.ts';
+import type { StoreState } from '../../api/app-thunk.ts';
 import { selectOrder } from '../../state/orders-slice.ts';
 
 /** The screen that displays the subject of a notification. */
@@ -13,7 +13,7 @@ export interface NotificationTarget {
 
 /** Returns null for an offer, which the driver session displays above any screen. */
 export function findNotificationTarget(
-  state: AppState,
+  state: StoreState,
   data: UserNotification['data'],
 ): NotificationTarget | null {
   return match(data)

@@ -1,10 +1,10 @@
 import type { UserNotification } from '@mobility/domain';
 import { isEqual } from 'es-toolkit';
 import { useEffect, useEffectEvent } from 'react';
-import { AppState as NativeAppState } from 'react-native';
+import { AppState } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import { useAdapters } from '../../adapters/adapters.ts';
-import type { AppState } from '../../api/app-thunk.ts';
+import type { StoreState } from '../../api/app-thunk.ts';
 import { useNavigationContainer } from '../../navigation/use-navigation-container.ts';
 import { selectIsSocketOpen, serverEventReceived } from '../../state/connection-slice.ts';
 import { useActionListener } from '../../state/use-action-listener.ts';
@@ -13,7 +13,7 @@ import { findNotificationTarget } from './notification-target.ts';
 
 /** Displays a notification as a toast in the open app, unless its own screen is in front. */
 export function useInAppNotifications(): void {
-  const store = useStore<AppState>();
+  const store = useStore<StoreState>();
   const navigationContainer = useNavigationContainer();
   const { feedback, notifications } = useAdapters();
   const { showToast } = useToast();
@@ -31,7 +31,7 @@ export function useInAppNotifications(): void {
 
   function showNotification({ title, body, data }: UserNotification): void {
     // In the background, the system displays the push message with the same content.
-    if (NativeAppState.currentState === 'background') {
+    if (AppState.currentState === 'background') {
       return;
     }
     if (needsToast(data)) {

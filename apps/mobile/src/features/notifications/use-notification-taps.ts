@@ -2,7 +2,7 @@ import { CommonActions } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { useAdapters } from '../../adapters/adapters.ts';
-import { type AppState, useAppDispatch } from '../../api/app-thunk.ts';
+import { type StoreState, useAppDispatch } from '../../api/app-thunk.ts';
 import { syncWithServer } from '../../api/sync.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { modeChosen, selectMode } from '../../state/session-slice.ts';
@@ -11,7 +11,7 @@ import { findNotificationTarget, type NotificationTarget } from './notification-
 /** Opens the screen of a tapped notification, after switching to the mode that has the screen. */
 export function useNotificationTaps(): void {
   const dispatch = useAppDispatch();
-  const store = useStore<AppState>();
+  const store = useStore<StoreState>();
   const navigation = useAppNavigation();
   const { notifications } = useAdapters();
   const mode = useSelector(selectMode);

@@ -10,7 +10,7 @@ import { selectUser, selectUserId } from '../../state/session-slice.ts';
 import { driverApi } from '../driver/driver-endpoints.ts';
 import { startTokenRegistration } from './start-token-registration.ts';
 
-function useChannels(): void {
+function useNotificationChannels(): void {
   const { t } = useTranslation();
   const { notifications, monitoring } = useAdapters();
 
@@ -26,7 +26,7 @@ function useChannels(): void {
 }
 
 /** Asks when the reason is evident to the user: with the first order, or on going online. */
-function usePermission(): PermissionStatus | null {
+function useNotificationPermission(): PermissionStatus | null {
   const { notifications, monitoring } = useAdapters();
   const [permission, setPermission] = useState<PermissionStatus | null>(null);
   const isEnabled = useSelector(selectUser)?.notificationsEnabled === true;
@@ -47,11 +47,11 @@ function usePermission(): PermissionStatus | null {
 
 /** Prepares the device for push messages and registers its token with the server. */
 export function usePushRegistration(): void {
-  useChannels();
+  useNotificationChannels();
   const dispatch = useAppDispatch();
   const userId = useSelector(selectUserId);
   const isOnline = useSelector(selectIsOnline);
-  const isGranted = usePermission() === 'granted';
+  const isGranted = useNotificationPermission() === 'granted';
   const [isRegistered, setIsRegistered] = useState(false);
   const shouldRegister = isGranted && isOnline && !isRegistered;
 

@@ -2,11 +2,8 @@ import { canChangeDestination, formatFareRange, formatMoney, type Order } from '
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  formatOrderVariant,
-  formatPayment,
-  getOrderIllustration,
-} from '../../common/orders/order-labels.ts';
+import { getOrderIllustration } from '../../common/orders/order-illustrations.ts';
+import { formatOrderVariant, formatPayment } from '../../common/orders/order-labels.ts';
 import { ServiceDetails } from '../../common/orders/service-details.tsx';
 import { formatAddress } from '../../i18n/format-address.ts';
 import { useLanguage } from '../../i18n/use-language.ts';

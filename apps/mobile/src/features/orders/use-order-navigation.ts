@@ -1,7 +1,7 @@
 import { isOpenState, type Order } from '@mobility/domain';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'react-redux';
-import type { AppState } from '../../api/app-thunk.ts';
+import type { StoreState } from '../../api/app-thunk.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { useNavigationContainer } from '../../navigation/use-navigation-container.ts';
 import { orderReceived, selectCustomerOrders } from '../../state/orders-slice.ts';
@@ -16,7 +16,7 @@ function shouldReopen({ state, service }: Order): boolean {
 
 /** While Home is in front, opens the current order after a restart and an order that has ended. */
 export function useOrderNavigation(): void {
-  const store = useStore<AppState>();
+  const store = useStore<StoreState>();
   const navigation = useAppNavigation();
   const navigationContainer = useNavigationContainer();
 

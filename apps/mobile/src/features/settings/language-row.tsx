@@ -2,7 +2,7 @@ import { LANGUAGES } from '@mobility/domain';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWriteErrorToast } from '../../api/use-error-message.ts';
+import { useWriteErrorToast } from '../../api/use-write-error-toast.ts';
 import { useUpdateProfileMutation } from '../../common/account/profile-endpoints.ts';
 import { useLanguage } from '../../i18n/use-language.ts';
 import { ListRow } from '../../ui/list-row.tsx';

@@ -4,7 +4,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PermissionStatus } from '../../adapters/adapter-types.ts';
 import { useAdapters } from '../../adapters/adapters.ts';
-import { useWriteErrorToast } from '../../api/use-error-message.ts';
+import { useWriteErrorToast } from '../../api/use-write-error-toast.ts';
 import { useUpdateProfileMutation } from '../../common/account/profile-endpoints.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Column } from '../../ui/column.tsx';

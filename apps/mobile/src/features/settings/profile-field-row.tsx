@@ -6,7 +6,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWriteErrorToast } from '../../api/use-error-message.ts';
+import { useWriteErrorToast } from '../../api/use-write-error-toast.ts';
 import { useUpdateProfileMutation } from '../../common/account/profile-endpoints.ts';
 import { Button } from '../../ui/button.tsx';
 import { FormTextField } from '../../ui/form-text-field.tsx';

@@ -2,7 +2,7 @@ import { formatMoney, REWARD_PERCENT, type Wallet } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { useWriteErrorToast } from '../../api/use-error-message.ts';
+import { useWriteErrorToast } from '../../api/use-write-error-toast.ts';
 import { useUpdateProfileMutation } from '../../common/account/profile-endpoints.ts';
 import { selectUser } from '../../state/session-slice.ts';
 import { BalanceCard, BalanceCardSkeleton } from '../../ui/balance-card.tsx';

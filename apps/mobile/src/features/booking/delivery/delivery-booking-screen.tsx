@@ -44,7 +44,9 @@ export function DeliveryBookingScreen({ route }: ScreenProps<'DeliveryBooking'>)
     hasTypedText: formState.isDirty,
   });
   const submitForm = handleSubmit((recipient) =>
-    booking.submit(recipient, (name) => setError(name, { type: 'server' }, { shouldFocus: true })),
+    booking.submitBooking(recipient, (name) =>
+      setError(name, { type: 'server' }, { shouldFocus: true }),
+    ),
   );
   const missingStopHint = t(pickup ? 'booking.hints.dropoff' : 'booking.hints.pickup');
 

@@ -51,7 +51,7 @@ function FreightForm({ catalog, previousOrder }: CatalogFormProps): ReactElement
     hasTypedText: form.formState.isDirty,
   });
   const submitForm = form.handleSubmit(({ cargoDescription }) =>
-    booking.submit({ cargoDescription }, (name) =>
+    booking.submitBooking({ cargoDescription }, (name) =>
       form.setError(name, { type: 'server' }, { shouldFocus: true }),
     ),
   );

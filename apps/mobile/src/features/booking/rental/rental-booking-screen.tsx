@@ -48,7 +48,7 @@ function RentalForm({ catalog, previousOrder }: CatalogFormProps): ReactElement 
       booking={booking}
       hint={isComplete ? undefined : incompleteHint}
       submitLabel={t('common.actions.book')}
-      onSubmit={booking.submit}
+      onSubmit={booking.submitBooking}
     >
       <RentalCategoryPicker tariffs={catalog.tariffs} value={category} onChange={setCategory} />
       <RentalPeriodFields period={period} booking={booking} />

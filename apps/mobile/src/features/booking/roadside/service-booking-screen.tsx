@@ -53,7 +53,7 @@ function ServiceForm({ catalog, previousOrder }: CatalogFormProps): ReactElement
       booking={booking}
       hint={pickup ? undefined : t('booking.hints.pickup')}
       submitLabel={t('services.roadside.book')}
-      onSubmit={booking.submit}
+      onSubmit={booking.submitBooking}
     >
       <LocationField
         label={t('services.roadside.location')}

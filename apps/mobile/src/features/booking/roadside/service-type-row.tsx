@@ -6,7 +6,7 @@ import {
 } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getServiceTypeIllustration } from '../../../common/orders/order-labels.ts';
+import { getServiceTypeIllustration } from '../../../common/orders/order-illustrations.ts';
 import { useLanguage } from '../../../i18n/use-language.ts';
 import { OptionRow } from '../../../ui/option-row.tsx';
 

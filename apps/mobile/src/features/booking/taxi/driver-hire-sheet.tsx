@@ -28,7 +28,7 @@ export function DriverHireSheet({
   const { control, handleSubmit, setError } = form;
   const { field: transmissionField } = useController({ control, name: 'transmission' });
   const submitForm = handleSubmit((car) =>
-    booking.submit(car, (name) => setError(name, { type: 'server' })),
+    booking.submitBooking(car, (name) => setError(name, { type: 'server' })),
   );
 
   return (

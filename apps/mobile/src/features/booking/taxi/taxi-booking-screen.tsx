@@ -16,13 +16,13 @@ import { useTripStops } from '../form/use-trip-stops.ts';
 import { useBooking } from '../use-booking.ts';
 import { useTrip } from '../use-trip.ts';
 import { createTaxiRequest } from './create-taxi-request.ts';
-import { findTripProblem } from './find-trip-problem.ts';
+import { findTripError } from './find-trip-error.ts';
 import { RideClassList } from './ride-class-list.tsx';
 import { RouteBar } from './route-bar.tsx';
 import { RouteSummary } from './route-summary.tsx';
 import { TaxiFooter } from './taxi-footer.tsx';
 import { TaxiMap } from './taxi-map.tsx';
-import { TripProblemSheet } from './trip-problem-sheet.tsx';
+import { TripErrorSheet } from './trip-error-sheet.tsx';
 import { useCustomerCarForm } from './use-customer-car-form.ts';
 
 /** The height that the sheet leaves below the status bar for the top bar, the route and its callouts. */
@@ -40,7 +40,7 @@ export function TaxiBookingScreen({ navigation, route }: ScreenProps<'TaxiBookin
 
   const trip = useTrip();
   const stops = useTripStops('taxi', trip);
-  // The drivers who are available now say nothing about a scheduled ride.
+  // The current supply does not apply to a scheduled ride.
   const supply = useSupply(trip.scheduledAt ? null : trip.pickup);
   const carForm = useCustomerCarForm(previousOrder?.details);
   const booking = useBooking({
@@ -52,7 +52,7 @@ export function TaxiBookingScreen({ navigation, route }: ScreenProps<'TaxiBookin
 
   const { estimate, error } = booking.liveEstimate;
   const rideClass = booking.option?.rideClass ?? chosenClass;
-  const problem = findTripProblem(t, trip, error);
+  const tripError = findTripError(t, trip, error);
   const editHandlers = {
     pickup: stops.pickup.onPress,
     dropoff: stops.dropoff.onPress,
@@ -70,10 +70,10 @@ export function TaxiBookingScreen({ navigation, route }: ScreenProps<'TaxiBookin
         <NearbyVehicles vehicles={supply?.vehicles} />
       </TaxiMap>
       <MapTopBar leading={<MapBackButton />} center={<RouteBar {...stops} />} />
-      {problem ? (
-        <TripProblemSheet
-          problem={problem}
-          onEditField={editHandlers[problem.field]}
+      {tripError ? (
+        <TripErrorSheet
+          tripError={tripError}
+          onEditField={editHandlers[tripError.field]}
           onHeightChange={setSheetHeight}
         />
       ) : (

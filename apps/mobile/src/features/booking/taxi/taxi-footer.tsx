@@ -43,7 +43,7 @@ export function TaxiFooter({
   const primaryAction =
     rideClass === 'driverHire'
       ? { label: t('booking.driverHire.addCar'), onPress: carSheet.open }
-      : { label: bookLabel, onPress: booking.submit };
+      : { label: bookLabel, onPress: booking.submitBooking };
 
   return (
     <Column>

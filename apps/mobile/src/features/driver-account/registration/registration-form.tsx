@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { toRequestError } from '../../../api/request-error.ts';
-import { useWriteErrorToast } from '../../../api/use-error-message.ts';
+import { useWriteErrorToast } from '../../../api/use-write-error-toast.ts';
 import { DiscardSheet } from '../../../navigation/discard-sheet.tsx';
 import { useAppNavigation } from '../../../navigation/routes.ts';
 import { useDiscardPrompt } from '../../../navigation/use-discard-prompt.ts';

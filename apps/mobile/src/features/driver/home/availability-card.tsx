@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { match } from 'ts-pattern';
 import { useAdapters } from '../../../adapters/adapters.ts';
-import { useWriteErrorToast } from '../../../api/use-error-message.ts';
+import { useWriteErrorToast } from '../../../api/use-write-error-toast.ts';
 import { selectLocationPermission } from '../../../common/location/location-slice.ts';
 import { selectIsOnline } from '../../../state/connection-slice.ts';
 import { selectActiveDriverOrder } from '../../../state/orders-slice.ts';

@@ -1,7 +1,7 @@
 import type { Order } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getOrderIllustration } from '../../../common/orders/order-labels.ts';
+import { getOrderIllustration } from '../../../common/orders/order-illustrations.ts';
 import { formatAddress } from '../../../i18n/format-address.ts';
 import { useAppNavigation } from '../../../navigation/routes.ts';
 import { Card } from '../../../ui/card.tsx';

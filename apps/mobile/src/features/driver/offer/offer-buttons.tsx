@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { useAdapters } from '../../../adapters/adapters.ts';
 import { useAppDispatch } from '../../../api/app-thunk.ts';
 import { toRequestError } from '../../../api/request-error.ts';
-import { useWriteErrorToast } from '../../../api/use-error-message.ts';
+import { useWriteErrorToast } from '../../../api/use-write-error-toast.ts';
 import { useTransitionOrderMutation } from '../../../common/orders/order-endpoints.ts';
 import { selectIsOnline } from '../../../state/connection-slice.ts';
 import { offerClosed } from '../../../state/offers-slice.ts';

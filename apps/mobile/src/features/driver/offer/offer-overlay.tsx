@@ -18,7 +18,7 @@ import { OfferHeader } from './offer-header.tsx';
 import { OfferMap } from './offer-map.tsx';
 import { useDisplayedOffer } from './use-displayed-offer.ts';
 
-/** With 15 seconds to decide, the details matter more than the map. */
+/** Displays the offer's details without scrolling, at the cost of map height. */
 const MAX_SHEET_FRACTION = 0.84;
 
 /** Android's back button is ignored, so that it cannot decline an offer by accident. */

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { match, P } from 'ts-pattern';
-import type { AppState } from '../../../api/app-thunk.ts';
+import type { StoreState } from '../../../api/app-thunk.ts';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { selectLocalOrder } from '../outbox/driver-orders.ts';
 import { CancelledView } from '../outcome/cancelled-view.tsx';
@@ -12,7 +12,7 @@ export function DriverOrderScreen({
   navigation,
   route,
 }: ScreenProps<'DriverOrder'>): ReactElement | null {
-  const order = useSelector((state: AppState) => selectLocalOrder(state, route.params.orderId));
+  const order = useSelector((state: StoreState) => selectLocalOrder(state, route.params.orderId));
   const isMissing = order === undefined;
 
   // The driver cancelled the order, or opened the notification of a dismissed one.

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { match } from 'ts-pattern';
 import { useAdapters } from '../../../adapters/adapters.ts';
-import { type AppState, useAppDispatch } from '../../../api/app-thunk.ts';
+import { type StoreState, useAppDispatch } from '../../../api/app-thunk.ts';
 import { selectDevicePosition } from '../../../common/location/location-slice.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useDebouncedValue } from '../../../state/use-debounced-value.ts';
@@ -39,7 +39,7 @@ export function StepButton({ order }: { order: Order }): ReactElement {
   const { formatDistance, formatTime } = useFormatters();
   const { feedback } = useAdapters();
   const dispatch = useAppDispatch();
-  const store = useStore<AppState>();
+  const store = useStore<StoreState>();
   // The prompt outlives `isPromptOpen`, so that the sheet keeps its text while it closes.
   const [prompt, setPrompt] = useState<Prompt | null>(null);
   const [isPromptOpen, setIsPromptOpen] = useState(false);

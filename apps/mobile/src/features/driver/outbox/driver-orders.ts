@@ -1,7 +1,7 @@
 import { getNextState, isActiveState, isOpenState, type Order } from '@mobility/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { sortBy } from 'es-toolkit';
-import type { AppState, AppThunk } from '../../../api/app-thunk.ts';
+import type { StoreState, AppThunk } from '../../../api/app-thunk.ts';
 import { orderRemoved, selectOrder, selectOrders } from '../../../state/orders-slice.ts';
 import { selectUserId } from '../../../state/session-slice.ts';
 import type { ProvisionalFare } from './calculate-provisional-fare.ts';
@@ -43,26 +43,26 @@ const selectLocalOrders = createSelector(
       ),
 );
 
-export function selectLocalOrder(state: AppState, orderId: string): Order | undefined {
+export function selectLocalOrder(state: StoreState, orderId: string): Order | undefined {
   return selectLocalOrders(state).find((order) => order.id === orderId);
 }
 
-export function selectActiveLocalOrder(state: AppState): Order | undefined {
+export function selectActiveLocalOrder(state: StoreState): Order | undefined {
   return selectLocalOrders(state).find((order) => isActiveState(order.state));
 }
 
 /** A dismissal holds only while the outcome is the one that the driver saw. */
-function selectIsDismissed(state: AppState, order: Order): boolean {
+function selectIsDismissed(state: StoreState, order: Order): boolean {
   const entry = selectProvisionalFares(state)[order.id];
   return entry?.isDismissed === true && entry.fare.cashToCollect === order.cashToCollect;
 }
 
 /** The first order that is active or whose outcome the driver has not dismissed. */
-export function selectCurrentOrder(state: AppState): Order | undefined {
+export function selectCurrentOrder(state: StoreState): Order | undefined {
   return selectLocalOrders(state).find((order) => !selectIsDismissed(state, order));
 }
 
-export function selectIsOpenOnServer(state: AppState, orderId: string): boolean {
+export function selectIsOpenOnServer(state: StoreState, orderId: string): boolean {
   const serverOrder = selectOrder(state, orderId);
   return serverOrder !== undefined && isOpenState(serverOrder.state);
 }

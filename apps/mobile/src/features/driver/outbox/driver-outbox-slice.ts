@@ -5,7 +5,7 @@ import { orderRemoved } from '../../../state/orders-slice.ts';
 import type { ProvisionalFare } from './calculate-provisional-fare.ts';
 
 declare module '../../../api/app-thunk.ts' {
-  interface AppState {
+  interface StoreState {
     driverOutbox: OutboxState;
   }
 }

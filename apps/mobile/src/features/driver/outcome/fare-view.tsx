@@ -3,7 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import type { AppState } from '../../../api/app-thunk.ts';
+import type { StoreState } from '../../../api/app-thunk.ts';
 import { selectIsOnline } from '../../../state/connection-slice.ts';
 import { Banner } from '../../../ui/banner.tsx';
 import { Column } from '../../../ui/column.tsx';
@@ -29,7 +29,7 @@ function getPaymentCaption({
 export function FareView({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useSelector(selectIsOnline);
-  const isProvisional = useSelector((state: AppState) => selectIsOpenOnServer(state, order.id));
+  const isProvisional = useSelector((state: StoreState) => selectIsOpenOnServer(state, order.id));
   const provisionalFare = useSelector(selectProvisionalFares)[order.id]?.fare;
   const cash = formatMoney(order.cashToCollect ?? 0);
   const caption = isProvisional && isOnline ? 'confirming' : getPaymentCaption(order);

@@ -1,6 +1,6 @@
 import { calculateDistanceMeters, type LocationFix } from '@mobility/domain';
 import type { DeviceFix } from '../../../adapters/location/location-adapter.ts';
-import type { AppDispatch, AppState, AppThunk } from '../../../api/app-thunk.ts';
+import type { AppDispatch, StoreState, AppThunk } from '../../../api/app-thunk.ts';
 import {
   devicePositionChanged,
   selectDevicePosition,
@@ -19,16 +19,16 @@ const FIX_TIMEOUT_MS = 20_000;
 
 interface ReporterStore {
   dispatch: AppDispatch;
-  getState: () => AppState;
+  getState: () => StoreState;
 }
 
 /** A rental is not metered and can last 30 days, so its trace ends at the handover. */
-function selectTracedOrderId(state: AppState): string | undefined {
+function selectTracedOrderId(state: StoreState): string | undefined {
   const order = selectActiveLocalOrder(state);
   return order?.service === 'rental' && order.state === 'in_progress' ? undefined : order?.id;
 }
 
-function selectIsMetering(state: AppState): boolean {
+function selectIsMetering(state: StoreState): boolean {
   const order = selectActiveLocalOrder(state);
   return order?.state === 'in_progress' && order.service !== 'rental';
 }

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useAppDispatch } from '../../../api/app-thunk.ts';
 import type { RequestError } from '../../../api/request-error.ts';
-import { useWriteErrorToast } from '../../../api/use-error-message.ts';
+import { useWriteErrorToast } from '../../../api/use-write-error-toast.ts';
 import { selectIsOnline } from '../../../state/connection-slice.ts';
 import { selectActiveDriverOrder } from '../../../state/orders-slice.ts';
 import { useActionListener } from '../../../state/use-action-listener.ts';

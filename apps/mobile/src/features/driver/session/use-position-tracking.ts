@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
 import { useAdapters } from '../../../adapters/adapters.ts';
-import { type AppState, useAppDispatch } from '../../../api/app-thunk.ts';
+import { type StoreState, useAppDispatch } from '../../../api/app-thunk.ts';
 import { selectLocationPermission } from '../../../common/location/location-slice.ts';
 import { serverTimeReceived } from '../../../state/clock-slice.ts';
 import { selectActiveDriverOrder } from '../../../state/orders-slice.ts';
@@ -27,7 +27,7 @@ export function usePositionTracking(outboxSender: OutboxSender): void {
   const { t } = useTranslation();
   const { location } = useAdapters();
   const dispatch = useAppDispatch();
-  const store = useStore<AppState>();
+  const store = useStore<StoreState>();
   const shouldTrack = useShouldTrack();
   const reporterRef = useRef<PositionReporter>(null);
   const title = t('driver.tracking.title');

@@ -2,7 +2,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../../adapters/adapters.ts';
-import { useWriteErrorToast } from '../../../api/use-error-message.ts';
+import { useWriteErrorToast } from '../../../api/use-write-error-toast.ts';
 import { Button } from '../../../ui/button.tsx';
 import { useShareOrderMutation } from '../customer-endpoints.ts';
 

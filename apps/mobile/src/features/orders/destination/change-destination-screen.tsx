@@ -2,7 +2,8 @@ import { type Address, canChangeDestination, type Order } from '@mobility/domain
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRetryableError, toRequestError } from '../../../api/request-error.ts';
-import { useErrorMessage, useWriteErrorToast } from '../../../api/use-error-message.ts';
+import { useErrorMessage } from '../../../api/use-error-message.ts';
+import { useWriteErrorToast } from '../../../api/use-write-error-toast.ts';
 import { createFitCamera } from '../../../common/map/create-fit-camera.ts';
 import { MapBackButton } from '../../../common/map/map-back-button.tsx';
 import { RouteLine } from '../../../common/map/route-line.tsx';

@@ -3,7 +3,7 @@ import { type RatingRequest, ratingSchema } from '@mobility/domain';
 import { type Control, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toRequestError } from '../../../api/request-error.ts';
-import { useWriteErrorToast } from '../../../api/use-error-message.ts';
+import { useWriteErrorToast } from '../../../api/use-write-error-toast.ts';
 import { useToast } from '../../../ui/toast.tsx';
 import { useRateOrderMutation } from '../customer-endpoints.ts';
 

@@ -3,7 +3,7 @@ import { pick } from 'es-toolkit';
 import { useEffect } from 'react';
 import { useAdapters } from '../../../adapters/adapters.ts';
 import { toRequestError } from '../../../api/request-error.ts';
-import { useWriteErrorToast } from '../../../api/use-error-message.ts';
+import { useWriteErrorToast } from '../../../api/use-write-error-toast.ts';
 import { useAppNavigation } from '../../../navigation/routes.ts';
 import { useServerTime } from '../../../state/use-server-time.ts';
 import { type LiveEstimate, useLiveEstimate } from '../../booking/use-live-estimate.ts';

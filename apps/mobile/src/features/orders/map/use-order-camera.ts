@@ -10,7 +10,7 @@ import { useMemo } from 'react';
 import { match } from 'ts-pattern';
 import type { MapCamera } from '../../../adapters/map/map-adapter.ts';
 import { createFitCamera } from '../../../common/map/create-fit-camera.ts';
-import { getNextStop, selectLegRoute } from '../../../common/orders/use-leg-progress.ts';
+import { getNextStop, findLegRoute } from '../../../common/orders/order-leg.ts';
 import { useDriverPosition } from '../use-driver-position.ts';
 
 const PICKUP_ZOOM = 14.5;
@@ -33,7 +33,7 @@ function createOrderCamera(order: Order, routes?: OrderRoutes, position?: Coordi
     .with('searching', 'expired', 'cancelled', 'completed', () => createFitCamera([order.pickup]))
     .with('scheduled', () => createFitCamera([order.pickup, order.dropoff], routes?.tripRoute))
     .with('accepted', 'arrived', 'in_progress', () => {
-      const leg = routes && selectLegRoute(order, routes);
+      const leg = routes && findLegRoute(order, routes);
       const remainingLeg =
         leg && position ? calculateRouteProgress(leg, position).remainingRoute : leg;
       return createFitCamera([getNextStop(order) ?? order.pickup, position], remainingLeg);

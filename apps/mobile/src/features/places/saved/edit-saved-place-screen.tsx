@@ -4,7 +4,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../../adapters/adapters.ts';
-import { useWriteErrorToast } from '../../../api/use-error-message.ts';
+import { useWriteErrorToast } from '../../../api/use-write-error-toast.ts';
 import { formatAddress } from '../../../i18n/format-address.ts';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { useDiscardPrompt } from '../../../navigation/use-discard-prompt.ts';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/button.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { MapSheet } from '../../../ui/map-sheet.tsx';
-import type { TripProblem } from './find-trip-problem.ts';
+import type { TripError } from './find-trip-error.ts';
 
 const FIELD_APPEARANCES = {
   pickup: { illustration: 'locationDenied', actionKey: 'booking.choosePickup' },
@@ -11,19 +11,19 @@ const FIELD_APPEARANCES = {
   scheduledAt: { illustration: 'calendar', actionKey: 'booking.chooseTime' },
 } as const;
 
-interface TripProblemSheetProps {
-  problem: TripProblem;
+interface TripErrorSheetProps {
+  tripError: TripError;
   onEditField: () => void;
   onHeightChange: (height: number) => void;
 }
 
-export function TripProblemSheet({
-  problem,
+export function TripErrorSheet({
+  tripError,
   onEditField,
   onHeightChange,
-}: TripProblemSheetProps): ReactElement {
+}: TripErrorSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { illustration, actionKey } = FIELD_APPEARANCES[problem.field];
+  const { illustration, actionKey } = FIELD_APPEARANCES[tripError.field];
   return (
     <MapSheet
       isCollapsible={false}
@@ -33,8 +33,8 @@ export function TripProblemSheet({
       <EmptyState
         isCompact
         illustration={illustration}
-        title={problem.title}
-        message={problem.message}
+        title={tripError.title}
+        message={tripError.message}
       />
     </MapSheet>
   );

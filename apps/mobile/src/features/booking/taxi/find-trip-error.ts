@@ -5,17 +5,17 @@ import type { RequestError } from '../../../api/request-error.ts';
 import type { BookingDraft } from '../../../state/booking-draft-slice.ts';
 
 /** Why the trip has no price, and the field whose change resolves it. */
-export interface TripProblem {
+export interface TripError {
   field: keyof BookingDraft;
   title: string;
   message: string;
 }
 
-export function findTripProblem(
+export function findTripError(
   t: TFunction,
   { pickup, dropoff }: BookingDraft,
   error: RequestError | undefined,
-): TripProblem | null {
+): TripError | null {
   if (!pickup) {
     return {
       field: 'pickup',
@@ -31,7 +31,7 @@ export function findTripProblem(
     };
   }
   return match(error?.code)
-    .returnType<TripProblem | null>()
+    .returnType<TripError | null>()
     .with('outside_service_area', () => ({
       field: 'pickup',
       title: t('booking.taxi.outsideTitle'),

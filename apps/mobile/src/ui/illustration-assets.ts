@@ -2,7 +2,6 @@ import basic from '../../assets/illustrations/basic.svg';
 import calendar from '../../assets/illustrations/calendar.svg';
 import chat from '../../assets/illustrations/chat.svg';
 import cityHero from '../../assets/illustrations/city-hero.svg';
-import documents from '../../assets/illustrations/documents.svg';
 import driverHire from '../../assets/illustrations/driver-hire.svg';
 import eco from '../../assets/illustrations/eco.svg';
 import emptyWallet from '../../assets/illustrations/empty-wallet.svg';
@@ -34,7 +33,6 @@ export const ILLUSTRATION_ASSETS = {
   calendar,
   chat,
   cityHero,
-  documents,
   driverHire,
   eco,
   emptyWallet,

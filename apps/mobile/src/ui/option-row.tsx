@@ -17,7 +17,6 @@ interface OptionRowProps {
   value: string;
   isSelected: boolean;
   onPress: () => void;
-  isDisabled?: boolean;
   'aria-label'?: string;
 }
 

@@ -7,17 +7,14 @@ import { RadioRow } from './radio-row.tsx';
 interface Option<Value> {
   value: Value;
   label: string;
-  subtitle?: string;
   icon?: LucideIcon;
   leading?: ReactNode;
-  isDisabled?: boolean;
 }
 
 interface OptionSheetProps<Value> {
   isOpen: boolean;
   onClose: () => void;
   title: string;
-  subtitle?: string;
   options: readonly Option<Value>[];
   value: Value | null | undefined;
   /** Followed by `onClose`. */

@@ -8,21 +8,15 @@ import { Touchable } from './touchable.tsx';
 interface RadioRowProps extends ListRowContentProps {
   isSelected: boolean;
   onPress: () => void;
-  isDisabled?: boolean;
 }
 
-export function RadioRow({
-  isSelected,
-  onPress,
-  isDisabled,
-  ...contentProps
-}: RadioRowProps): ReactElement {
+export function RadioRow({ isSelected, onPress, ...contentProps }: RadioRowProps): ReactElement {
   const { colors } = useTheme();
   const ringStyle = isSelected
     ? { borderWidth: 7, borderColor: colors.accent }
     : { borderWidth: 2, borderColor: colors.outline };
   return (
-    <Touchable role="radio" aria-checked={isSelected} onPress={onPress} isDisabled={isDisabled}>
+    <Touchable role="radio" aria-checked={isSelected} onPress={onPress}>
       <ListRowContent {...contentProps}>
         <View style={[styles.ring, ringStyle]} />
       </ListRowContent>

@@ -17,7 +17,6 @@ interface SelectFieldProps {
   error?: string | null;
   /** Marks the field when its error is displayed elsewhere, such as below a row of fields. */
   isInvalid?: boolean;
-  isDisabled?: boolean;
   hasChevron?: boolean;
   flex?: number;
 }
@@ -30,7 +29,6 @@ export function SelectField({
   onPress,
   error,
   isInvalid = Boolean(error),
-  isDisabled,
   hasChevron = false,
   flex,
 }: SelectFieldProps): ReactElement {
@@ -40,7 +38,6 @@ export function SelectField({
       <Touchable
         aria-label={value ? `${label}, ${value}` : label}
         onPress={onPress}
-        isDisabled={isDisabled}
         style={[styles.frame, frameStyle]}
       >
         <Column flex={1}>

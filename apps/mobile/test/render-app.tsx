@@ -21,7 +21,7 @@ import { fakeMap } from './fakes/fake-map.tsx';
 /** The `createdAt` of the order builders. */
 const DEFAULT_SERVER_TIME = '2027-01-11T04:00:00.000Z';
 
-interface RenderOptions {
+export interface RenderOptions {
   /** The only screen in the stack. Default: the root screen of the session. */
   route?: { name: keyof RouteParams; params?: RouteParams[keyof RouteParams] };
   /** Overrides of the signed-in user. Null signs nobody in. */

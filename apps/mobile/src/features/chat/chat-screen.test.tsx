@@ -6,8 +6,10 @@ import {
   buildOrder,
   buildUser,
 } from '@mobility/domain/test';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { createErrorResponse, createPage, type Responses } from '../../../test/fake-api.ts';
+import type { RenderOptions } from '../../../test/render-app.tsx';
+import { setDeviceState } from '../../../test/set-device-state.ts';
 import {
   flushResponses,
   ORDER_ID,
@@ -32,18 +34,26 @@ const DRIVER_MESSAGE: ChatMessage = {
   isRead: false,
 };
 
-function renderChat(options: Parameters<typeof renderOrder>[1] = {}, order = buildAcceptedOrder()) {
+function renderChat(options: RenderOptions = {}, order = buildAcceptedOrder()) {
   return renderOrder(order, { route: { name: 'Chat', params: { orderId: ORDER_ID } }, ...options });
 }
 
 describe('ChatScreen', () => {
-  it('sends the trimmed text and clears the field', async () => {
+  it('sends the trimmed text', async () => {
     const { api } = await renderChat({ responses: { [SEND_ROUTE]: {} } });
 
     await userEvent.paste(screen.getByLabelText('Write a message'), ' Second entrance ');
     await pressAndFlush('Send');
 
     expect(api.listRequests(SEND_ROUTE)).toMatchObject([{ body: { text: 'Second entrance' } }]);
+  });
+
+  it('clears the field after sending', async () => {
+    await renderChat({ responses: { [SEND_ROUTE]: {} } });
+
+    await userEvent.paste(screen.getByLabelText('Write a message'), ' Second entrance ');
+    await pressAndFlush('Send');
+
     expect(screen.getByLabelText('Write a message')).toHaveDisplayValue('');
   });
 
@@ -93,8 +103,8 @@ describe('ChatScreen', () => {
     await pressAndFlush('I’m coming out');
     api.responses[SEND_ROUTE] = {};
 
-    await act(() => device.setState({ isOnline: false }));
-    await act(() => device.setState({ isOnline: true }));
+    await setDeviceState(device, { isOnline: false });
+    await setDeviceState(device, { isOnline: true });
     await flushResponses();
 
     expect(screen.getByText('Sent')).toBeOnTheScreen();

@@ -10,6 +10,7 @@ import { noop } from 'es-toolkit';
 import { createPage, type RecordedRequest } from '../../../test/fake-api.ts';
 import { pressButton } from '../../../test/press-button.ts';
 import { advanceTime, renderApp } from '../../../test/render-app.tsx';
+import { setDeviceState } from '../../../test/set-device-state.ts';
 import { assignMarkerKeys } from '../../common/supply/assign-marker-keys.ts';
 import { draftChanged } from '../../state/booking-draft-slice.ts';
 import {
@@ -121,7 +122,7 @@ describe('HomeScreen', () => {
   ])('after a move of %i m has sent %i geocoding requests', async (meters, expectedCount) => {
     const { api, device } = await renderApp({ responses });
 
-    await act(() => device.setState({ position: getPointAt(meters) }));
+    await setDeviceState(device, { position: getPointAt(meters) });
     await screen.findByText('3 min');
 
     expect(api.listRequests('GET /places/reverse')).toHaveLength(expectedCount);

@@ -3,6 +3,7 @@ import { buildAcceptedOrder, buildOrder, buildUser } from '@mobility/domain/test
 import { act, screen } from '@testing-library/react-native';
 import { createErrorResponse, createPage } from '../../../test/fake-api.ts';
 import { advanceTime, renderApp } from '../../../test/render-app.tsx';
+import { setDeviceState } from '../../../test/set-device-state.ts';
 import { orderReceived } from '../../state/orders-slice.ts';
 import { selectMode } from '../../state/session-slice.ts';
 
@@ -19,7 +20,7 @@ async function sendNotification({ api }: RenderedApp, data: UserNotification['da
 }
 
 async function tapNotification({ device }: RenderedApp, data: UserNotification['data']) {
-  await act(() => device.setState({ tappedNotification: data }));
+  await setDeviceState(device, { tappedNotification: data });
   await advanceTime(0);
 }
 
@@ -53,7 +54,7 @@ describe('the push token', () => {
     });
     await advanceTime(5000);
 
-    await act(() => device.setState({ isOnline: true }));
+    await setDeviceState(device, { isOnline: true });
     await advanceTime(31_000);
 
     expect(api.listRequests(TOKEN_ROUTE)).toMatchObject([
@@ -171,7 +172,7 @@ describe('a push message in the foreground', () => {
       body: 'Notification body',
       data: { kind: 'approach', orderId: order.id },
     };
-    await act(() => device.setState({ receivedPushMessage }));
+    await setDeviceState(device, { receivedPushMessage });
   }
 
   it('is displayed while the WebSocket is closed', async () => {

@@ -163,12 +163,19 @@ describe('Rating', () => {
     expect(screen.getByRole('radio', { name: '4 stars' })).toBeChecked();
   });
 
-  it('removes the order from the store and opens Home on Skip', async () => {
-    const { store } = await renderOrder(buildCompletedOrder());
+  it('opens Home on Skip', async () => {
+    await renderOrder(buildCompletedOrder());
 
     await pressAndFlush('Skip');
 
     expect(screen.getByRole('button', { name: 'Where to?' })).toBeOnTheScreen();
+  });
+
+  it('removes the order from the store on Skip', async () => {
+    const { store } = await renderOrder(buildCompletedOrder());
+
+    await pressAndFlush('Skip');
+
     expect(selectOrders(store.getState())).toEqual([]);
   });
 });

@@ -2,13 +2,13 @@ import { buildDriver, buildOrder, buildScheduledOrder, buildUser } from '@mobili
 import { act, screen, userEvent, within } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../test/fake-api.ts';
 import { pressButton } from '../../../test/press-button.ts';
-import { advanceTime, renderApp } from '../../../test/render-app.tsx';
+import { advanceTime, renderApp, type RenderOptions } from '../../../test/render-app.tsx';
 import { type QueuedStep, stepQueued } from '../driver/outbox/driver-outbox-slice.ts';
 
 const SNAPSHOT_WRITE_DELAY_MS = 100;
 const CONFIRMATION_TITLES = { 'Sign out': 'Sign out?', 'Delete account': 'Delete your account?' };
 
-function renderSettings(options: Parameters<typeof renderApp>[0] = {}) {
+function renderSettings(options: RenderOptions = {}) {
   const responses = {
     'POST /auth/sign-out': null,
     'PUT /driver/availability': buildDriver(),
@@ -55,7 +55,7 @@ describe('profile settings', () => {
 });
 
 describe('signing out', () => {
-  it('clears the snapshot and the session token', async () => {
+  it('clears the snapshot', async () => {
     const order = buildScheduledOrder();
     const { adapters } = await renderSettings({ orders: [order] });
     await advanceTime(SNAPSHOT_WRITE_DELAY_MS);
@@ -68,6 +68,14 @@ describe('signing out', () => {
     const snapshot = await adapters.storage.getItem('persist:snapshot');
     expect(snapshot).not.toContain(order.id);
     expect(snapshot).not.toContain('99112233');
+  });
+
+  it('removes the session token', async () => {
+    const { adapters } = await renderSettings();
+
+    await confirmAction('Sign out');
+    await screen.findByRole('button', { name: 'Send code' });
+
     expect(await adapters.secureStorage.getItem('sessionToken')).toBeNull();
   });
 

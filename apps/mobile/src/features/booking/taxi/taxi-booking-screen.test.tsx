@@ -4,6 +4,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { createErrorResponse, createPage } from '../../../../test/fake-api.ts';
 import { pressButton } from '../../../../test/press-button.ts';
 import { advanceTime } from '../../../../test/render-app.tsx';
+import { setDeviceState } from '../../../../test/set-device-state.ts';
 import { selectBookingDraft } from '../../../state/booking-draft-slice.ts';
 import { pasteText, pressOption, renderBooking } from '../test/render-booking.ts';
 
@@ -152,7 +153,7 @@ describe('TaxiBookingScreen', () => {
     const { device } = await renderBooking('TaxiBooking');
     await screen.findByText('10,100–12,400₮');
 
-    await act(() => device.setState({ isOnline: false }));
+    await setDeviceState(device, { isOnline: false });
 
     expect(screen.getByRole('button', { name: 'Book Standard' })).toBeDisabled();
   });

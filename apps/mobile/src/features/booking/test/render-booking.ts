@@ -7,7 +7,7 @@ import {
   STATE_DEPARTMENT_STORE,
 } from '@mobility/domain/test';
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { advanceTime, renderApp } from '../../../../test/render-app.tsx';
+import { advanceTime, renderApp, type RenderOptions } from '../../../../test/render-app.tsx';
 import type { RouteParams } from '../../../navigation/routes.ts';
 import { type BookingDraft, draftChanged } from '../../../state/booking-draft-slice.ts';
 
@@ -37,7 +37,7 @@ const CATALOG: Catalog = {
   ],
 };
 
-type BookingOptions = NonNullable<Parameters<typeof renderApp>[0]> & {
+type BookingOptions = RenderOptions & {
   params?: RouteParams[keyof RouteParams];
   draft?: Partial<BookingDraft>;
 };

@@ -3,11 +3,11 @@ import { buildDriver, buildOffer } from '@mobility/domain/test';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse, type FakeApi } from '../../../../test/fake-api.ts';
 import { advanceTime } from '../../../../test/render-app.tsx';
+import { setDeviceState } from '../../../../test/set-device-state.ts';
 import {
   listSentActions,
   pressGuardedButton,
   renderDriverApp,
-  setDeviceState,
   TRANSITION_ROUTE,
 } from '../test/render-driver-app.ts';
 
@@ -78,12 +78,19 @@ describe('OfferOverlay', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('11');
   });
 
-  it('closes and stops the alert when the offer expires', async () => {
-    const { device } = await renderOffer();
+  it('closes when the offer expires', async () => {
+    await renderOffer();
 
     await advanceTime(16_000);
 
     expect(screen.queryByRole('button', { name: 'Accept' })).not.toBeOnTheScreen();
+  });
+
+  it('stops the alert when the offer expires', async () => {
+    const { device } = await renderOffer();
+
+    await advanceTime(16_000);
+
     expect(device.state.isOfferAlertPlaying).toBe(false);
   });
 
@@ -145,6 +152,13 @@ describe('OfferOverlay', () => {
     await pressGuardedButton('Decline');
 
     expect(screen.getByText('5,000–6,000₮')).toBeOnTheScreen();
+  });
+
+  it('reports a decline to the server', async () => {
+    const { api } = await renderOffer();
+
+    await pressGuardedButton('Decline');
+
     expect(listSentActions(api)).toEqual(['decline']);
   });
 });

@@ -108,13 +108,19 @@ describe('DriverOrderScreen', () => {
     expect(screen.getByRole('button', { name: 'Customer didn’t come' })).toBeOnTheScreen();
   });
 
-  it('cancels with the chosen reason and returns to Home', async () => {
+  it('cancels with the chosen reason', async () => {
     const { api } = await renderDriverApp({ orders: [buildAcceptedOrder()] });
     await cancelForVehicleProblem();
 
     expect(api.listRequests(TRANSITION_ROUTE)).toMatchObject([
       { body: { action: 'cancel', reason: 'vehicleProblem' } },
     ]);
+  });
+
+  it('returns to Home after a cancellation', async () => {
+    await renderDriverApp({ orders: [buildAcceptedOrder()] });
+    await cancelForVehicleProblem();
+
     expect(await screen.findByText('Waiting for offers')).toBeOnTheScreen();
   });
 

@@ -10,6 +10,7 @@ import { act, screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import { createErrorResponse, type RecordedRequest } from '../../../../test/fake-api.ts';
 import { advanceTime } from '../../../../test/render-app.tsx';
+import { setDeviceState } from '../../../../test/set-device-state.ts';
 import { signedOut } from '../../../state/session-slice.ts';
 import {
   driveEast,
@@ -17,7 +18,6 @@ import {
   ORDER_ROUTE,
   pressGuardedButton,
   renderDriverApp,
-  setDeviceState,
   TRANSITION_ROUTE,
 } from '../test/render-driver-app.ts';
 

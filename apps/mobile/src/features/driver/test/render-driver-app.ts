@@ -15,10 +15,11 @@ import {
   buildInProgressOrder,
   buildOrder,
 } from '@mobility/domain/test';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { FakeApi, RecordedRequest } from '../../../../test/fake-api.ts';
-import type { DeviceState, FakeDevice } from '../../../../test/fakes/fake-device.ts';
-import { advanceTime, renderApp } from '../../../../test/render-app.tsx';
+import type { FakeDevice } from '../../../../test/fakes/fake-device.ts';
+import { advanceTime, renderApp, type RenderOptions } from '../../../../test/render-app.tsx';
+import { setDeviceState } from '../../../../test/set-device-state.ts';
 import { DOUBLE_TAP_GUARD_MS } from '../order/order-steps.ts';
 
 export const ORDER_ROUTE = `GET /orders/${buildOrder().id}`;
@@ -31,7 +32,7 @@ const ORDERS_BY_ACTION: Partial<Record<OrderAction, Order>> = {
   complete: buildCompletedOrder(),
 };
 
-type DriverAppOptions = NonNullable<Parameters<typeof renderApp>[0]> & { driver?: Partial<Driver> };
+type DriverAppOptions = RenderOptions & { driver?: Partial<Driver> };
 
 /** Renders the app of an approved, online driver whose transitions succeed. */
 export async function renderDriverApp({ driver, responses, ...options }: DriverAppOptions = {}) {
@@ -59,10 +60,6 @@ export async function pressGuardedButton(name: string | RegExp) {
     await fireEvent.press(button);
   }
   await advanceTime(DOUBLE_TAP_GUARD_MS);
-}
-
-export async function setDeviceState(device: FakeDevice, changes: Partial<DeviceState>) {
-  await act(() => device.setState(changes));
 }
 
 /** Moves the device 30 m east at each of `fixCount` report intervals. */

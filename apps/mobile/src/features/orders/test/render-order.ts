@@ -3,7 +3,7 @@ import { buildOrder, buildRoute } from '@mobility/domain/test';
 import { act } from '@testing-library/react-native';
 import { createPage, type FakeApi } from '../../../../test/fake-api.ts';
 import { pressButton } from '../../../../test/press-button.ts';
-import { advanceTime, renderApp } from '../../../../test/render-app.tsx';
+import { advanceTime, renderApp, type RenderOptions } from '../../../../test/render-app.tsx';
 
 export const ORDER_ID = buildOrder().id;
 export const ORDER_PATH = `/orders/${ORDER_ID}`;
@@ -16,7 +16,7 @@ export function flushResponses() {
 }
 
 /** Renders the app with `order` in the store, by default on the Order screen. */
-export async function renderOrder(order: Order, options: Parameters<typeof renderApp>[0] = {}) {
+export async function renderOrder(order: Order, options: RenderOptions = {}) {
   const app = await renderApp({
     route: { name: 'Order', params: { orderId: order.id } },
     orders: [order],

@@ -3,8 +3,8 @@ import { captureScreen } from '../support/capture-screen.ts';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { failRequests, holdRequests } from '../support/intercept-requests.ts';
+import { getButton } from '../support/locators.ts';
 import { completeProfile, getCodeField, signIn, submitPhone } from '../support/steps/auth.ts';
-import { getButton } from '../support/steps/home.ts';
 
 const PHONE = '99000001';
 

@@ -8,9 +8,9 @@ import { captureScreen } from '../support/capture-screen.ts';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { failRequests, holdRequests } from '../support/intercept-requests.ts';
+import { getButton, getHeading, getVisibleText } from '../support/locators.ts';
 import { PORTRAIT } from '../support/portrait.ts';
-import { getButton } from '../support/steps/home.ts';
-import { getHeading, getVisibleText, openOrder, sendChatMessage } from '../support/steps/orders.ts';
+import { openOrder, sendChatMessage } from '../support/steps/orders.ts';
 
 test('customer chat', async ({ server, openApp, t }) => {
   const driver = await createDriver(server, { portrait: PORTRAIT });

@@ -1,7 +1,8 @@
 import { createAcceptedOrder } from '@mobility/server/test';
 import { captureScreen } from '../support/capture-screen.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { getButton, openMenuItem } from '../support/steps/home.ts';
+import { getButton } from '../support/locators.ts';
+import { openMenuItem } from '../support/steps/home.ts';
 
 test('in-app notification and failure screen', async ({ server, openApp, t }) => {
   const { customer, driver, order } = await createAcceptedOrder(server);

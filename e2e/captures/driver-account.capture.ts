@@ -14,9 +14,11 @@ import { captureScreen } from '../support/capture-screen.ts';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { failRequests, holdRequests } from '../support/intercept-requests.ts';
+import { getButton } from '../support/locators.ts';
 import { addPhoto, fillRegistration, waitForUploads } from '../support/steps/driver-account.ts';
-import { goBack, openPastOrder, pressSheetButton } from '../support/steps/history.ts';
-import { getButton, openMenuItem } from '../support/steps/home.ts';
+import { openPastOrder } from '../support/steps/history.ts';
+import { openMenuItem } from '../support/steps/home.ts';
+import { goBack, pressSheetButton } from '../support/steps/navigation.ts';
 
 test('registration and its statuses', async ({ server, openApp, t }) => {
   test.slow();

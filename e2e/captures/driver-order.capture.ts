@@ -17,15 +17,14 @@ import { captureScreen } from '../support/capture-screen.ts';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { failRequests, holdRequests } from '../support/intercept-requests.ts';
-import { closeSheet } from '../support/steps/booking.ts';
+import { getButton, getVisibleText } from '../support/locators.ts';
 import {
   acceptOffer,
   advanceClocks,
   driveTowards,
   freezeDeviceClock,
 } from '../support/steps/driver.ts';
-import { getButton } from '../support/steps/home.ts';
-import { getVisibleText } from '../support/steps/orders.ts';
+import { closeSheet } from '../support/steps/navigation.ts';
 
 const LONG_NAME = 'Лувсанданзангийн Мөнх-Эрдэнэбаатар Цэрэндоржийн Отгонцэцэгээ';
 const LONG_LABEL =

@@ -17,14 +17,13 @@ import { captureScreen } from '../support/capture-screen.ts';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { failRequests, holdRequests } from '../support/intercept-requests.ts';
+import { getButton, getVisibleText } from '../support/locators.ts';
 import {
   acceptOffer,
   advanceClocks,
   freezeDeviceClock,
   getOnlineSwitch,
 } from '../support/steps/driver.ts';
-import { getButton } from '../support/steps/home.ts';
-import { getVisibleText } from '../support/steps/orders.ts';
 
 const POSITION = {
   ...offsetCoordinates(STATE_DEPARTMENT_STORE, { eastMeters: -900, northMeters: -150 }),

@@ -23,13 +23,10 @@ import { captureScreen } from '../support/capture-screen.ts';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { failRequests, holdRequests } from '../support/intercept-requests.ts';
-import {
-  getSupportMessageField,
-  goBack,
-  openPastOrder,
-  pressSheetButton,
-} from '../support/steps/history.ts';
-import { getButton, openMenuItem } from '../support/steps/home.ts';
+import { getButton } from '../support/locators.ts';
+import { getSupportMessageField, openPastOrder } from '../support/steps/history.ts';
+import { openMenuItem } from '../support/steps/home.ts';
+import { goBack, pressSheetButton } from '../support/steps/navigation.ts';
 
 const LONG_NAME = 'Лувсаншаравын Эрдэнэбилэгтнэмэхмөнхзоригт Цэрэндоржпагмадула';
 const LONG_ADDRESS = {

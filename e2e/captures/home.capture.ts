@@ -13,7 +13,8 @@ import {
 import { captureScreen } from '../support/capture-screen.ts';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { choosePlace, getButton } from '../support/steps/home.ts';
+import { getButton } from '../support/locators.ts';
+import { choosePlace } from '../support/steps/home.ts';
 import { HOME_PLACE, OUTSIDE_POSITION, savePlace } from '../support/steps/places.ts';
 
 const LONG_NAME = 'Энхтүвшингийн Мөнх-Эрдэнэбаяр Алтанцэцэг Лхагвасүрэнжавын Од';

@@ -23,10 +23,11 @@ import { captureScreen } from '../support/capture-screen.ts';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { failRequests, holdRequests } from '../support/intercept-requests.ts';
+import { getButton, getHeading, getVisibleText } from '../support/locators.ts';
 import { PORTRAIT } from '../support/portrait.ts';
-import { closeSheet } from '../support/steps/booking.ts';
-import { choosePlace, getButton } from '../support/steps/home.ts';
-import { advanceAppTime, getHeading, getVisibleText, openOrder } from '../support/steps/orders.ts';
+import { choosePlace } from '../support/steps/home.ts';
+import { closeSheet } from '../support/steps/navigation.ts';
+import { advanceAppTime, openOrder } from '../support/steps/orders.ts';
 
 const APPROACH_POSITION = offsetCoordinates(STATE_DEPARTMENT_STORE, {
   eastMeters: 500,

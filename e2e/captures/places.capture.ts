@@ -3,13 +3,8 @@ import { captureScreen } from '../support/capture-screen.ts';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { failRequests, holdRequests } from '../support/intercept-requests.ts';
-import {
-  choosePlace,
-  getButton,
-  openMenuItem,
-  openService,
-  searchPlaces,
-} from '../support/steps/home.ts';
+import { getButton } from '../support/locators.ts';
+import { choosePlace, openMenuItem, openService, searchPlaces } from '../support/steps/home.ts';
 import { dragMap, HOME_PLACE, savePlace } from '../support/steps/places.ts';
 
 const LONG_PLACE = {

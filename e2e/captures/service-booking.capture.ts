@@ -1,18 +1,12 @@
-import type { Catalog } from '@mobility/domain';
 import { createCustomer } from '@mobility/server/test';
 import { captureScreen } from '../support/capture-screen.ts';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { failRequests, holdRequests } from '../support/intercept-requests.ts';
-import {
-  chooseCity,
-  chooseTimeTomorrow,
-  closeSheet,
-  getOption,
-  getPicker,
-  getTextField,
-} from '../support/steps/booking.ts';
-import { choosePlace, getButton, openService } from '../support/steps/home.ts';
+import { failRequests, holdRequests, overrideResponses } from '../support/intercept-requests.ts';
+import { getButton, getOption, getPicker, getTextField } from '../support/locators.ts';
+import { chooseCity, chooseTimeTomorrow } from '../support/steps/booking.ts';
+import { choosePlace, openService } from '../support/steps/home.ts';
+import { closeSheet } from '../support/steps/navigation.ts';
 
 const LONGEST_NAME = 'Лувсандамбадаржаагийн Энхбаярсайханбаатар Мөнхцэцэгмаа Оюуна';
 
@@ -112,11 +106,7 @@ test('roadside services, loading and failures', async ({ server, openApp, t }) =
   await captureScreen(page, 'outside-service-area');
 
   await getButton(page, t('common.actions.back')).click();
-  await page.route('**/catalog', async (route) => {
-    const response = await route.fetch();
-    const catalog = (await response.json()) as Catalog;
-    await route.fulfill({ response, json: { ...catalog, serviceTypes: [] } });
-  });
+  await overrideResponses(page, '/catalog', { serviceTypes: [] });
   await openService(page, t, 'service');
   await expect(page.getByText(t('services.roadside.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'roadside-empty');

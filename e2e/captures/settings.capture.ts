@@ -3,8 +3,8 @@ import { captureScreen } from '../support/capture-screen.ts';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { failRequests } from '../support/intercept-requests.ts';
-import { pressSheetButton } from '../support/steps/history.ts';
 import { openMenuItem } from '../support/steps/home.ts';
+import { pressSheetButton } from '../support/steps/navigation.ts';
 
 test('settings', async ({ server, openApp, t }) => {
   const customer = await createCustomer(server);

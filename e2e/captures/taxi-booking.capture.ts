@@ -1,17 +1,12 @@
-import type { Estimate } from '@mobility/domain';
 import { createCustomer, createDriverAt, createLateCancellation } from '@mobility/server/test';
 import { captureScreen } from '../support/capture-screen.ts';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { failRequests, holdRequests } from '../support/intercept-requests.ts';
-import {
-  closeSheet,
-  getBookTaxiButton,
-  getOption,
-  getPicker,
-  getTextField,
-} from '../support/steps/booking.ts';
-import { chooseDestination, choosePlace, getButton } from '../support/steps/home.ts';
+import { failRequests, holdRequests, overrideResponses } from '../support/intercept-requests.ts';
+import { getButton, getOption, getPicker, getTextField } from '../support/locators.ts';
+import { getBookTaxiButton } from '../support/steps/booking.ts';
+import { chooseDestination, choosePlace } from '../support/steps/home.ts';
+import { closeSheet } from '../support/steps/navigation.ts';
 
 const ZAISAN_MEMORIAL = { lat: 47.8839, lng: 106.9155 };
 
@@ -79,16 +74,12 @@ test('price notices and unbookable trips', async ({ server, openApp, t }) => {
   await expect(page.getByText(t('booking.taxi.outsideMessage'))).toBeVisible();
   await captureScreen(page, 'outside-service-area');
 
-  await page.route('**/estimate', async (route) => {
-    const response = await route.fetch();
-    const estimate = (await response.json()) as Estimate;
-    await route.fulfill({ response, json: { ...estimate, isApproximate: true } });
-  });
+  const restoreEstimates = await overrideResponses(page, '/estimate', { isApproximate: true });
   await getButton(page, t('booking.choosePickup')).click();
   await choosePlace(page, 'Chinggis Khaan International Airport');
   await expect(page.getByText(t('booking.notices.approximate'))).toBeVisible();
   await captureScreen(page, 'approximate-no-cars');
-  await page.unroute('**/estimate');
+  await restoreEstimates();
 
   await setDeviceState(page, { isOnline: false });
   await expect(getBookTaxiButton(page, t)).toBeDisabled();

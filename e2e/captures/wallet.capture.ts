@@ -3,7 +3,8 @@ import { captureScreen } from '../support/capture-screen.ts';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { failRequests, holdRequests } from '../support/intercept-requests.ts';
-import { getButton, openMenuItem } from '../support/steps/home.ts';
+import { getButton } from '../support/locators.ts';
+import { openMenuItem } from '../support/steps/home.ts';
 
 test('wallet after a ride', async ({ server, openApp, t }) => {
   const { customer } = await createCompletedOrder(server, { payment: 'bonus' });

@@ -38,3 +38,18 @@ export function failRequests(
     }),
   );
 }
+
+/** Replaces `fields` in the server's responses for `path` until the returned function is called. */
+export function overrideResponses(page: Page, path: string | RegExp, fields: object) {
+  return interceptRequests(page, path, async (route) => {
+    const response = await route.fetch();
+    const body = (await response.json()) as object;
+    await route.fulfill({ response, json: { ...body, ...fields } });
+  });
+}
+
+/** A route handler that lets the server apply the request, and then fails the connection. */
+export async function dropResponse(route: Route) {
+  await route.fetch();
+  await route.abort();
+}

@@ -1,4 +1,5 @@
-import { glob, mkdir, rm } from 'node:fs/promises';
+import { globSync } from 'node:fs';
+import { mkdir, rm } from 'node:fs/promises';
 import { basename, dirname, join, sep } from 'node:path';
 import { chunk, groupBy } from 'es-toolkit';
 import sharp from 'sharp';
@@ -42,7 +43,7 @@ async function writeSheet(name: string, capturePaths: string[]): Promise<void> {
 async function writeContactSheets(): Promise<void> {
   await rm(SHEET_DIRECTORY, { recursive: true, force: true });
   await mkdir(SHEET_DIRECTORY, { recursive: true });
-  const capturePaths = await Array.fromAsync(glob('*/*/*.png', { cwd: SCREENSHOT_DIRECTORY }));
+  const capturePaths = globSync('*/*/*.png', { cwd: SCREENSHOT_DIRECTORY });
 
   for (const [directory, areaPaths] of Object.entries(
     groupBy(capturePaths.sort(), (path) => dirname(path)),

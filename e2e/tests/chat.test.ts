@@ -1,7 +1,7 @@
 import { createAcceptedOrder } from '@mobility/server/test';
 import { expect, test } from '../support/fixtures.ts';
-import { getButton } from '../support/steps/home.ts';
-import { getVisibleText, openOrder, sendChatMessage } from '../support/steps/orders.ts';
+import { getButton, getVisibleText } from '../support/locators.ts';
+import { openOrder, sendChatMessage } from '../support/steps/orders.ts';
 
 test('the customer and the driver exchange chat messages', async ({ server, openApp, t }) => {
   const { customer, driver } = await createAcceptedOrder(server);

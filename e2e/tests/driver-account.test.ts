@@ -1,7 +1,8 @@
 import { bookOrder, createCustomer } from '@mobility/server/test';
 import { expect, test } from '../support/fixtures.ts';
+import { getButton } from '../support/locators.ts';
 import { fillRegistration } from '../support/steps/driver-account.ts';
-import { getButton, openMenuItem } from '../support/steps/home.ts';
+import { openMenuItem } from '../support/steps/home.ts';
 
 test('acceptance check 8: a pending driver sees the verification screen and receives no offers', async ({
   server,

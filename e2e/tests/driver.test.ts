@@ -9,7 +9,9 @@ import {
 } from '@mobility/server/test';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { closeSheet, getBookTaxiButton } from '../support/steps/booking.ts';
+import { dropResponse } from '../support/intercept-requests.ts';
+import { getButton, getHeading, getVisibleText } from '../support/locators.ts';
+import { getBookTaxiButton } from '../support/steps/booking.ts';
 import {
   acceptOffer,
   advanceClocks,
@@ -19,8 +21,8 @@ import {
   getOnlineSwitch,
   startOrder,
 } from '../support/steps/driver.ts';
-import { chooseDestination, getButton } from '../support/steps/home.ts';
-import { getHeading, getVisibleText } from '../support/steps/orders.ts';
+import { chooseDestination } from '../support/steps/home.ts';
+import { closeSheet } from '../support/steps/navigation.ts';
 
 /** 7,500₮ in the standard class. */
 const TRIP = { destination: NARANTUUL_MARKET, meters: 3000, minutes: 10 };
@@ -69,14 +71,7 @@ test('Complete pressed without a signal applies exactly once after reconnection'
   await advanceClocks(page, server, { minutes: 20 });
 
   // The server applies the first attempt, and its response is lost.
-  await page.route(
-    '**/transition',
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await page.route('**/transition', dropResponse, { times: 1 });
   const repeatResponse = page.waitForResponse('**/transition');
   await setDeviceState(page, { isOnline: true });
 

@@ -1,7 +1,8 @@
 import { createCompletedOrder } from '@mobility/server/test';
 import { expect, test } from '../support/fixtures.ts';
+import { getButton } from '../support/locators.ts';
 import { getSupportMessageField, openPastOrder } from '../support/steps/history.ts';
-import { getButton, openMenuItem } from '../support/steps/home.ts';
+import { openMenuItem } from '../support/steps/home.ts';
 
 test('Get help on a past order reaches the operator by mail', async ({ server, openApp, t }) => {
   const { customer, order } = await createCompletedOrder(server);

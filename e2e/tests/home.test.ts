@@ -1,6 +1,6 @@
 import { createCustomer, createDriverAt } from '@mobility/server/test';
 import { expect, test } from '../support/fixtures.ts';
-import { getButton } from '../support/steps/home.ts';
+import { getButton } from '../support/locators.ts';
 import { OUTSIDE_POSITION } from '../support/steps/places.ts';
 
 test('acceptance check 4: the traffic toggle shows and hides the congestion colours', async ({

@@ -2,8 +2,8 @@ import { createAcceptedOrder, sendMessage } from '@mobility/server/test';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { holdRequests } from '../support/intercept-requests.ts';
-import { getButton } from '../support/steps/home.ts';
-import { getHeading, getVisibleText, openOrder } from '../support/steps/orders.ts';
+import { getButton, getHeading, getVisibleText } from '../support/locators.ts';
+import { openOrder } from '../support/steps/orders.ts';
 
 test('acceptance check 11: an active order keeps its last state offline and updates on reconnection', async ({
   server,

@@ -11,9 +11,10 @@ import {
 } from '@mobility/server/test';
 import { getDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { getButton, getHeading, getVisibleText } from '../support/locators.ts';
 import { getBookTaxiButton } from '../support/steps/booking.ts';
-import { chooseDestination, choosePlace, getButton } from '../support/steps/home.ts';
-import { getHeading, getVisibleText, openOrder } from '../support/steps/orders.ts';
+import { chooseDestination, choosePlace } from '../support/steps/home.ts';
+import { openOrder } from '../support/steps/orders.ts';
 
 test('acceptance check 6: without drivers the order expires after 90 s and offers Retry', async ({
   server,

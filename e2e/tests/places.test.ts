@@ -1,6 +1,7 @@
 import { createCustomer, createDriver } from '@mobility/server/test';
 import { expect, test } from '../support/fixtures.ts';
-import { getButton, openService, searchPlaces } from '../support/steps/home.ts';
+import { getButton } from '../support/locators.ts';
+import { openService, searchPlaces } from '../support/steps/home.ts';
 import { HOME_PLACE, savePlace } from '../support/steps/places.ts';
 
 test('the place search finds a Cyrillic name from an informal Latin spelling', async ({

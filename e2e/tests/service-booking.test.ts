@@ -13,15 +13,16 @@ import {
 import type { Page } from '@playwright/test';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { failRequests } from '../support/intercept-requests.ts';
+import { dropResponse, failRequests } from '../support/intercept-requests.ts';
 import {
-  chooseCity,
-  chooseTimeTomorrow,
+  getButton,
+  getHeading,
   getOption,
   getTextField,
-} from '../support/steps/booking.ts';
-import { chooseDestination, choosePlace, getButton, openService } from '../support/steps/home.ts';
-import { getHeading, getVisibleText } from '../support/steps/orders.ts';
+  getVisibleText,
+} from '../support/locators.ts';
+import { chooseCity, chooseTimeTomorrow } from '../support/steps/booking.ts';
+import { chooseDestination, choosePlace, openService } from '../support/steps/home.ts';
 
 /** Accepts the booked order through the API and starts it. Returns its id. */
 async function startBookedOrder(page: Page, driver: UserClient) {
@@ -159,10 +160,7 @@ test('a booking whose response was lost creates one order, even after its estima
   const customer = await createCustomer(server);
   const page = await openApp(customer, { device: { isWebSocketBlocked: true } });
   await failRequests(page, '/sync');
-  await page.route('**/orders', async (route) => {
-    await route.fetch();
-    await route.abort();
-  });
+  await page.route('**/orders', dropResponse);
   await openService(page, t, 'service');
   await getButton(page, 'Request help').click();
   await expect(page.getByText('Could not save. No connection.')).toBeVisible();

@@ -1,8 +1,9 @@
 import { createCustomer } from '@mobility/server/test';
 import { expect, test } from '../support/fixtures.ts';
+import { getButton } from '../support/locators.ts';
 import { completeProfile, signIn } from '../support/steps/auth.ts';
-import { pressSheetButton } from '../support/steps/history.ts';
-import { getButton, openMenuItem } from '../support/steps/home.ts';
+import { openMenuItem } from '../support/steps/home.ts';
+import { pressSheetButton } from '../support/steps/navigation.ts';
 
 test('acceptance check 2: a deleted number registers again with 0₮ and no signup transaction', async ({
   server,

@@ -2,8 +2,8 @@ import { type Order, type Page, RIDE_CLASSES } from '@mobility/domain';
 import { createCustomer } from '@mobility/server/test';
 import type { Locator } from '@playwright/test';
 import { expect, test } from '../support/fixtures.ts';
-import { getOption, getPicker } from '../support/steps/booking.ts';
-import { chooseDestination, getButton } from '../support/steps/home.ts';
+import { getButton, getOption, getPicker } from '../support/locators.ts';
+import { chooseDestination } from '../support/steps/home.ts';
 
 const ROUNDED_RANGE_PATTERN = /([\d,]+00)–[\d,]+00₮/;
 

@@ -1,7 +1,7 @@
 import type { TestServer } from '@mobility/server/test';
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import { getButton } from './home.ts';
+import { getButton } from '../locators.ts';
 
 export function getCodeField(page: Page, t: TFunction) {
   return page.getByRole('textbox', { name: t('auth.code.label') });

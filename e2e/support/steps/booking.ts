@@ -1,33 +1,14 @@
 import type { RideClass } from '@mobility/domain';
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import { getButton } from './home.ts';
-
-/** An option's accessible name starts with its title, and continues with its price or limits. */
-export function getOption(page: Page, title: string) {
-  return page.getByRole('radio', { name: new RegExp(`^${title}`) });
-}
-
-/** Returns a button whose accessible name is `label`, a comma and its current value. */
-export function getPicker(page: Page, label: string) {
-  return page.getByRole('button', { name: new RegExp(`^${label},`) });
-}
-
-export function getTextField(page: Page, label: string) {
-  return page.getByRole('textbox', { name: label, exact: true });
-}
+import { getButton, getOption, getPicker, getTextField } from '../locators.ts';
+import { closeSheet } from './navigation.ts';
 
 export function getBookTaxiButton(page: Page, t: TFunction, rideClass: RideClass = 'standard') {
   return getButton(
     page,
     t('booking.taxi.book', { rideClass: t(`common.rideClasses.${rideClass}`) }),
   );
-}
-
-/** Presses `buttonName` in the open sheet and waits until the sheet has closed. */
-export async function closeSheet(page: Page, buttonName: string) {
-  await page.getByRole('dialog').getByRole('button', { name: buttonName, exact: true }).click();
-  await page.getByTestId('modal-sheet-backdrop').waitFor({ state: 'detached' });
 }
 
 /** Sets the date and time field `label` to tomorrow at the two-digit `hour`. */

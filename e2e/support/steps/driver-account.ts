@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { expect } from '../fixtures.ts';
-import { getButton } from './home.ts';
+import { getButton } from '../locators.ts';
 
 export async function addPhoto(
   page: Page,

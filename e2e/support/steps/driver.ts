@@ -9,7 +9,7 @@ import type { TestServer } from '@mobility/server/test';
 import type { BrowserContext, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { getDeviceState, setDeviceState } from '../device.ts';
-import { getButton } from './home.ts';
+import { getButton } from '../locators.ts';
 
 /** Stops the device clock of every tab at the server's time, so that billed times are exact. */
 export async function freezeDeviceClock(context: BrowserContext, server: TestServer) {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import { getButton } from './home.ts';
+import { getButton } from '../locators.ts';
 
 /** Opens the newest order in History or Trips whose row contains `text`. */
 export async function openPastOrder(page: Page, t: TFunction, text: string) {
@@ -10,13 +10,4 @@ export async function openPastOrder(page: Page, t: TFunction, text: string) {
 
 export function getSupportMessageField(page: Page, t: TFunction) {
   return page.getByRole('textbox', { name: t('history.support.message') });
-}
-
-export async function goBack(page: Page, t: TFunction) {
-  await getButton(page, t('common.actions.back')).click();
-}
-
-/** Presses a button of the open sheet. */
-export async function pressSheetButton(page: Page, name: string) {
-  await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 }

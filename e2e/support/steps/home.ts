@@ -1,6 +1,7 @@
 import type { Service } from '@mobility/domain';
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { getButton } from '../locators.ts';
 
 type MenuItem =
   | 'Wallet'
@@ -13,10 +14,6 @@ type MenuItem =
   | 'DriverRegistration'
   | 'driverMode'
   | 'customerMode';
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export async function openMenuItem(page: Page, t: TFunction, item: MenuItem) {
   await getButton(page, t('home.menu.title')).click();

@@ -2,16 +2,7 @@ import type { TestServer } from '@mobility/server/test';
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { setDeviceState } from '../device.ts';
-import { getButton } from './home.ts';
-
-export function getHeading(page: Page, name: string | RegExp) {
-  return page.getByRole('heading', { name, exact: true });
-}
-
-/** Screens below the top of the stack stay in the DOM, hidden. */
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true });
-}
+import { getButton } from '../locators.ts';
 
 /** Opens the order whose card is on Home. */
 export async function openOrder(page: Page) {

@@ -15,7 +15,7 @@ import {
 } from './format-dates.ts';
 import { formatDistance, formatDuration, formatWeight } from './format-units.ts';
 
-export interface Formatters {
+interface Formatters {
   formatDistance: (distanceKm: number) => string;
   formatDuration: (durationMin: number) => string;
   formatWeight: (weightKg: number) => string;

@@ -76,7 +76,7 @@ export const BOOKING_ROUTES = {
 } as const satisfies Record<Service, keyof RouteParams>;
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
-export type AppNavigation = NativeStackNavigationProp<RouteParams>;
+type AppNavigation = NativeStackNavigationProp<RouteParams>;
 
 export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();

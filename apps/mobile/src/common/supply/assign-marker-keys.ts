@@ -4,7 +4,7 @@ import { minBy } from 'es-toolkit';
 /** Covers the distance driven between two polls and the coarsening of both positions. */
 const MAX_MOVE_METERS = 300;
 
-export interface KeyedVehicle extends NearbyVehicle {
+interface KeyedVehicle extends NearbyVehicle {
   key: number;
 }
 

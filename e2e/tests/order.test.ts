@@ -74,7 +74,7 @@ test('"Step outside" appears once while the driver approaches', async ({ server,
   const page = await openApp(customer);
   await openOrder(page);
   await expect(getHeading(page, /^Arriving in/)).toBeVisible();
-  const notice = getVisibleText(page, 'Your driver is almost there');
+  const notice = getVisibleText(page, 'Time to step outside');
 
   await reportPosition(server, driver, getPointAt(150));
   await server.advanceTime({ seconds: 10 });

@@ -30,6 +30,15 @@ describe('Idempotency-Key', () => {
     expect(await secondClient.createOrder(request, WRITE_OPTIONS)).toEqual(order);
   });
 
+  it('ignores the order of the JSON keys in a repeat', async () => {
+    const server = await createTestServer();
+    const { customer, request } = await prepareBooking(server);
+    const order = await customer.createOrder(request, WRITE_OPTIONS);
+    const { payment, ...otherFields } = request;
+
+    expect(await customer.createOrder({ payment, ...otherFields }, WRITE_OPTIONS)).toEqual(order);
+  });
+
   it('settles a repeated Complete once', async () => {
     const server = await createTestServer();
     const { customer, driver, order } = await createStartedOrder(server, { payment: 'bonus' });

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { IDEMPOTENCY_KEY_HEADER } from '@mobility/domain';
 import { addHours } from 'date-fns/addHours';
+import { isPlainObject, pick } from 'es-toolkit';
 import type { Context } from 'koa';
 import { ApiError } from '../api-error.ts';
 import type { Database } from '../database/database.ts';
@@ -10,7 +11,7 @@ import { runInTransaction, type UnitOfWork } from '../unit-of-work.ts';
 
 const KEY_TTL_HOURS = 24;
 const MAX_KEY_LENGTH = 255;
-const OPERATOR_CALLER_ID = 'operator';
+export const OPERATOR_CALLER_ID = 'operator';
 
 type WriteRequest = Pick<Context, 'get' | 'method' | 'url' | 'request'> & {
   state: { userId?: string; sessionId?: string };
@@ -38,8 +39,15 @@ function parseScopedKey(ctx: WriteRequest): ScopedKey | null {
   return key === '' ? null : { callerId: ctx.state.userId ?? OPERATOR_CALLER_ID, key };
 }
 
+/** A `JSON.stringify` replacer that makes the result independent of the order of keys. */
+function sortObjectKeys(_key: string, value: unknown): unknown {
+  return isPlainObject(value) ? pick(value, Object.keys(value).sort()) : value;
+}
+
 function hashRequest({ method, url, request }: WriteRequest): string {
-  const body = Buffer.isBuffer(request.body) ? request.body : JSON.stringify(request.body ?? null);
+  const body = Buffer.isBuffer(request.body)
+    ? request.body
+    : JSON.stringify(request.body ?? null, sortObjectKeys);
   return hash('sha256', `${method} ${url} ${hash('sha256', body)}`);
 }
 

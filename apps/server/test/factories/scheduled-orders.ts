@@ -3,7 +3,7 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { milliseconds } from 'date-fns/milliseconds';
 import type { TestServer } from '../start-server.ts';
 import { bookOrder, type OrderOptions, TAXI_REQUEST } from './orders.ts';
-import { createCustomer, createDriver } from './users.ts';
+import { createCustomer, createDriver, reportPosition } from './users.ts';
 
 export interface ScheduledOrderOptions extends OrderOptions {
   /** Ignored if `request` has its own `scheduledAt`. */
@@ -48,5 +48,6 @@ export async function createEarlyArrival(
     startsIn: { hours: 1, minutes: minutesEarly },
   });
   await server.advanceTime({ hours: 1 });
+  await reportPosition(server, driver, TAXI_REQUEST.pickup);
   return { customer, driver, order: await driver.transitionOrder(order.id, 'arrive') };
 }

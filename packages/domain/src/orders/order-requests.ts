@@ -45,8 +45,8 @@ export const createOrderSchema = type({
   estimateId: 'string.uuid',
   'rideClass?': type.enumerated(...RIDE_CLASSES, null),
   payment: paymentMethodSchema,
-  'note?': noteSchema,
-  'details?': type('object').as<BookingDetails>(),
+  'note?': noteSchema.or('null'),
+  'details?': type('object | null').as<BookingDetails | null>(),
 });
 export type CreateOrderRequest = typeof createOrderSchema.infer;
 

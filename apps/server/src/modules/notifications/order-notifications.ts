@@ -30,7 +30,7 @@ const CUSTOMER_TEXTS = {
     mn: { title: 'Жолооч ирж байна', body: 'Машины байршлыг аппаас хараарай.' },
   }),
   approaching: () => ({
-    en: { title: 'Your driver is almost there', body: 'Your driver is about 2 minutes away.' },
+    en: { title: 'Time to step outside', body: 'Your driver is about 2 minutes away.' },
     mn: { title: 'Жолооч дөхөж байна', body: '2 орчим минутын дараа ирнэ.' },
   }),
   arrived: () => ({
@@ -53,7 +53,11 @@ const CUSTOMER_TEXTS = {
     en: { title: 'No driver available', body: 'You haven’t been charged. Please try again.' },
     mn: { title: 'Жолооч олдсонгүй', body: 'Төлбөр гараагүй. Дахин оролдоно уу.' },
   }),
-  cancelled: ({ cancelFee }) => ({
+  cancelled: () => ({
+    en: { title: 'Your order was cancelled', body: 'You haven’t been charged.' },
+    mn: { title: 'Захиалга цуцлагдлаа', body: 'Төлбөр гараагүй.' },
+  }),
+  cancelledWithFee: ({ cancelFee }) => ({
     en: { title: 'Your order was cancelled', body: `Cancellation fee: ${formatMoney(cancelFee)}` },
     mn: { title: 'Захиалга цуцлагдлаа', body: `Цуцлалтын хураамж: ${formatMoney(cancelFee)}` },
   }),

@@ -31,7 +31,7 @@ export async function cancelOrder(
   });
 
   if (cancelCause !== 'customer') {
-    notifyCustomer(unit, cancelledOrder, 'cancelled');
+    notifyCustomer(unit, cancelledOrder, cancelFee > 0 ? 'cancelledWithFee' : 'cancelled');
   }
   if (cancelCause !== 'noShow') {
     notifyDriver(unit, cancelledOrder, 'cancelled');

@@ -86,7 +86,7 @@ export async function createOrder(
   const bookingDetails = parseBookingDetails(
     estimate.selection.service,
     option.rideClass,
-    request.details,
+    request.details ?? {},
   );
   const dispatchFields = estimate.scheduledAt
     ? ({

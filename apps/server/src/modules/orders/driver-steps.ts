@@ -5,6 +5,7 @@ import {
   isTooEarlyToStart,
   measureTrip,
 } from '@mobility/domain';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import { ApiError } from '../../api-error.ts';
@@ -15,6 +16,9 @@ import { findDriverPosition, listTripFixes } from '../positions/driver-positions
 import { saveDrivenRoute } from '../tracking/save-driven-route.ts';
 import { getOpenOrderPickup, updateOrder } from './order-rows.ts';
 import { settleOrder } from './settle-order.ts';
+
+/** An older position does not show where the driver arrived. */
+const MAX_ARRIVAL_FIX_AGE_MINUTES = 5;
 
 function getPreviousStepTime(order: OrderRow): Date {
   return order.startedAt ?? order.arrivedAt ?? order.acceptedAt ?? order.createdAt;
@@ -33,11 +37,15 @@ export async function recordArrival(
   arrivedAt: Date,
 ): Promise<void> {
   const position = await findDriverPosition(unit.db, driverId);
+  const isPositionKnown =
+    position !== null &&
+    differenceInMinutes(arrivedAt, position.recordedAt) <= MAX_ARRIVAL_FIX_AGE_MINUTES;
   const waiting = createWaitingPeriod(order.tariff, {
     notifiedAt: unit.now,
     scheduledAt: order.scheduledAt,
-    distanceToPickupMeters:
-      position && calculateDistanceMeters(position, getOpenOrderPickup(order)),
+    distanceToPickupMeters: isPositionKnown
+      ? calculateDistanceMeters(position, getOpenOrderPickup(order))
+      : null,
   });
   const arrivedOrder = await updateOrder(unit, order, { state: 'arrived', arrivedAt, waiting });
   notifyCustomer(unit, arrivedOrder, 'arrived');

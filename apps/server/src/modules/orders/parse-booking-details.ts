@@ -18,7 +18,7 @@ const freightRequestSchema = type({ details: cargoSchema });
 export function parseBookingDetails(
   service: Service,
   rideClass: RideClass | null,
-  details: unknown = {},
+  details: object,
 ): BookingDetails {
   return match({ service, rideClass })
     .with(

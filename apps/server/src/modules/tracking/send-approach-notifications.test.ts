@@ -11,7 +11,7 @@ import {
   type TestServer,
 } from '../../../test/index.ts';
 
-const TITLE = 'Your driver is almost there';
+const TITLE = 'Time to step outside';
 
 /** Creates an accepted order whose driver is 3 km from the pickup. */
 async function createDistantApproach(server: TestServer) {

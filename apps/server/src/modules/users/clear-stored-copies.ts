@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import { OPERATOR_CALLER_ID } from '../../http/idempotency.ts';
 import { listPartyIds, type UserOrder } from './user-orders.ts';
 
 /**
@@ -17,7 +18,7 @@ export async function clearStoredResponses(
     UPDATE idempotency_keys SET response = NULL
     WHERE response ->> 'customerId' = ${userId}
       OR (
-        caller_id = ANY(${[...listPartyIds(orders), 'operator']})
+        caller_id = ANY(${[...listPartyIds(orders), OPERATOR_CALLER_ID]})
         AND (strpos(response::text, ${userId}) > 0 OR response ->> 'id' = ANY(${messageIds}))
       )
   `.execute(db);

@@ -15,6 +15,23 @@ const BARREL_IMPORTS = ['date-fns', 'lucide-react-native'].map((name) => ({
   message: 'Import the submodule. The barrel slows start-up and enlarges the bundle.',
 }));
 
+/** A directory of the app can import only from those after it. */
+const APP_LAYERS = [
+  'app',
+  'features',
+  'common',
+  'navigation',
+  'api',
+  'state',
+  'adapters',
+  'ui',
+  'i18n',
+].map((name) => `apps/mobile/src/${name}`);
+const APP_LAYER_ZONES = APP_LAYERS.slice(1).map((target, index) => ({
+  target,
+  from: APP_LAYERS.slice(0, index + 1),
+}));
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/test-results', 'screenshots']),
   eslint.configs.recommended,
@@ -72,10 +89,7 @@ export default defineConfig(
             { target: 'dev', from: ['e2e', 'bench'] },
             { target: 'apps/mobile', from: 'apps/server' },
             { target: 'apps/server', from: 'apps/mobile' },
-            {
-              target: 'apps/mobile/src/ui',
-              from: ['apps/mobile/src/api', 'apps/mobile/src/app', 'apps/mobile/src/features'],
-            },
+            ...APP_LAYER_ZONES,
           ],
         },
       ],
@@ -104,6 +118,8 @@ export default defineConfig(
     files: ['apps/mobile/src/**/*-endpoints.ts'],
     rules: { '@typescript-eslint/no-invalid-void-type': 'off' },
   },
+  // A message file holds both languages.
+  { files: ['apps/mobile/src/i18n/messages/*'], rules: { 'max-lines': 'off' } },
   { files: REACT_FILES, extends: [reactHooks.configs.flat.recommended] },
   {
     files: HERMES_FILES,

@@ -1,6 +1,6 @@
 import type { RideClass } from '../catalog/services.ts';
-import type { ServiceSelection } from '../orders/service-details.ts';
 import type { BookingDetails } from '../orders/order-requests.ts';
+import type { ServiceSelection } from '../orders/service-details.ts';
 import type { Address } from '../places/place.ts';
 import type { FareRange, TripMeasurement } from '../pricing/fare.ts';
 import type { PaymentMethod } from '../pricing/payment.ts';

@@ -8,7 +8,11 @@ import {
 import type { Vertex } from './simplify-trace.ts';
 
 /** The part of a leg, next to the corner, whose points locate the road. */
-const FITTED_LEG_FRACTION = 1 / 3;
+const FITTED_LEG_FRACTION = 0.4;
+
+/** Nearer to the corner, noise and smoothing mix the points of the two legs. */
+const CORNER_RADIUS_METERS = 25;
+const MIN_FITTED_POINT_COUNT = 3;
 
 /** Returns two points on the road from `legEnd` to `corner`. */
 function fitLeg(
@@ -20,9 +24,14 @@ function fitLeg(
   const nearbyPoints = points
     .slice(Math.min(corner.index, legEnd.index), Math.max(corner.index, legEnd.index) + 1)
     .filter((point) => calculateDistanceMeters(corner, point) <= radiusMeters);
+  const unmixedPoints = nearbyPoints.filter(
+    (point) => calculateDistanceMeters(corner, point) >= CORNER_RADIUS_METERS,
+  );
+  const fittedPoints =
+    unmixedPoints.length >= MIN_FITTED_POINT_COUNT ? unmixedPoints : nearbyPoints;
   const centroid = {
-    lat: meanBy(nearbyPoints, (point) => point.lat),
-    lng: meanBy(nearbyPoints, (point) => point.lng),
+    lat: meanBy(fittedPoints, (point) => point.lat),
+    lng: meanBy(fittedPoints, (point) => point.lng),
   };
   return [legEnd, centroid];
 }

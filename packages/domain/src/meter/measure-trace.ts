@@ -5,7 +5,8 @@ import type { LocationFix } from '../geo/location-fix.ts';
 import { MINUTE_MS } from '../time/durations.ts';
 import { fitCorners } from './fit-corners.ts';
 import { removeJumps } from './remove-jumps.ts';
-import { simplifyTrace } from './simplify-trace.ts';
+import { calculateToleranceMeters, MAX_TOLERANCE_METERS, simplifyTrace } from './simplify-trace.ts';
+import { smoothPoints } from './smooth-points.ts';
 import { createTracePoints, type TracePoint, type TripPeriod } from './trace-point.ts';
 
 const MIN_POINT_COUNT = 3;
@@ -38,7 +39,11 @@ export function listValidPoints(fixes: readonly LocationFix[], period: TripPerio
 }
 
 function calculateDrivenMeters(points: readonly TracePoint[]): number {
-  const pathMeters = calculatePathMeters(fitCorners(simplifyTrace(points), points));
+  const toleranceMeters = calculateToleranceMeters(points);
+  const isNoisy = toleranceMeters === MAX_TOLERANCE_METERS;
+  const smoothedPoints = isNoisy ? smoothPoints(points) : points;
+  const vertices = simplifyTrace(smoothedPoints, toleranceMeters);
+  const pathMeters = calculatePathMeters(fitCorners(vertices, smoothedPoints));
   return pathMeters < MIN_DRIVEN_METERS ? 0 : pathMeters;
 }
 
@@ -50,9 +55,9 @@ function isPeriodCovered(points: readonly TracePoint[], period: TripPeriod): boo
 }
 
 /**
- * Measures the distance driven during `period`: removes jumps, reduces the trace to its corners and
- * sums the legs between them. Returns null if the trace has too few fixes, has too many at
- * impossible speeds or covers too little of `period`.
+ * Measures the distance driven during `period`: removes jumps, smooths noise, reduces the trace to
+ * its corners and sums the legs between them. Returns null if the trace has too few fixes, has too
+ * many at impossible speeds or covers too little of `period`.
  */
 export function measureTrace(
   fixes: readonly LocationFix[],

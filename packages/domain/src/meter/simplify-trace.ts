@@ -5,7 +5,7 @@ import type { TracePoint } from './trace-point.ts';
 /** The tolerance is this multiple of the trace's mean turn offset, within the bounds below. */
 const TOLERANCE_FACTOR = 16;
 const MIN_TOLERANCE_METERS = 20;
-const MAX_TOLERANCE_METERS = 50;
+export const MAX_TOLERANCE_METERS = 50;
 
 /** A sharper turn is either a U-turn or noise. */
 const REVERSAL_DEGREES = 120;
@@ -26,7 +26,7 @@ export interface Vertex extends TracePoint {
 }
 
 /** A clean trace has a lower tolerance, which keeps short manoeuvres such as courtyard turns. */
-function calculateToleranceMeters(points: readonly TracePoint[]): number {
+export function calculateToleranceMeters(points: readonly TracePoint[]): number {
   const offsetsMeters = points.map(
     (point, index) =>
       calculateTurn(points[index - 1] ?? point, point, points[index + 1] ?? point).offsetMeters,
@@ -83,8 +83,7 @@ function removeSmallestTurns(vertices: readonly Vertex[], toleranceMeters: numbe
  * during a stop adds no distance. As in the Visvalingam–Whyatt algorithm, the least significant
  * vertices go first, and each removal lengthens the legs by which its neighbours are judged.
  */
-export function simplifyTrace(points: readonly TracePoint[]): Vertex[] {
-  const toleranceMeters = calculateToleranceMeters(points);
+export function simplifyTrace(points: readonly TracePoint[], toleranceMeters: number): Vertex[] {
   let vertices = points.map((point, index) => ({ ...point, index }));
   for (let passCount = 0; passCount < MAX_PASS_COUNT; passCount += 1) {
     const remainingVertices = removeSmallestTurns(vertices, toleranceMeters);

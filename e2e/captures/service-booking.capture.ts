@@ -12,7 +12,10 @@ const LONGEST_NAME = 'Лувсандамбадаржаагийн Энхбаяр�
 
 test('delivery and rental', async ({ server, openApp, t }) => {
   const page = await openApp(await createCustomer(server));
+  const releaseCatalogs = await holdRequests(page, '/catalog');
   await openService(page, t, 'rental');
+  await captureScreen(page, 'rental-skeleton');
+  releaseCatalogs();
   await expect(getButton(page, t('common.actions.book'))).toBeEnabled();
   await captureScreen(page, 'rental');
   await getOption(page, t('common.vehicleCategories.xl')).click();

@@ -29,6 +29,7 @@ test('options and sheets', async ({ server, openApp, t }) => {
   await closeSheet(page, t('common.actions.done'));
 
   await getOption(page, t('common.rideClasses.driverHire')).click();
+  await captureScreen(page, 'driver-hire-selected');
   await getButton(page, t('booking.driverHire.addCar')).click();
   await getButton(page, t('booking.driverHire.book')).click();
   await expect(page.getByText(t('booking.driverHire.plateError'))).toBeVisible();
@@ -123,6 +124,8 @@ test('loading and failures', async ({ server, openApp, t }) => {
   const releaseOrders = await holdRequests(page, '/orders');
   await getBookTaxiButton(page, t).click();
   await captureScreen(page, 'submitting');
+  await expect(page.getByText(t('device.retryingAfterTimeout'))).toBeVisible();
+  await captureScreen(page, 'timeout');
   releaseOrders();
   await expect(page.getByText(t('errors.internal_error'))).toBeVisible();
   await captureScreen(page, 'could-not-save');

@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../../navigation/routes.ts';
 import { ListSkeleton } from '../../../ui/list-skeleton.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { useGetCatalogQuery } from '../booking-endpoints.ts';
+import { FormSkeleton } from './form-skeleton.tsx';
 
 /** The props of a booking form that a `CatalogLoader` renders. */
 export interface CatalogFormProps {
@@ -26,13 +27,11 @@ export function CatalogLoader({ service, children }: CatalogLoaderProps): ReactE
   if (query.data) {
     return children(query.data);
   }
+  const skeleton =
+    service === 'service' ? <ListSkeleton rowCount={6} leading="vehicle" /> : <FormSkeleton />;
   return (
     <Screen title={t(`common.services.${service}`)} onBack={() => navigation.goBack()}>
-      {query.error ? (
-        <QueryErrorState query={query} />
-      ) : (
-        <ListSkeleton rowCount={7} leading="thumbnail" />
-      )}
+      {query.error ? <QueryErrorState query={query} /> : skeleton}
     </Screen>
   );
 }

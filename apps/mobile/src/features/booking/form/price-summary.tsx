@@ -1,6 +1,7 @@
 import { formatFareRange } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Row } from '../../../ui/row.tsx';
 import { Skeleton } from '../../../ui/skeleton.tsx';
 import { Text } from '../../../ui/text.tsx';
@@ -8,16 +9,25 @@ import type { Booking } from '../use-booking.ts';
 import { PaymentPicker } from './payment-picker.tsx';
 import { PriceNotices } from './price-notices.tsx';
 
+/** A range of two five-digit amounts. */
+const MAX_LARGE_PRICE_LENGTH = 14;
+
 export function PriceSummary({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
+  const price = booking.option && formatFareRange(booking.option);
   return (
     <>
       <PriceNotices booking={booking} />
-      <Row gap="none" justify="space-between" canWrap>
+      <Row justify="space-between" canWrap>
         <PaymentPicker value={booking.payment} onChange={booking.setPayment} />
-        {booking.option ? (
-          <Text variant="section" aria-live="polite">
-            {formatFareRange(booking.option)}
+        {price ? (
+          <Text
+            variant={price.length > MAX_LARGE_PRICE_LENGTH ? 'label' : 'section'}
+            align="right"
+            aria-live="polite"
+            style={styles.price}
+          >
+            {price}
           </Text>
         ) : (
           <Row accessible role="progressbar" aria-label={t('common.loading')}>
@@ -28,3 +38,8 @@ export function PriceSummary({ booking }: { booking: Booking }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The width of one amount: a longer range breaks at its dash and stays beside the payment method.
+  price: { flexGrow: 1, flexBasis: 128 },
+});

@@ -43,7 +43,9 @@ export function RideClassRow({
     return seatCount === null ? `${pickupTime} · ${t('booking.taxi.yourCar')}` : pickupTime;
   }
 
-  const title = t(`common.rideClasses.${rideClass}`);
+  const className = t(`common.rideClasses.${rideClass}`);
+  // The full Mongolian name of driver hire does not fit beside the price.
+  const title = rideClass === 'driverHire' ? t('booking.taxi.driverHire') : className;
   const price = formatFareRange(fareRange);
   const availability = supply && formatAvailability(supply);
   const seats = seatCount === null ? undefined : t('common.units.seats', { count: seatCount });
@@ -57,7 +59,10 @@ export function RideClassRow({
       subtitleAccessory={
         supply &&
         seatCount !== null && (
-          <Row gap="none">
+          <Row gap="xs">
+            <Text variant="caption" color="textSecondary">
+              ·
+            </Text>
             <Icon icon={User} size={14} color="textSecondary" />
             <Text variant="caption" color="textSecondary">
               {seatCount}
@@ -66,7 +71,7 @@ export function RideClassRow({
         )
       }
       value={price}
-      aria-label={compact([title, price, availability, seats]).join(', ')}
+      aria-label={compact([className, price, availability, seats]).join(', ')}
     />
   );
 }

@@ -65,6 +65,14 @@ describe('TaxiBookingScreen', () => {
     expect(api.listRequests('POST /orders')).toMatchObject([{ body: { note: 'Entrance 2' } }]);
   });
 
+  it('opens the place search from Change route', async () => {
+    await renderBooking('TaxiBooking');
+
+    await pressButton(/^Change route/);
+
+    expect(await screen.findByRole('searchbox', { name: 'Drop-off' })).toBeOnTheScreen();
+  });
+
   it('plays a haptic after booking', async () => {
     const { device } = await renderBooking('TaxiBooking');
 

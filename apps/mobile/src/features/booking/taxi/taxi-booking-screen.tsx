@@ -2,14 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MapBackButton } from '../../../common/map/map-back-button.tsx';
-import { NearbyVehicles } from '../../../common/supply/nearby-vehicles.tsx';
 import { useSupply } from '../../../common/supply/use-supply.ts';
 import { DiscardSheet } from '../../../navigation/discard-sheet.tsx';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { Column } from '../../../ui/column.tsx';
 import { MapSheet } from '../../../ui/map-sheet.tsx';
-import { MapTopBar } from '../../../ui/map-top-bar.tsx';
 import { useSheet } from '../../../ui/use-sheet.ts';
 import { ScheduleSheet } from '../form/schedule-sheet.tsx';
 import { useTripStops } from '../form/use-trip-stops.ts';
@@ -18,15 +15,15 @@ import { useTrip } from '../use-trip.ts';
 import { createTaxiRequest } from './create-taxi-request.ts';
 import { findTripError } from './find-trip-error.ts';
 import { RideClassList } from './ride-class-list.tsx';
-import { RouteBar } from './route-bar.tsx';
 import { RouteSummary } from './route-summary.tsx';
 import { TaxiFooter } from './taxi-footer.tsx';
 import { TaxiMap } from './taxi-map.tsx';
+import { TaxiTopBar } from './taxi-top-bar.tsx';
 import { TripErrorSheet } from './trip-error-sheet.tsx';
 import { useCustomerCarForm } from './use-customer-car-form.ts';
 
 /** The height that the sheet leaves below the status bar for the top bar, the route and its callouts. */
-const MIN_MAP_HEIGHT = 215;
+const MIN_MAP_HEIGHT = 184;
 
 export function TaxiBookingScreen({ navigation, route }: ScreenProps<'TaxiBooking'>): ReactElement {
   const { t } = useTranslation();
@@ -66,10 +63,8 @@ export function TaxiBookingScreen({ navigation, route }: ScreenProps<'TaxiBookin
 
   return (
     <Column flex={1}>
-      <TaxiMap trip={trip} estimate={estimate} timing={timing} sheetHeight={sheetHeight}>
-        <NearbyVehicles vehicles={supply?.vehicles} />
-      </TaxiMap>
-      <MapTopBar leading={<MapBackButton />} center={<RouteBar {...stops} />} />
+      <TaxiMap trip={trip} estimate={estimate} timing={timing} sheetHeight={sheetHeight} />
+      <TaxiTopBar {...stops} />
       {tripError ? (
         <TripErrorSheet
           tripError={tripError}
@@ -79,7 +74,6 @@ export function TaxiBookingScreen({ navigation, route }: ScreenProps<'TaxiBookin
       ) : (
         <MapSheet
           gap="none"
-          hasFooterDivider
           maxHeightFraction={1 - (insets.top + MIN_MAP_HEIGHT) / windowHeight}
           onHeightChange={setSheetHeight}
           header={

@@ -1,5 +1,5 @@
 import { CITY_CENTER, type Estimate } from '@mobility/domain';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createFitCamera } from '../../../common/map/create-fit-camera.ts';
 import { RouteLine } from '../../../common/map/route-line.tsx';
@@ -9,12 +9,14 @@ import { formatAddress } from '../../../i18n/format-address.ts';
 import type { BookingDraft } from '../../../state/booking-draft-slice.ts';
 import { type TripTiming, useStopTimes } from './use-stop-times.ts';
 
+/** Less than the buttons' height, because they occupy only the corners. */
+const TOP_BAR_HEIGHT = 48;
+
 interface TaxiMapProps {
   trip: BookingDraft;
   estimate: Estimate | undefined;
   timing: TripTiming;
   sheetHeight: number;
-  children?: ReactNode;
 }
 
 export function TaxiMap({
@@ -22,7 +24,6 @@ export function TaxiMap({
   estimate,
   timing,
   sheetHeight,
-  children,
 }: TaxiMapProps): ReactElement {
   const { t } = useTranslation();
   const { pickupTime, dropoffTime } = useStopTimes(timing);
@@ -33,8 +34,7 @@ export function TaxiMap({
   );
 
   return (
-    <ScreenMap camera={camera} sheetHeight={sheetHeight}>
-      {children}
+    <ScreenMap camera={camera} sheetHeight={sheetHeight} topBarHeight={TOP_BAR_HEIGHT}>
       {route && <RouteLine route={route} hasCongestionColors={!estimate.isApproximate} />}
       <StopMarkers pickup={pickup} dropoff={dropoff} />
       {pickup && (

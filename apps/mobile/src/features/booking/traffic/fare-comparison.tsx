@@ -4,9 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { AmountRow } from '../../../ui/amount-row.tsx';
 import { Card } from '../../../ui/card.tsx';
+import { Text } from '../../../ui/text.tsx';
 
 interface FareComparisonProps {
   rideClass: RideClass;
+  /** The duration of the booking screen's estimate, if that uses live traffic. */
+  liveDurationMin: number | undefined;
   currentSlot: ForecastSlot;
   selectedSlot: ForecastSlot;
 }
@@ -18,6 +21,7 @@ function formatSlotFare({ options }: ForecastSlot, rideClass: RideClass): string
 
 export function FareComparison({
   rideClass,
+  liveDurationMin,
   currentSlot,
   selectedSlot,
 }: FareComparisonProps): ReactElement {
@@ -45,6 +49,11 @@ export function FareComparison({
           }
         />
       )}
+      <Text variant="caption" color="textSecondary">
+        {t('booking.traffic.typicalFares')}{' '}
+        {liveDurationMin !== undefined &&
+          t('booking.traffic.liveDuration', { duration: formatDuration(liveDurationMin) })}
+      </Text>
     </Card>
   );
 }

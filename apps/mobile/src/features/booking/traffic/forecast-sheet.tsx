@@ -13,6 +13,7 @@ import { formatForecastTitle } from './format-forecast-title.ts';
 interface ForecastSheetProps {
   forecast: TrafficForecast;
   rideClass: RideClass;
+  liveDurationMin: number | undefined;
   selectedSlot: ForecastSlot;
   onSelect: (slot: ForecastSlot) => void;
   /** Null means now. */
@@ -23,6 +24,7 @@ interface ForecastSheetProps {
 export function ForecastSheet({
   forecast,
   rideClass,
+  liveDurationMin,
   selectedSlot,
   onSelect,
   onConfirm,
@@ -63,7 +65,12 @@ export function ForecastSheet({
       }
     >
       <ForecastChart slots={forecast.slots} selectedSlot={selectedSlot} onSelect={onSelect} />
-      <FareComparison rideClass={rideClass} currentSlot={currentSlot} selectedSlot={selectedSlot} />
+      <FareComparison
+        liveDurationMin={liveDurationMin}
+        rideClass={rideClass}
+        currentSlot={currentSlot}
+        selectedSlot={selectedSlot}
+      />
     </MapSheet>
   );
 }

@@ -23,13 +23,15 @@ export function TrafficAheadScreen({
   const trip = useTrip();
   // The booking screen has the same request, so this reads its estimate from the cache.
   const liveEstimate = useLiveEstimate(createTaxiRequest(trip));
-  const forecastQuery = useGetForecastQuery(liveEstimate.estimate?.id ?? skipToken);
+  const { estimate } = liveEstimate;
+  const forecastQuery = useGetForecastQuery(estimate?.id ?? skipToken);
 
   const forecast = forecastQuery.currentData;
   const failedQuery = [liveEstimate, forecastQuery].find((query) => query.error);
   const departureAt = chosenDepartureAt ?? forecast?.recommendedDepartureAt;
   const selectedSlot =
     forecast?.slots.find((slot) => slot.departureAt === departureAt) ?? forecast?.slots[0];
+  const hasLiveTraffic = trip.scheduledAt === null && !estimate?.isApproximate;
 
   function confirmDeparture(scheduledAt: string | null): void {
     trip.setScheduledAt(scheduledAt);
@@ -40,7 +42,7 @@ export function TrafficAheadScreen({
     <Column flex={1}>
       <TaxiMap
         trip={trip}
-        estimate={liveEstimate.estimate}
+        estimate={estimate}
         timing={selectedSlot ?? {}}
         sheetHeight={sheetHeight}
       />
@@ -49,6 +51,7 @@ export function TrafficAheadScreen({
         <ForecastSheet
           forecast={forecast}
           rideClass={route.params.rideClass}
+          liveDurationMin={hasLiveTraffic ? estimate?.durationMin : undefined}
           selectedSlot={selectedSlot}
           onSelect={(slot) => setChosenDepartureAt(slot.departureAt)}
           onConfirm={confirmDeparture}

@@ -121,7 +121,7 @@ test('widened offers', async ({ server, openApp, t }) => {
   const request = {
     service: 'taxi',
     pickup: NARANTUUL_MARKET,
-    dropoff: { ...POSITION, label: '' },
+    dropoff: { lat: 47.8841, lng: 106.9155, label: '' },
   } as const;
   await bookOrder(await createCustomer(server), { request });
   await server.advanceTime({ seconds: 45 });
@@ -143,6 +143,6 @@ test('widened offers', async ({ server, openApp, t }) => {
   await captureScreen(page, 'offer-taken');
 
   await setDeviceState(page, { isOnline: false });
-  await expect(getButton(page, t('common.noConnection'))).toBeVisible();
+  await expect(getButton(page, t('driver.offer.noConnection'))).toBeVisible();
   await captureScreen(page, 'offer-no-connection');
 });

@@ -4,7 +4,7 @@ const en = {
   tracking: { title: 'You’re online', body: 'Your location is shared for offers and trips.' },
   location: {
     title: 'Location is off',
-    home: 'Allow location access to receive offers near you.',
+    home: 'Allow location access to receive offers.',
     order: 'The customer can’t see you, and the distance isn’t being measured.',
   },
   home: {
@@ -32,6 +32,7 @@ const en = {
     offerCount: '{{offerCount}} offers',
     accept: 'Accept',
     decline: 'Decline',
+    noConnection: 'No connection',
     takenTitle: 'Offer taken',
     takenMessage: 'Another driver accepted it first.',
   },
@@ -172,7 +173,7 @@ const mn: Translation<typeof en> = {
     online: 'Та онлайн байна',
     onlineHint: 'Дуудлага хүлээж байна',
     busyHint: 'Захиалга гүйцэтгэж байна',
-    pausedHint: 'Одоогоор дуудлага ирэх боломжгүй',
+    pausedHint: 'Дуудлага түр ирэхгүй',
     offline: 'Та офлайн байна',
     offlineHint: 'Онлайн болж дуудлага аваарай',
     currentOrder: 'Захиалга руугаа буцах',
@@ -192,6 +193,7 @@ const mn: Translation<typeof en> = {
     offerCount: '{{offerCount}} дуудлага',
     accept: 'Хүлээн авах',
     decline: 'Татгалзах',
+    noConnection: 'Сүлжээгүй',
     takenTitle: 'Амжсангүй',
     takenMessage: 'Дуудлагыг өөр жолооч авлаа.',
   },
@@ -297,7 +299,7 @@ const mn: Translation<typeof en> = {
   fare: {
     collect: 'Бэлнээр авах дүн',
     paidWithBonus: 'Захиалагч бонусаар төлсөн.',
-    partlyPaid: 'Үлдсэн хэсэг нь төлөгдсөн.',
+    partlyPaid: 'Бусад нь төлөгдсөн.',
     fullyPaid: 'Төлбөр бүрэн төлөгдсөн.',
     paysCash: 'Захиалагч бэлнээр төлнө.',
     confirming: 'Төлбөрийг баталгаажуулж байна…',

@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { BarChart } from '../../../ui/bar-chart.tsx';
 
-const MAX_BAR_HEIGHT = 132;
-const COMPACT_MAX_BAR_HEIGHT = 52;
 /** One letter does not tell the Mongolian Friday from Saturday. */
 const COMPACT_LABEL_LENGTH = 2;
 
@@ -12,6 +10,7 @@ interface WeekChartProps {
   days: DailyEarnings[];
   /** `YYYY-MM-DD` */
   selectedDate: string;
+  maxBarHeight: number;
   onSelect?: (day: DailyEarnings) => void;
   isCompact?: boolean;
 }
@@ -19,6 +18,7 @@ interface WeekChartProps {
 export function WeekChart({
   days,
   selectedDate,
+  maxBarHeight,
   onSelect,
   isCompact = false,
 }: WeekChartProps): ReactElement {
@@ -43,7 +43,7 @@ export function WeekChart({
   return (
     <BarChart
       bars={bars}
-      maxBarHeight={isCompact ? COMPACT_MAX_BAR_HEIGHT : MAX_BAR_HEIGHT}
+      maxBarHeight={maxBarHeight}
       selectedIndex={days.findIndex(({ date }) => date === selectedDate)}
       onSelect={onSelect && selectBar}
     />

@@ -15,8 +15,8 @@ import { useSetAvailabilityMutation } from '../driver-endpoints.ts';
 const APPEARANCES = {
   available: { tone: 'success', title: 'online', hint: 'onlineHint' },
   busy: { tone: 'success', title: 'online', hint: 'busyHint' },
-  unreachable: { tone: 'neutral', title: 'online', hint: 'pausedHint' },
-  offline: { tone: 'neutral', title: 'offline', hint: 'offlineHint' },
+  unreachable: { tone: 'warning', title: 'online', hint: 'pausedHint' },
+  offline: { tone: 'accent', title: 'offline', hint: 'offlineHint' },
 } as const;
 
 export function AvailabilityCard({ driver }: { driver: Driver }): ReactElement {

@@ -18,6 +18,7 @@ import { Illustration } from '../../../ui/illustration.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { Row } from '../../../ui/row.tsx';
 import { Screen } from '../../../ui/screen.tsx';
+import { useIsShortScreen } from '../../../ui/use-is-short-screen.ts';
 import { MenuButton } from '../../menu/menu-button.tsx';
 
 const STATUS_ILLUSTRATIONS = {
@@ -31,6 +32,7 @@ export function RegistrationStatus({ driver }: { driver: Driver }): ReactElement
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useAppNavigation();
+  const isShortScreen = useIsShortScreen();
   const { status, reason } = driver;
   if (status === 'approved') {
     return null;
@@ -68,7 +70,7 @@ export function RegistrationStatus({ driver }: { driver: Driver }): ReactElement
         align="center"
         paddingY={isPending ? 'xl' : 'md'}
       >
-        <Illustration name={STATUS_ILLUSTRATIONS[status]} width={232} />
+        <Illustration name={STATUS_ILLUSTRATIONS[status]} width={isShortScreen ? 176 : 232} />
       </Card>
       <Heading
         variant="title"

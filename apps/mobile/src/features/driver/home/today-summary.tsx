@@ -40,7 +40,7 @@ export function TodaySummary({
           </Text>
         </Column>
         <Column flex={1} style={{ maxWidth: CHART_WIDTH }}>
-          <WeekChart days={earnings.days} selectedDate={date} isCompact />
+          <WeekChart days={earnings.days} selectedDate={date} maxBarHeight={52} isCompact />
         </Column>
       </Row>
     </Touchable>

@@ -9,6 +9,8 @@ import { useTransitionOrderMutation } from '../../../common/orders/order-endpoin
 import { selectIsOnline } from '../../../state/connection-slice.ts';
 import { offerClosed } from '../../../state/offers-slice.ts';
 import { Button } from '../../../ui/button.tsx';
+import { Row } from '../../../ui/row.tsx';
+import { useIsShortScreen } from '../../../ui/use-is-short-screen.ts';
 import { removeSupersededOrders } from '../outbox/driver-orders.ts';
 
 /** Accept bypasses the outbox, because only the server can tell whether the offer is still open. */
@@ -18,6 +20,7 @@ export function OfferButtons({ orderId }: { orderId: string }): ReactElement {
   const dispatch = useAppDispatch();
   const showWriteError = useWriteErrorToast();
   const isOnline = useSelector(selectIsOnline);
+  const isShortScreen = useIsShortScreen();
   const [transitionOrder, { isLoading }] = useTransitionOrderMutation();
 
   function closeOffer(): void {
@@ -44,21 +47,34 @@ export function OfferButtons({ orderId }: { orderId: string }): ReactElement {
     closeOffer();
   }
 
-  return (
+  const acceptButton = (
+    <Button
+      label={isOnline ? t('driver.offer.accept') : t('driver.offer.noConnection')}
+      size="extraLarge"
+      flex={isShortScreen ? 1 : undefined}
+      isLoading={isLoading}
+      isDisabled={!isOnline}
+      onPress={() => void acceptOffer()}
+    />
+  );
+  const declineButton = (
+    <Button
+      label={t('driver.offer.decline')}
+      variant="secondary"
+      isDisabled={isLoading}
+      onPress={declineOffer}
+    />
+  );
+
+  return isShortScreen ? (
+    <Row align="stretch">
+      {declineButton}
+      {acceptButton}
+    </Row>
+  ) : (
     <>
-      <Button
-        label={isOnline ? t('driver.offer.accept') : t('common.noConnection')}
-        size="extraLarge"
-        isLoading={isLoading}
-        isDisabled={!isOnline}
-        onPress={() => void acceptOffer()}
-      />
-      <Button
-        label={t('driver.offer.decline')}
-        variant="secondary"
-        isDisabled={isLoading}
-        onPress={declineOffer}
-      />
+      {acceptButton}
+      {declineButton}
     </>
   );
 }

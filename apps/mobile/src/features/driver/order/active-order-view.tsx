@@ -30,13 +30,17 @@ export function ActiveOrderView({ order }: { order: Order }): ReactElement {
       </MapTopBar>
       <MapSheet
         header={<OrderHeader order={order} />}
-        footer={<StepButton order={order} />}
-        controls={
-          <Row>
-            {!isFollowing && <RecenterButton onPress={() => setIsFollowing(true)} />}
-            <OrderOptions order={order} />
+        footer={
+          <Row align="flex-end">
+            <Column paddingY="sm">
+              <OrderOptions order={order} />
+            </Column>
+            <Column flex={1} gap="sm">
+              <StepButton order={order} />
+            </Column>
           </Row>
         }
+        controls={!isFollowing && <RecenterButton onPress={() => setIsFollowing(true)} />}
         gap="sm"
         maxHeightFraction={MAX_SHEET_FRACTION}
         onHeightChange={setSheetHeight}

@@ -9,6 +9,7 @@ import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { Card } from '../../../ui/card.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { type StopKind, StopSymbol } from '../../../ui/stop-symbol.tsx';
+import { Text } from '../../../ui/text.tsx';
 import { NavigateButton } from '../navigation-app/navigate-button.tsx';
 
 export function NextStopCard({ order }: { order: Order }): ReactElement | null {
@@ -21,6 +22,7 @@ export function NextStopCard({ order }: { order: Order }): ReactElement | null {
   const stop = order[kind];
   const isReturn = order.service === 'rental' && order.state === 'in_progress';
   const stopName = isReturn ? t('driver.order.returnPoint') : t(`driver.order.stops.${kind}`);
+  const legLength = leg && `${formatDuration(leg.durationMin)} · ${formatDistance(leg.distanceKm)}`;
   return (
     stop && (
       <Card isFloating paddingX="md" paddingY="xs">
@@ -28,9 +30,9 @@ export function NextStopCard({ order }: { order: Order }): ReactElement | null {
           leading={<StopSymbol kind={kind} />}
           title={formatAddress(t, stop)}
           subtitle={
-            leg
-              ? `${formatDuration(leg.durationMin)} · ${formatDistance(leg.distanceKm)}`
-              : stopName
+            <Text variant="labelSmall" color="accent" isTabular>
+              {legLength ?? stopName}
+            </Text>
           }
           trailing={<NavigateButton destination={stop} />}
         />

@@ -32,7 +32,7 @@ export function OrderHeader({ order }: { order: Order }): ReactElement {
         leading={<Avatar name={customerName} size={40} />}
         title={customerName}
         titleLineCount={1}
-        subtitle={compact([serviceTypeName, formatPayment(t, order.payment)]).join(' · ')}
+        subtitle={compact([serviceTypeName, formatPayment(t, order.payment)]).join('\n')}
         trailing={<ContactButtons order={order} />}
       />
     </Column>

@@ -17,7 +17,7 @@ import { NAVIGATION_APPS } from '../navigation-app/navigation-apps.ts';
 import { DriverCancelSheet } from './driver-cancel-sheet.tsx';
 import { OrderStopsCard } from './order-stops-card.tsx';
 
-/** The floating button and the sheets of the actions that a driver rarely needs. */
+/** The button and the sheets of the actions that a driver rarely needs. */
 export function OrderOptions({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -39,7 +39,6 @@ export function OrderOptions({ order }: { order: Order }): ReactElement {
       <IconButton
         icon={Ellipsis}
         label={t('driver.order.options')}
-        variant="floating"
         onPress={() => setOpenSheet('options')}
       />
       <ModalSheet

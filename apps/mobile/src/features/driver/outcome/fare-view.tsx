@@ -10,6 +10,7 @@ import { Column } from '../../../ui/column.tsx';
 import { DisplayAmount } from '../../../ui/display-amount.tsx';
 import { SuccessMark } from '../../../ui/success-mark.tsx';
 import { Text } from '../../../ui/text.tsx';
+import { useIsShortScreen } from '../../../ui/use-is-short-screen.ts';
 import { selectIsOpenOnServer } from '../outbox/driver-orders.ts';
 import { selectProvisionalFares } from '../outbox/driver-outbox-slice.ts';
 import { FareSummary } from './fare-summary.tsx';
@@ -31,11 +32,13 @@ export function FareView({ order }: { order: Order }): ReactElement {
   const isOnline = useSelector(selectIsOnline);
   const isProvisional = useSelector((state: StoreState) => selectIsOpenOnServer(state, order.id));
   const provisionalFare = useSelector(selectProvisionalFares)[order.id]?.fare;
+  const isShortScreen = useIsShortScreen();
+  const isQueued = isProvisional && !isOnline;
   const cash = formatMoney(order.cashToCollect ?? 0);
   const caption = isProvisional && isOnline ? 'confirming' : getPaymentCaption(order);
   return (
     <OutcomeScreen orderId={order.id}>
-      <SuccessMark />
+      {!(isShortScreen && isQueued) && <SuccessMark />}
       <Column align="center" gap="xs" paddingY="xs">
         <Column
           accessible
@@ -54,7 +57,7 @@ export function FareView({ order }: { order: Order }): ReactElement {
           {t(`driver.fare.${caption}`)}
         </Text>
       </Column>
-      {isProvisional && !isOnline && (
+      {isQueued && (
         <Banner
           icon={CloudOff}
           title={t('driver.fare.provisional')}

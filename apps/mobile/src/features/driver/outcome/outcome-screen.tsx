@@ -42,7 +42,6 @@ export function OutcomeScreen({
           onPress={() => navigation.popTo('DriverHome')}
         />
       }
-      hasFooterDivider={false}
     >
       <Column justify="center" gap="lg" style={styles.content}>
         {children}

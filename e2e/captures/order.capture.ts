@@ -1,5 +1,5 @@
-import { offsetCoordinates } from '@mobility/domain';
-import { NARANTUUL_MARKET, STATE_DEPARTMENT_STORE } from '@mobility/domain/test';
+import { type Language, offsetCoordinates } from '@mobility/domain';
+import { STATE_DEPARTMENT_STORE } from '@mobility/domain/test';
 import {
   bookOrder,
   createAcceptedOrder,
@@ -13,26 +13,32 @@ import {
   createStartedOrder,
   DELIVERY_BOOKING,
   driveDistance,
+  DRIVER_HIRE_BOOKING,
+  DRIVER_HIRE_DRIVER,
   getPointAt,
   JUMP_START_BOOKING,
   reportPosition,
   sendMessage,
+  TAXI_REQUEST,
+  type TestServer,
 } from '@mobility/server/test';
 import type { Locator } from '@playwright/test';
 import { captureScreen } from '../support/capture-screen.ts';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { failRequests, holdRequests } from '../support/intercept-requests.ts';
-import { getButton, getHeading, getVisibleText } from '../support/locators.ts';
+import { getButton, getHeading, getTextField, getVisibleText } from '../support/locators.ts';
 import { PORTRAIT } from '../support/portrait.ts';
 import { choosePlace } from '../support/steps/home.ts';
 import { closeSheet } from '../support/steps/navigation.ts';
 import { advanceAppTime, openOrder } from '../support/steps/orders.ts';
 
+/** On Sambuu Street. */
 const APPROACH_POSITION = offsetCoordinates(STATE_DEPARTMENT_STORE, {
-  eastMeters: 500,
-  northMeters: 600,
+  eastMeters: 420,
+  northMeters: 552,
 });
+const MARKET_ENTRANCE = { lat: 47.9082, lng: 106.947 };
 const LONG_NAME = 'Цэрэндоржийн Мөнх-Эрдэнэбаяржавхлан Лхагвасүрэнгийн Отгонбат';
 const LONG_LABEL = 'БЗД, 26-р хороо, Их Монгол Улсын гудамж, Олимп хотхон, 445-р байр, 2-р орц';
 /** Without the socket, no toast about an order that was set up on Home covers a capture. */
@@ -44,10 +50,35 @@ async function captureWhenVisible(locator: Locator, name: string) {
   await captureScreen(locator.page(), name);
 }
 
-test('taxi ride', async ({ server, openApp, t }) => {
+/** An order keeps the labels of the language in which it was booked. */
+function createTaxiRequest(language: Language) {
+  const pickupLabels = { en: 'State Department Store', mn: 'Улсын их дэлгүүр' };
+  const dropoffLabels = { en: 'Narantuul Market', mn: 'Нарантуул зах' };
+  return {
+    ...TAXI_REQUEST,
+    pickup: { ...STATE_DEPARTMENT_STORE, label: pickupLabels[language] },
+    dropoff: { ...MARKET_ENTRANCE, label: dropoffLabels[language] },
+  };
+}
+
+async function createRatedDriver(server: TestServer) {
   const driver = await createDriver(server, { position: APPROACH_POSITION, portrait: PORTRAIT });
+  for (const stars of [5, 5, 5, 4]) {
+    const { customer, order } = await createStartedOrder(server, { driver });
+    await driver.transitionOrder(order.id, 'complete');
+    await customer.post(`/orders/${order.id}/rating`, { stars });
+  }
+  return driver;
+}
+
+test('taxi ride', async ({ server, openApp, t, language }) => {
+  const driver = await createRatedDriver(server);
   await createDriver(server, { position: getPointAt(-400), classes: ['eco'] });
-  const { customer, order } = await createOfferedOrder(server, { driver, payment: 'bonus' });
+  const { customer, order } = await createOfferedOrder(server, {
+    driver,
+    request: createTaxiRequest(language),
+    payment: 'bonus',
+  });
   const page = await openApp(customer);
   await openOrder(page);
   await advanceAppTime(page, server, { seconds: 10 });
@@ -83,13 +114,18 @@ test('taxi ride', async ({ server, openApp, t }) => {
   await page.getByRole('radio', { name: t('common.units.stars', { count: 4 }) }).click();
   await captureScreen(page, 'rating');
 
+  await getTextField(page, t('orders.rating.comment')).fill('Машин дулаахан, цэвэрхэн байлаа');
+  await getButton(page, t('common.actions.skip')).click();
+  await captureWhenVisible(getHeading(page, t('orders.rating.discardTitle')), 'rating-discard');
+  await closeSheet(page, t('booking.discard.cancel'));
+
   await failRequests(page, /\/rating$/);
   await getButton(page, t('orders.rating.send')).click();
   await captureWhenVisible(getVisibleText(page, t('common.couldNotSave')), 'rating-not-saved');
 });
 
-test('destination change', async ({ server, openApp, t }) => {
-  const { customer } = await createStartedOrder(server);
+test('destination change', async ({ server, openApp, t, language }) => {
+  const { customer } = await createStartedOrder(server, { request: createTaxiRequest(language) });
   const page = await openApp(customer);
   await openOrder(page);
   await getButton(page, t('orders.destination.change')).click();
@@ -106,8 +142,10 @@ test('destination change', async ({ server, openApp, t }) => {
   await captureWhenVisible(getVisibleText(page, t('orders.destination.estimate')), 'destination');
 });
 
-test('no driver', async ({ server, openApp, t }) => {
-  const { customer, driver, order } = await createAcceptedOrder(server);
+test('no driver', async ({ server, openApp, t, language }) => {
+  const driver = await createDriver(server, { position: getPointAt(-400) });
+  const request = createTaxiRequest(language);
+  const { customer, order } = await createAcceptedOrder(server, { driver, request });
   await driver.cancelOrder(order.id, { reason: 'Flat tyre' });
   await server.advanceTime({ seconds: 20 });
   const page = await openApp(customer);
@@ -131,9 +169,10 @@ test('no driver', async ({ server, openApp, t }) => {
   );
 });
 
-test('cancellations', async ({ server, openApp, t }) => {
+test('cancellations', async ({ server, openApp, t, language }) => {
   const driver = await createDriver(server, { portrait: PORTRAIT });
-  const { customer } = await createArrivedOrder(server, { driver });
+  const request = createTaxiRequest(language);
+  const { customer } = await createArrivedOrder(server, { driver, request });
   await server.advanceTime({ minutes: 4 });
   await reportPosition(server, driver, getPointAt(40));
   const page = await openApp(customer, WITHOUT_SOCKET);
@@ -154,10 +193,11 @@ test('cancellations', async ({ server, openApp, t }) => {
   await captureWhenVisible(getHeading(page, t('orders.cancelled.title')), 'no-show');
 });
 
-test('scheduled order', async ({ server, openApp, t }) => {
+test('scheduled order', async ({ server, openApp, t, language }) => {
   const driver = await createDriver(server, { portrait: PORTRAIT });
   const { customer, order } = await createScheduledOrder(server, {
     driver,
+    request: createTaxiRequest(language),
     startsIn: { hours: 14, minutes: 48 },
   });
   const page = await openApp(customer);
@@ -188,21 +228,23 @@ test('order that is not stored', async ({ server, openApp, t }) => {
   await captureWhenVisible(getButton(page, t('common.actions.retry')), 'error');
 });
 
-test('other services', async ({ server, openApp, t }) => {
+test('other services', async ({ server, openApp, t, language }) => {
   const customer = await createCustomer(server);
   const driver = await createDriver(server, {
     name: LONG_NAME,
     portrait: PORTRAIT,
-    services: ['delivery', 'rental', 'service'],
+    ...DRIVER_HIRE_DRIVER,
+    services: ['taxi', 'delivery', 'rental', 'service'],
     serviceTypeIds: ['jump-start'],
     vehicle: { model: 'Toyota Land Cruiser Prado 150 TX-L', colour: 'silver' },
   });
   const request = {
     ...DELIVERY_BOOKING.request,
-    dropoff: { ...NARANTUUL_MARKET, label: LONG_LABEL },
+    dropoff: { ...MARKET_ENTRANCE, label: LONG_LABEL },
   };
   const bookings = {
     delivery: { ...DELIVERY_BOOKING, request },
+    'driver-hire': { ...DRIVER_HIRE_BOOKING, request: createTaxiRequest(language) },
     rental: createRentalBooking(server),
     'jump-start': JUMP_START_BOOKING,
     freight: {
@@ -228,6 +270,7 @@ test('other services', async ({ server, openApp, t }) => {
       driver,
       payment: 'bonus',
       ...booking,
+      request: { ...booking.request, pickup: createTaxiRequest(language).pickup },
     });
     await openOrder(page);
     await captureWhenVisible(getButton(page, t('orders.share.action')), name);

@@ -3,6 +3,7 @@ import {
   calculateLoadCount,
   formatMoney,
   formatPhone,
+  getCityDate,
   MINUTE_MS,
   PARCEL_LIMITS,
   type Service,
@@ -21,8 +22,8 @@ import { match, P } from 'ts-pattern';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useServerTime } from '../../state/use-server-time.ts';
 import { Column } from '../../ui/column.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
 import { CallButton } from './call-button.tsx';
+import { DetailRow } from './detail-row.tsx';
 
 type Details<Name extends Service> = BookingDetails &
   Extract<ServiceSelection, { service: Name }>['details'];
@@ -41,7 +42,7 @@ export function ServiceDetails({
   const { t } = useTranslation();
   return match(order)
     .with({ service: 'taxi', details: { transmission: P.string } }, ({ details }) => (
-      <ListRow
+      <DetailRow
         icon={CarFront}
         title={compact([details.plate, t(`common.transmissions.${details.transmission}`)]).join(
           ' · ',
@@ -70,13 +71,13 @@ function DeliveryRows({
   const { t } = useTranslation();
   return (
     <Column>
-      <ListRow
+      <DetailRow
         icon={Package}
         title={t('orders.details.parcel', { size: t(`common.parcelSizes.${parcelSize}`) })}
         subtitle={t('orders.details.parcelLimits', PARCEL_LIMITS[parcelSize])}
       />
       {recipientName && recipientPhone && (
-        <ListRow
+        <DetailRow
           icon={UserRound}
           title={recipientName}
           subtitle={t('orders.details.recipient', { phone: formatPhone(recipientPhone) })}
@@ -93,15 +94,17 @@ function DeliveryRows({
 
 function RentalRow({ details }: { details: Details<'rental'> }): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime, formatDuration } = useFormatters();
+  const { formatDateTime, formatDuration, formatTime } = useFormatters();
   const now = useServerTime(MINUTE_MS);
   const { startAt, endAt, withDriver } = details;
   const duration = formatDuration((Date.parse(endAt) - Date.parse(startAt)) / MINUTE_MS);
+  const isSameDay = getCityDate(new Date(startAt)) === getCityDate(new Date(endAt));
+  const end = isSameDay ? formatTime(endAt) : formatDateTime(endAt, now);
   return (
-    <ListRow
+    <DetailRow
       icon={CalendarClock}
       title={`${duration} · ${t(withDriver ? 'orders.details.withDriver' : 'orders.details.selfDrive')}`}
-      subtitle={`${formatDateTime(startAt, now)} – ${formatDateTime(endAt, now)}`}
+      subtitle={`${formatDateTime(startAt, now)} – ${end}`}
     />
   );
 }
@@ -123,13 +126,13 @@ function FreightRows({
   ]);
   return (
     <Column>
-      <ListRow
+      <DetailRow
         icon={Weight}
         title={details.cargoDescription ?? t('orders.details.cargo')}
         subtitle={cargoLabels.join(' · ')}
       />
       {deposit > 0 && (
-        <ListRow
+        <DetailRow
           icon={Banknote}
           title={t('orders.details.deposit')}
           subtitle={t('orders.details.depositHint')}

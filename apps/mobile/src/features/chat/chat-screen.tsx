@@ -48,7 +48,6 @@ function Chat({ order }: { order: Order }): ReactElement {
           </Column>
         )
       }
-      hasFooterDivider={false}
       footer={
         isActiveState(order.state) ? (
           <MessageComposer orderId={order.id} role={conversation.role} onSend={sendText} />

@@ -36,7 +36,10 @@ export function MessageList({ orderId, conversation }: MessageListProps): ReactE
 
   if (allMessages.length === 0) {
     return (
-      <ScrollView contentContainerStyle={[styles.content, styles.placeholder]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, styles.placeholder]}
+      >
         <ListPlaceholder conversation={conversation} />
       </ScrollView>
     );

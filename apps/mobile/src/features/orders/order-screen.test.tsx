@@ -171,6 +171,27 @@ describe('Rating', () => {
     expect(screen.getByRole('button', { name: 'Where to?' })).toBeOnTheScreen();
   });
 
+  it('asks before Skip discards a typed comment', async () => {
+    await renderOrder(buildCompletedOrder());
+    await userEvent.paste(screen.getByLabelText('Add a comment (optional)'), 'Warm car');
+
+    await pressAndFlush('Skip');
+
+    expect(screen.getByRole('heading', { name: 'Discard your comment?' })).toBeOnTheScreen();
+  });
+
+  it('opens Home without the discard prompt after sending a comment', async () => {
+    await renderOrder(buildCompletedOrder(), {
+      responses: { [RATING_ROUTE]: buildCompletedOrder({ version: 6 }) },
+    });
+    await userEvent.press(screen.getByRole('radio', { name: '4 stars' }));
+    await userEvent.paste(screen.getByLabelText('Add a comment (optional)'), 'Warm car');
+
+    await pressAndFlush('Send rating');
+
+    expect(screen.getByRole('button', { name: 'Where to?' })).toBeOnTheScreen();
+  });
+
   it('removes the order from the store on Skip', async () => {
     const { store } = await renderOrder(buildCompletedOrder());
 

@@ -53,8 +53,8 @@ function FareCard({ order }: { order: Order }): ReactElement {
       : formatOrderVariant(t, language, order);
   return (
     <Card paddingX="md" gap="sm">
-      <Row gap="md">
-        <Illustration name={getOrderIllustration(order)} width={72} />
+      <Row>
+        <Illustration name={getOrderIllustration(order)} width={68} />
         <Row flex={1} canWrap gap="xs" justify="space-between">
           <Column style={styles.titles}>
             <Text variant="label">{title}</Text>

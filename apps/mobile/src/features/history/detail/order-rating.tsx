@@ -2,6 +2,7 @@ import type { Order } from '@mobility/domain';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DiscardSheet } from '../../../navigation/discard-sheet.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { Card } from '../../../ui/card.tsx';
 import { Column } from '../../../ui/column.tsx';
@@ -18,7 +19,10 @@ import { useRatingForm } from '../../orders/ended/use-rating-form.ts';
 export function OrderRating({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const sheet = useSheet();
-  const { control, stars, setStars, isSending, sendRating } = useRatingForm(order.id, sheet.close);
+  const { control, stars, setStars, isSending, sendRating, discardPrompt } = useRatingForm(
+    order,
+    sheet.close,
+  );
   const question = t(`orders.rating.titles.${order.service}`);
 
   function startRating(starCount: number): void {
@@ -58,6 +62,7 @@ export function OrderRating({ order }: { order: Order }): ReactElement {
         <StarRating value={stars} onChange={setStars} />
         <RatingCommentField control={control} />
       </ModalSheet>
+      <DiscardSheet {...discardPrompt} title={t('orders.rating.discardTitle')} />
     </>
   );
 }

@@ -110,6 +110,15 @@ describe('an active order', () => {
     },
   );
 
+  it('omits the vehicle of a hired driver during the trip', async () => {
+    const details = { plate: '5678 УНА', transmission: 'manual' } as const;
+
+    await renderOrder(buildInProgressOrder({ rideClass: 'driverHire', details }));
+
+    expect(screen.getByText('5678 УНА · Manual')).toBeOnTheScreen();
+    expect(screen.queryByText('1234 УБА')).not.toBeOnTheScreen();
+  });
+
   it('displays the return time and no position for a self-drive rental', async () => {
     const details = {
       category: 'car',

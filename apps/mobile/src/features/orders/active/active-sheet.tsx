@@ -48,6 +48,7 @@ export function ActiveSheet({ order, onHeightChange }: OrderSheetProps): ReactEl
   const { height: windowHeight } = useWindowDimensions();
   const { driver, waiting } = order;
   const canCancel = getNextState(order.state, 'customer', 'cancel') !== undefined;
+  const isInCustomerCar = order.rideClass === 'driverHire' && order.state === 'in_progress';
   const maxHeight = order.state === 'accepted' ? APPROACH_HEIGHT : DEFAULT_HEIGHT;
 
   return (
@@ -69,7 +70,7 @@ export function ActiveSheet({ order, onHeightChange }: OrderSheetProps): ReactEl
       }
     >
       {waiting && <WaitingCard waiting={waiting} />}
-      {driver && <VehicleCard order={order} vehicle={driver.vehicle} />}
+      {driver && !isInCustomerCar && <VehicleCard order={order} vehicle={driver.vehicle} />}
       {driver && <DriverRow driver={driver} trailing={<ContactButtons order={order} />} />}
       <Divider />
       <OrderSummary order={order} />

@@ -3,6 +3,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePhotoSource } from '../../../api/use-photo-source.ts';
+import { DiscardSheet } from '../../../navigation/discard-sheet.tsx';
 import { useAppNavigation } from '../../../navigation/routes.ts';
 import { Avatar } from '../../../ui/avatar.tsx';
 import { Button } from '../../../ui/button.tsx';
@@ -20,13 +21,16 @@ export function RatingForm({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const openHome = (): void => navigation.popTo('Home');
-  const { control, stars, setStars, isSending, sendRating } = useRatingForm(order.id, openHome);
+  const { control, stars, setStars, isSending, sendRating, discardPrompt } = useRatingForm(
+    order,
+    openHome,
+  );
   // The customer can also rate the order on its receipt, and then return here.
   const isRated = order.rating !== null;
 
   return (
     <Screen
-      gap="xl"
+      gap="lg"
       headerContent={
         <Row justify="space-between">
           <Button
@@ -46,7 +50,6 @@ export function RatingForm({ order }: { order: Order }): ReactElement {
           )}
         </Row>
       }
-      hasFooterDivider={false}
       footer={
         isRated ? (
           <Button label={t('common.actions.done')} onPress={openHome} />
@@ -75,6 +78,7 @@ export function RatingForm({ order }: { order: Order }): ReactElement {
           <RatingCommentField control={control} />
         </>
       )}
+      <DiscardSheet {...discardPrompt} title={t('orders.rating.discardTitle')} />
     </Screen>
   );
 }

@@ -1,4 +1,11 @@
-import { calculateHeading, type LocationFix, type Order, type Route } from '@mobility/domain';
+import {
+  calculateDistanceMeters,
+  calculateHeading,
+  getRoutePoints,
+  type LocationFix,
+  type Order,
+  type Route,
+} from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../../adapters/adapters.ts';
@@ -10,9 +17,15 @@ import { formatAddress } from '../../../i18n/format-address.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useDriverPosition } from '../use-driver-position.ts';
 
+/** A nearer route point can coincide with the vehicle, and then gives no direction. */
+const MIN_LOOKAHEAD_METERS = 20;
+
 /** A fix without a heading takes the direction of the route. */
 function getVehicleHeading(position: LocationFix, remainingRoute?: Route): number {
-  const [from, to] = remainingRoute?.segments[0]?.points ?? [];
+  const [from, ...laterPoints] = remainingRoute ? getRoutePoints(remainingRoute) : [];
+  const to =
+    from &&
+    laterPoints.find((point) => calculateDistanceMeters(from, point) >= MIN_LOOKAHEAD_METERS);
   return position.heading ?? (from && to ? calculateHeading(from, to) : 0);
 }
 

@@ -76,6 +76,11 @@ test('registration and its statuses', async ({ server, openApp, t }) => {
   await getButton(page, t('driverAccount.status.resubmit')).click();
   await waitForUploads(page, t, 3);
   await captureScreen(page, 'resubmission');
+  const restoreRegistration = await failRequests(page, '/driver/registration');
+  await submitButton.click();
+  await expect(page.getByText(t('errors.internal_error'))).toBeVisible();
+  await captureScreen(page, 'registration-not-saved');
+  await restoreRegistration();
   await submitButton.click();
   await expect(page.getByText(t('driverAccount.status.pending.title'))).toBeVisible();
 
@@ -84,6 +89,7 @@ test('registration and its statuses', async ({ server, openApp, t }) => {
     reason: 'Жолооны үнэмлэхний хугацаа дууссан.',
   });
   await expect(page.getByText(t('driverAccount.status.suspended.title'))).toBeVisible();
+  await expect(page.getByText(t('errors.internal_error'))).toBeHidden();
   await captureScreen(page, 'suspended');
 });
 
@@ -157,7 +163,15 @@ test('scheduled jobs and empty lists', async ({ server, openApp, t }) => {
   const claimedTab = page.getByRole('radio', { name: t('driverAccount.jobs.claimed.tab') });
   await expect(rentalCard).toBeVisible();
   await captureScreen(page, 'jobs');
+  const restoreJobs = await failRequests(page, '/driver/jobs');
+  const releaseJobs = await holdRequests(page, '/driver/jobs');
   await claimedTab.click();
+  await captureScreen(page, 'jobs-loading');
+  releaseJobs();
+  await expect(getButton(page, t('common.actions.retry'))).toBeVisible();
+  await captureScreen(page, 'jobs-error');
+  await restoreJobs();
+  await getButton(page, t('common.actions.retry')).click();
   await expect(page.getByText(t('driverAccount.jobs.claimed.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'jobs-empty');
   await getButton(page, t('driverAccount.jobs.claimed.emptyAction')).click();

@@ -81,7 +81,6 @@ const en = {
     owedToDriverHint: 'Bonus-paid fares and fees',
     owedByDriver: 'You owe',
     owedByDriverHint: 'To settle with our office',
-    activity: 'Activity',
     emptyTitle: 'Nothing to settle yet',
     emptyMessage: 'When a customer pays with bonus or cancels late, we owe you that amount.',
     reasons: {
@@ -198,7 +197,6 @@ const mn: Translation<typeof en> = {
     owedToDriverHint: 'Бонус, хураамж',
     owedByDriver: 'Таны тушаах дүн',
     owedByDriverHint: 'Оффист ирж тооцоо хийнэ',
-    activity: 'Гүйлгээ',
     emptyTitle: 'Одоогоор тооцоо алга',
     emptyMessage: 'Захиалагч бонусаар төлсөн эсвэл оройтож цуцалсан бол тэр дүнг бид танд олгоно.',
     reasons: {

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DayHeading } from '../../../common/lists/day-heading.tsx';
 import { PagedList } from '../../../common/lists/paged-list.tsx';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { useServerTime } from '../../../state/use-server-time.ts';
@@ -8,7 +9,6 @@ import { BalanceCard, BalanceCardSkeleton } from '../../../ui/balance-card.tsx';
 import { Column } from '../../../ui/column.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { Screen } from '../../../ui/screen.tsx';
-import { SectionTitle } from '../../../ui/section-title.tsx';
 import { useGetEarningsQuery } from '../../driver/driver-endpoints.ts';
 import { formatLedgerBalance } from '../../driver/earnings/format-ledger-balance.ts';
 import { useListLedgerEntriesInfiniteQuery } from '../driver-account-endpoints.ts';
@@ -21,12 +21,11 @@ export function DriverLedgerScreen({ navigation }: ScreenProps<'DriverLedger'>):
   const entriesQuery = useListLedgerEntriesInfiniteQuery();
 
   const header = (
-    <Column>
+    <Column paddingY="xs">
       {earningsQuery.data && (
         <BalanceCard {...formatLedgerBalance(t, earningsQuery.data.owedAmount)} />
       )}
       {earningsQuery.isLoading && <BalanceCardSkeleton />}
-      <SectionTitle>{t('driverAccount.ledger.activity')}</SectionTitle>
     </Column>
   );
 
@@ -35,20 +34,27 @@ export function DriverLedgerScreen({ navigation }: ScreenProps<'DriverLedger'>):
       <PagedList
         query={entriesQuery}
         getKey={(entry) => entry.id}
-        renderItem={(entry) => <LedgerEntryRow entry={entry} now={now} />}
+        renderItem={(entry, previousEntry) => (
+          <>
+            <DayHeading time={entry.createdAt} previousTime={previousEntry?.createdAt} now={now} />
+            <LedgerEntryRow entry={entry} />
+          </>
+        )}
         header={header}
         onRefresh={earningsQuery.refetch}
         emptyState={
-          <EmptyState
-            isCompact
-            illustration="emptyWallet"
-            title={t('driverAccount.ledger.emptyTitle')}
-            message={t('driverAccount.ledger.emptyMessage')}
-            action={{
-              label: t('driverAccount.trips.emptyAction'),
-              onPress: () => navigation.popToTop(),
-            }}
-          />
+          <Column paddingY="xl">
+            <EmptyState
+              isCompact
+              illustration="emptyWallet"
+              title={t('driverAccount.ledger.emptyTitle')}
+              message={t('driverAccount.ledger.emptyMessage')}
+              action={{
+                label: t('driverAccount.trips.emptyAction'),
+                onPress: () => navigation.popToTop(),
+              }}
+            />
+          </Column>
         }
       />
     </Screen>

@@ -4,12 +4,15 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { QueryErrorState } from '../../../common/lists/query-error-state.tsx';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { useServerTime } from '../../../state/use-server-time.ts';
 import { Column } from '../../../ui/column.tsx';
+import { Divider } from '../../../ui/divider.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { Screen } from '../../../ui/screen.tsx';
+import { useIsShortScreen } from '../../../ui/use-is-short-screen.ts';
 import { useGetEarningsQuery } from '../../driver/driver-endpoints.ts';
 import { LedgerBalanceRow } from '../../driver/earnings/ledger-balance-row.tsx';
 import { WeekSelector } from './week-selector.tsx';
@@ -18,6 +21,7 @@ import { WeekSummary, WeekSummarySkeleton } from './week-summary.tsx';
 export function EarningsScreen({ navigation }: ScreenProps<'Earnings'>): ReactElement {
   const { t } = useTranslation();
   const now = useServerTime(MINUTE_MS);
+  const isShortScreen = useIsShortScreen();
   const [weekOffset, setWeekOffset] = useState(0);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const weekStart = fromCityTime(addWeeks(startOfISOWeek(toCityTime(now)), weekOffset));
@@ -34,7 +38,11 @@ export function EarningsScreen({ navigation }: ScreenProps<'Earnings'>): ReactEl
     if (query.currentData) {
       return <WeekSummary key={weekOffset} days={query.currentData.days} now={now} />;
     }
-    return query.isError ? <QueryErrorState query={query} isCompact /> : <WeekSummarySkeleton />;
+    return query.isError ? (
+      <QueryErrorState query={query} isCompact={isShortScreen} />
+    ) : (
+      <WeekSummarySkeleton />
+    );
   }
 
   return (
@@ -45,8 +53,11 @@ export function EarningsScreen({ navigation }: ScreenProps<'Earnings'>): ReactEl
       isRefreshing={isRefreshing}
     >
       <WeekSelector weekStart={weekStart} weekOffset={weekOffset} onChange={setWeekOffset} />
-      {renderWeek()}
+      <Column justify="center" style={styles.week}>
+        {renderWeek()}
+      </Column>
       <Column>
+        <Divider marginY="xs" />
         {query.data && <LedgerBalanceRow owedAmount={query.data.owedAmount} />}
         <ListRow
           icon={ReceiptTextIcon}
@@ -59,3 +70,6 @@ export function EarningsScreen({ navigation }: ScreenProps<'Earnings'>): ReactEl
     </Screen>
   );
 }
+
+// The rows below the week keep their position in every state.
+const styles = StyleSheet.create({ week: { flexGrow: 1 } });

@@ -19,9 +19,9 @@ const REASON_ICONS = {
   reversal: { icon: Undo2, iconTone: 'warning' },
 } as const;
 
-export function LedgerEntryRow({ entry, now }: { entry: LedgerEntry; now: Date }): ReactElement {
+export function LedgerEntryRow({ entry }: { entry: LedgerEntry }): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+  const { formatTime } = useFormatters();
   const navigation = useAppNavigation();
   const { reason, amount, orderId, order, createdAt } = entry;
 
@@ -29,7 +29,7 @@ export function LedgerEntryRow({ entry, now }: { entry: LedgerEntry; now: Date }
     <ListRow
       {...REASON_ICONS[reason]}
       title={t(`driverAccount.ledger.reasons.${reason}`)}
-      subtitle={compact([formatDateTime(createdAt, now), order?.dropoffLabel]).join(' · ')}
+      subtitle={compact([formatTime(createdAt), order?.dropoffLabel]).join(' · ')}
       subtitleLineCount={1}
       value={formatSignedMoney(amount)}
       valueColor={amount > 0 ? 'success' : 'textPrimary'}

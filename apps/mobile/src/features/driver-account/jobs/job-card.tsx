@@ -1,5 +1,4 @@
 import { formatFareRange, type ScheduledJob } from '@mobility/domain';
-import { compact } from 'es-toolkit';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,9 +9,13 @@ import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useLanguage } from '../../../i18n/use-language.ts';
 import { Card } from '../../../ui/card.tsx';
 import { Column } from '../../../ui/column.tsx';
+import { Divider } from '../../../ui/divider.tsx';
 import { Icon } from '../../../ui/icon.tsx';
 import { Illustration } from '../../../ui/illustration.tsx';
+import { RouteStops } from '../../../ui/route-stops.tsx';
 import { Row } from '../../../ui/row.tsx';
+import { SkeletonGroup } from '../../../ui/skeleton-group.tsx';
+import { Skeleton } from '../../../ui/skeleton.tsx';
 import { Text } from '../../../ui/text.tsx';
 
 export function JobCard({
@@ -25,28 +28,46 @@ export function JobCard({
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const language = useLanguage();
-  const stopNames = compact([job.pickup, job.dropoff]).map((stop) => formatAddress(t, stop));
+  const { pickup, dropoff } = job;
 
   return (
     <Column paddingY="xs">
-      <Card tone={job.isClaimed ? 'accent' : 'neutral'} gap="xs" onPress={onPress}>
+      <Card tone={job.isClaimed ? 'accent' : 'neutral'} onPress={onPress}>
         <Row>
           <Column flex={1}>
             <Text variant="heading">{formatTime(job.scheduledAt)}</Text>
-            <Text variant="labelSmall">{formatOrderTitle(t, language, job)}</Text>
+            <Text variant="caption" color="textSecondary">
+              {formatOrderTitle(t, language, job)}
+            </Text>
           </Column>
           <Illustration name={getOrderIllustration(job)} width={96} />
         </Row>
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          {stopNames.join(' → ')}
-        </Text>
-        <Row justify="space-between">
-          <Text variant="label" color="accent">
-            {formatFareRange(job)}
-          </Text>
-          <Icon icon={ChevronRight} color="textSecondary" />
-        </Row>
+        <RouteStops
+          pickup={{ title: formatAddress(t, pickup) }}
+          dropoff={dropoff && { title: formatAddress(t, dropoff) }}
+        />
+        <Column gap="md">
+          <Divider />
+          <Row justify="space-between">
+            <Text variant="section" color="accent">
+              {formatFareRange(job)}
+            </Text>
+            <Icon icon={ChevronRight} color="textSecondary" />
+          </Row>
+        </Column>
       </Card>
+    </Column>
+  );
+}
+
+export function JobListSkeleton(): ReactElement {
+  return (
+    <Column paddingY="lg">
+      <SkeletonGroup gap="sm">
+        <Skeleton width={104} height={24} />
+        <Skeleton height={160} radius="control" />
+        <Skeleton height={160} radius="control" />
+      </SkeletonGroup>
     </Column>
   );
 }

@@ -1,5 +1,4 @@
 import { formatFareRange, MINUTE_MS, SCHEDULE_LEAD_MS, type ScheduledJob } from '@mobility/domain';
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RoutePreview } from '../../../common/map/route-preview.tsx';
@@ -8,8 +7,6 @@ import { ServiceDetails } from '../../../common/orders/service-details.tsx';
 import { formatAddress } from '../../../i18n/format-address.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useLanguage } from '../../../i18n/use-language.ts';
-import { Banner } from '../../../ui/banner.tsx';
-import { Card } from '../../../ui/card.tsx';
 import { Column } from '../../../ui/column.tsx';
 import { DisplayAmount } from '../../../ui/display-amount.tsx';
 import { ModalSheet } from '../../../ui/modal-sheet.tsx';
@@ -36,15 +33,10 @@ export function JobSheet({ job, now, isOpen, onClose }: JobSheetProps): ReactEle
       isOpen={isOpen}
       onClose={onClose}
       title={formatDateTime(job.scheduledAt, now)}
-      subtitle={formatOrderTitle(t, language, job)}
+      subtitle={`${formatOrderTitle(t, language, job)} · ${formatPayment(t, job.payment)}`}
       footer={<JobAction job={job} onDone={onClose} />}
     >
-      <Card>
-        <DisplayAmount size="medium">{formatFareRange(job)}</DisplayAmount>
-        <Text variant="caption" color="textSecondary">
-          {formatPayment(t, job.payment)}
-        </Text>
-      </Card>
+      <DisplayAmount size="medium">{formatFareRange(job)}</DisplayAmount>
       <RoutePreview pickup={pickup} dropoff={dropoff} />
       <Column>
         <RouteStops
@@ -53,10 +45,9 @@ export function JobSheet({ job, now, isOpen, onClose }: JobSheetProps): ReactEle
         />
         <ServiceDetails order={job} />
       </Column>
-      <Banner
-        icon={Clock}
-        message={t('driverAccount.jobs.hint', { minutes: SCHEDULE_LEAD_MS / MINUTE_MS })}
-      />
+      <Text variant="bodySmall" color="textSecondary">
+        {t('driverAccount.jobs.hint', { minutes: SCHEDULE_LEAD_MS / MINUTE_MS })}
+      </Text>
     </ModalSheet>
   );
 }

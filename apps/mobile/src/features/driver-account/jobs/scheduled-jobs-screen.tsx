@@ -11,7 +11,7 @@ import { Screen } from '../../../ui/screen.tsx';
 import { SegmentedControl } from '../../../ui/segmented-control.tsx';
 import { useSheet } from '../../../ui/use-sheet.ts';
 import { useListJobsInfiniteQuery } from '../../driver/driver-endpoints.ts';
-import { JobCard } from './job-card.tsx';
+import { JobCard, JobListSkeleton } from './job-card.tsx';
 import { JobSheet } from './job-sheet.tsx';
 
 const JOB_STATUSES = ['available', 'claimed'] as const;
@@ -69,7 +69,7 @@ export function ScheduledJobsScreen({ navigation }: ScreenProps<'ScheduledJobs'>
           </>
         )}
         emptyState={emptyState}
-        skeletonLeading="thumbnail"
+        skeleton={<JobListSkeleton />}
       />
       {selectedJob && (
         <JobSheet job={selectedJob} now={now} isOpen={sheet.isOpen} onClose={sheet.close} />

@@ -1,8 +1,9 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import { SheetBody } from './sheet-body.tsx';
 import { SheetHandle } from './sheet-handle.tsx';
 import { sheetStyles } from './sheet-styles.ts';
 import { useTheme } from './theme.tsx';
@@ -19,8 +20,6 @@ interface MapSheetProps {
   /** The body, which scrolls and collapses. */
   children?: ReactNode;
   footer?: ReactNode;
-  /** Marks the edge under which a long body scrolls. */
-  hasFooterDivider?: boolean;
   /** Map controls that float above the sheet's right corner and move with it. */
   controls?: ReactNode;
   gap?: SpacingToken;
@@ -36,7 +35,6 @@ export function MapSheet({
   header,
   children,
   footer,
-  hasFooterDivider = false,
   controls,
   gap = 'md',
   maxHeightFraction = 0.7,
@@ -96,28 +94,11 @@ export function MapSheet({
           onLayout={measureBody}
           style={[styles.body, bodyStyle]}
         >
-          <ScrollView
-            alwaysBounceVertical={false}
-            style={sheetStyles.scrollView}
-            contentContainerStyle={[
-              sheetStyles.content,
-              { gap: SPACING[gap], paddingTop: bodyPaddingTop },
-            ]}
-          >
+          <SheetBody gap={gap} paddingTop={bodyPaddingTop} hasFooter={Boolean(footer)}>
             {children}
-          </ScrollView>
+          </SheetBody>
         </Animated.View>
-        {Boolean(footer) && (
-          <View
-            style={[
-              sheetStyles.footer,
-              { borderColor: colors.border },
-              hasFooterDivider && styles.dividedFooter,
-            ]}
-          >
-            {footer}
-          </View>
-        )}
+        {Boolean(footer) && <View style={sheetStyles.footer}>{footer}</View>}
       </Animated.View>
     </View>
   );
@@ -131,7 +112,6 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     pointerEvents: 'box-none',
   },
-  dividedFooter: { borderTopWidth: 1, paddingTop: SPACING.sm },
   handleSpacer: { height: SPACING.xl },
   body: { flexShrink: 1, overflow: 'hidden' },
 });

@@ -2,7 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, use, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button.tsx';
 import { Overlay } from './overlay.tsx';
 import { Row } from './row.tsx';
+import { SheetBody } from './sheet-body.tsx';
 import { SheetHandle } from './sheet-handle.tsx';
 import { sheetStyles } from './sheet-styles.ts';
 import { Text } from './text.tsx';
@@ -135,14 +136,9 @@ function SheetPanel({
             )}
           </View>
         </GestureDetector>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          style={sheetStyles.scrollView}
-          contentContainerStyle={[sheetStyles.content, { gap: SPACING[gap] }]}
-        >
+        <SheetBody gap={gap} hasFooter={Boolean(footer)}>
           {children}
-        </ScrollView>
+        </SheetBody>
         {Boolean(footer) && <View style={sheetStyles.footer}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoidingView>

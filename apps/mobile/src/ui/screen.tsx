@@ -28,7 +28,6 @@ interface ScreenProps {
   isRefreshing?: boolean;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
-  hasFooterDivider?: boolean;
   children: ReactNode;
 }
 
@@ -44,7 +43,6 @@ export function Screen({
   onRefresh,
   isRefreshing,
   footer,
-  hasFooterDivider = true,
   children,
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
@@ -56,9 +54,6 @@ export function Screen({
       <Heading variant="title" title={title} subtitle={subtitle} />
     </View>
   );
-  const screenFooter = footer ? (
-    <ScreenFooter hasDivider={hasFooterDivider}>{footer}</ScreenFooter>
-  ) : null;
 
   return (
     <View
@@ -69,8 +64,12 @@ export function Screen({
     >
       {!hero && <ScreenHeader onBack={onBack} content={headerContent} action={headerAction} />}
       {body === 'scroll' ? (
-        <ScreenScrollBody footer={screenFooter} onRefresh={onRefresh} isRefreshing={isRefreshing}>
-          {hero}
+        <ScreenScrollBody
+          hero={hero}
+          footer={footer}
+          onRefresh={onRefresh}
+          isRefreshing={isRefreshing}
+        >
           {heading}
           <View style={[styles.content, { gap: SPACING[gap] }]}>{children}</View>
         </ScreenScrollBody>
@@ -84,7 +83,7 @@ export function Screen({
           {hero}
           {heading}
           <View style={styles.fill}>{children}</View>
-          {screenFooter}
+          {Boolean(footer) && <ScreenFooter hasDivider>{footer}</ScreenFooter>}
         </KeyboardAvoidingView>
       )}
     </View>

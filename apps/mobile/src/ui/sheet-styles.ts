@@ -9,7 +9,5 @@ export const sheetStyles = StyleSheet.create({
     boxShadow: SHADOWS.sheet,
   },
   header: { paddingHorizontal: SPACING.lg },
-  scrollView: { flexGrow: 0 },
-  content: { paddingHorizontal: SPACING.lg },
   footer: { gap: SPACING.sm, paddingTop: SPACING.md, paddingHorizontal: SPACING.lg },
 });

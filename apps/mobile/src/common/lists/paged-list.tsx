@@ -1,8 +1,12 @@
 import { LegendList } from '@legendapp/list/react-native';
 import type { Page } from '@mobility/domain';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
+import { Column } from '../../ui/column.tsx';
 import { ListSkeleton } from '../../ui/list-skeleton.tsx';
+import { ScrollFade } from '../../ui/scroll-fade.tsx';
 import { useListContentStyle } from '../../ui/use-list-content-style.ts';
+import { usePullToRefresh } from '../../ui/use-pull-to-refresh.ts';
+import { useScrollOverflow } from '../../ui/use-scroll-overflow.ts';
 import { QueryErrorState } from './query-error-state.tsx';
 
 const ESTIMATED_ROW_HEIGHT = 64;
@@ -26,6 +30,8 @@ interface PagedListProps<Item> {
   header?: ReactElement;
   emptyState: ReactElement | null;
   skeletonLeading?: 'icon' | 'thumbnail';
+  /** Replaces the skeleton rows while the first page loads. */
+  skeleton?: ReactElement;
   /** Refreshes the header's data on pull to refresh. */
   onRefresh?: () => unknown;
 }
@@ -38,18 +44,14 @@ export function PagedList<Item>({
   header,
   emptyState,
   skeletonLeading = 'icon',
+  skeleton,
   onRefresh,
 }: PagedListProps<Item>): ReactElement {
   const contentStyle = useListContentStyle();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { topFadeHeight, scrollProps } = useScrollOverflow();
+  const pullToRefresh = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]));
   const pages = query.currentData?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
-
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    await Promise.all([query.refetch(), onRefresh?.()]);
-    setIsRefreshing(false);
-  }
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching && !query.isError) {
@@ -59,29 +61,40 @@ export function PagedList<Item>({
 
   function renderFooter(): ReactElement | null {
     if (query.isError) {
-      return <QueryErrorState query={query} isCompact={header !== undefined || items.length > 0} />;
+      return (
+        <Column paddingY="lg">
+          <QueryErrorState query={query} isCompact={header !== undefined || items.length > 0} />
+        </Column>
+      );
     }
-    if (!pages || query.hasNextPage) {
-      return <ListSkeleton rowCount={pages ? 1 : 4} leading={skeletonLeading} />;
+    if (!pages) {
+      return skeleton ?? <ListSkeleton leading={skeletonLeading} />;
     }
-    return items.length === 0 ? emptyState : null;
+    if (query.hasNextPage) {
+      return <ListSkeleton rowCount={1} leading={skeletonLeading} />;
+    }
+    return items.length === 0 ? <Column paddingY="lg">{emptyState}</Column> : null;
   }
 
   return (
-    <LegendList
-      testID="paged-list"
-      data={items}
-      extraData={renderItem}
-      keyExtractor={getKey}
-      renderItem={({ item, index }) => renderItem(item, items[index - 1])}
-      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-      recycleItems={false}
-      ListHeaderComponent={header}
-      ListFooterComponent={renderFooter()}
-      contentContainerStyle={contentStyle}
-      refreshing={isRefreshing}
-      onRefresh={() => void refreshList()}
-      onEndReached={loadNextPage}
-    />
+    <Column flex={1}>
+      <LegendList
+        testID="paged-list"
+        data={items}
+        extraData={renderItem}
+        keyExtractor={getKey}
+        renderItem={({ item, index }) => renderItem(item, items[index - 1])}
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        recycleItems={false}
+        ListHeaderComponent={header}
+        ListFooterComponent={renderFooter()}
+        contentContainerStyle={contentStyle}
+        refreshing={pullToRefresh.isRefreshing}
+        onRefresh={pullToRefresh.onRefresh}
+        onEndReached={loadNextPage}
+        onScroll={scrollProps.onScroll}
+      />
+      <ScrollFade edge="top" height={topFadeHeight} />
+    </Column>
   );
 }

@@ -56,7 +56,6 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
         />
       }
       gap="xl"
-      hasFooterDivider={false}
       footer={
         <Button
           label={t('common.actions.continue')}

@@ -70,7 +70,6 @@ export function VerifyCodeScreen({ navigation, route }: ScreenProps<'VerifyCode'
         />
       }
       gap="lg"
-      hasFooterDivider={false}
       footer={
         <Button
           label={t('auth.code.verify')}

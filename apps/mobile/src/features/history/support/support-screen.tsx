@@ -21,7 +21,6 @@ export function SupportScreen({ navigation, route }: ScreenProps<'Support'>): Re
 
   return (
     <Screen
-      hasFooterDivider={false}
       footer={<Button label={t('common.actions.done')} onPress={() => navigation.goBack()} />}
     >
       <Column flex={1} justify="center" gap="xl" paddingX="lg">

@@ -8,7 +8,9 @@ import { Card } from '../../../ui/card.tsx';
 import { Column } from '../../../ui/column.tsx';
 import { FieldError } from '../../../ui/field-error.tsx';
 import { RouteStop } from '../../../ui/route-stop.tsx';
+import { ScrollFade } from '../../../ui/scroll-fade.tsx';
 import { useListContentStyle } from '../../../ui/use-list-content-style.ts';
+import { useScrollOverflow } from '../../../ui/use-scroll-overflow.ts';
 import { formatPurposeTitle, getStopKind } from '../place-purpose.ts';
 import { usePlaceChoice } from '../use-place-choice.ts';
 import { PlaceResults } from './place-results.tsx';
@@ -27,6 +29,7 @@ interface PlaceSearchFormProps {
 export function PlaceSearchForm({ purpose, onPurposeChange }: PlaceSearchFormProps): ReactElement {
   const { t } = useTranslation();
   const contentStyle = useListContentStyle();
+  const { topFadeHeight, scrollProps } = useScrollOverflow();
   const { isTooClose, choosePlace } = usePlaceChoice(purpose);
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -77,17 +80,21 @@ export function PlaceSearchForm({ purpose, onPurposeChange }: PlaceSearchFormPro
         <FieldError message={errorMessage} />
         <ShortcutChips purpose={purpose} onSelect={selectAddress} />
       </Column>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={contentStyle}
-      >
-        {query === '' ? (
-          <PlaceSuggestions purpose={purpose} onSelect={selectAddress} />
-        ) : (
-          <PlaceResults query={query} onSelect={selectAddress} />
-        )}
-      </ScrollView>
+      <Column flex={1}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={contentStyle}
+          {...scrollProps}
+        >
+          {query === '' ? (
+            <PlaceSuggestions purpose={purpose} onSelect={selectAddress} />
+          ) : (
+            <PlaceResults query={query} onSelect={selectAddress} />
+          )}
+        </ScrollView>
+        <ScrollFade edge="top" height={topFadeHeight} />
+      </Column>
     </>
   );
 }

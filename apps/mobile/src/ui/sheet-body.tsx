@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollFade } from './scroll-fade.tsx';
+import { SPACING, type SpacingToken } from './tokens.ts';
+import { useScrollOverflow } from './use-scroll-overflow.ts';
+
+interface SheetBodyProps {
+  gap: SpacingToken;
+  paddingTop?: number;
+  hasFooter: boolean;
+  children: ReactNode;
+}
+
+/** Takes the height of `children`, and scrolls them when the sheet has less room. */
+export function SheetBody({ gap, paddingTop, hasFooter, children }: SheetBodyProps): ReactElement {
+  const { topFadeHeight, bottomFadeHeight, scrollProps } = useScrollOverflow();
+  return (
+    <View style={styles.body}>
+      <ScrollView
+        testID="sheet-body"
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={{ gap: SPACING[gap], paddingTop, paddingHorizontal: SPACING.lg }}
+        {...scrollProps}
+      >
+        {children}
+      </ScrollView>
+      <ScrollFade edge="top" height={topFadeHeight} />
+      <ScrollFade edge="bottom" height={bottomFadeHeight} hasDivider={hasFooter} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flexShrink: 1 },
+  scrollView: { flexGrow: 0 },
+});

@@ -15,7 +15,7 @@ const SCREEN_HEIGHT_FRACTION = 0.4;
 export function CityHero(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const paddingTop = useSafeAreaInsets().top + SPACING.lg;
+  const paddingTop = useSafeAreaInsets().top + SPACING.md;
   const height = useSafeAreaFrame().height * SCREEN_HEIGHT_FRACTION;
 
   return (

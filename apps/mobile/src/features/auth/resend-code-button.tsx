@@ -1,10 +1,13 @@
 import { formatCountdown } from '@mobility/domain';
 import { millisecondsInSecond } from 'date-fns/constants';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { CodeDelivery } from '../../navigation/routes.ts';
 import { useServerTime } from '../../state/use-server-time.ts';
 import { Button } from '../../ui/button.tsx';
+import { SPACING } from '../../ui/tokens.ts';
 import { useCodeRequest } from './use-code-request.ts';
 
 interface ResendCodeButtonProps {
@@ -33,17 +36,25 @@ export function ResendCodeButton({
   }
 
   return (
-    <Button
-      variant="secondary"
-      size="small"
-      label={
-        remainingMs > 0
-          ? t('auth.code.resendIn', { countdown: formatCountdown(remainingMs) })
-          : t('auth.code.resend')
-      }
-      isDisabled={remainingMs > 0}
-      isLoading={isRequesting}
-      onPress={() => void resendCode()}
-    />
+    <View style={styles.container}>
+      <Button
+        variant="text"
+        icon={RotateCw}
+        size="small"
+        label={
+          remainingMs > 0
+            ? t('auth.code.resendIn', { countdown: formatCountdown(remainingMs) })
+            : t('auth.code.resend')
+        }
+        isDisabled={remainingMs > 0}
+        isLoading={isRequesting}
+        onPress={() => void resendCode()}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the icon, not the padded touch target, with the screen's content.
+  container: { alignSelf: 'flex-start', marginLeft: -SPACING.md },
+});

@@ -3,9 +3,8 @@ import { StatusBar } from 'expo-status-bar';
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { useLanguage } from '../../i18n/use-language.ts';
-import { selectIsOnline } from '../../state/connection-slice.ts';
 import { languageChosen } from '../../state/session-slice.ts';
 import { Chip } from '../../ui/chip.tsx';
 import { CityHero } from '../../ui/city-hero.tsx';
@@ -17,11 +16,10 @@ export function SignInHero(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isFocused = useIsFocused();
-  const isOnline = useSelector(selectIsOnline);
   const otherLanguage = useLanguage() === 'mn' ? 'en' : 'mn';
   return (
     <Column>
-      {isFocused && isOnline && <StatusBar style="light" />}
+      {isFocused && <StatusBar style="light" />}
       <CityHero />
       <MapTopBar
         trailing={

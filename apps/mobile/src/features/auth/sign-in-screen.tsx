@@ -7,7 +7,7 @@ import {
 } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { Trans, useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { formatPhoneInput } from '../../i18n/format-phone-input.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
@@ -17,6 +17,7 @@ import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { FormTextField } from '../../ui/form-text-field.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { Text } from '../../ui/text.tsx';
 import { SignInHero } from './sign-in-hero.tsx';
 import { useCodeRequest } from './use-code-request.ts';
 
@@ -43,7 +44,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       hero={<SignInHero />}
       title={t('auth.signIn.title')}
       subtitle={t('auth.signIn.subtitle')}
-      hasFooterDivider={false}
       footer={
         <Button
           label={t('auth.signIn.sendCode')}
@@ -72,7 +72,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       ) : (
         <Banner
           tone="bonus"
-          message={t('auth.signIn.bonusHint', { amount: formatMoney(SIGNUP_BONUS) })}
+          message={
+            <Trans
+              i18nKey="auth.signIn.bonusHint"
+              values={{ amount: formatMoney(SIGNUP_BONUS) }}
+              components={{ bold: <Text variant="labelSmall" /> }}
+            />
+          }
         />
       )}
     </Screen>

@@ -8,7 +8,7 @@ const en = {
     subtitle: 'Enter your number and we’ll text you a code.',
     phone: 'Phone number',
     phoneError: 'Enter your 8-digit mobile number.',
-    bonusHint: 'New here? Get a {{amount}} ride bonus.',
+    bonusHint: 'New here? Get a <bold>{{amount}}</bold> ride bonus.',
     sendCode: 'Send code',
   },
   code: {
@@ -67,7 +67,7 @@ const mn: Translation<typeof en> = {
     subtitle: 'Дугаараа оруулаад мессежээр код аваарай.',
     phone: 'Утасны дугаар',
     phoneError: '8 оронтой гар утасны дугаараа оруулна уу.',
-    bonusHint: 'Шинээр бүртгүүлээд {{amount}} бонус аваарай.',
+    bonusHint: 'Шинээр бүртгүүлээд <bold>{{amount}}</bold> бонус аваарай.',
     sendCode: 'Код авах',
   },
   code: {

@@ -20,12 +20,12 @@ export function ConnectionLayout({ children }: { children: ReactNode }): ReactEl
   const isOnline = useSelector(selectIsOnline);
   const isDriving = useSelector(selectActiveLocalOrder) !== undefined;
   const insets = useSafeAreaInsets();
-  // The bar covers the status bar area, in the inverse colors.
+  // The bar covers the status bar area.
   const screenInsets = useMemo(
     () => (isOnline ? insets : { ...insets, top: 0 }),
     [insets, isOnline],
   );
-  const hasDarkBackground = isOnline ? colorScheme === 'dark' : colorScheme === 'light';
+  const hasDarkBackground = !isOnline || colorScheme === 'dark';
 
   return (
     <Column flex={1}>

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from './button.tsx';
 import { Column } from './column.tsx';
-import { Heading } from './heading.tsx';
 import { Illustration, type IllustrationName } from './illustration.tsx';
+import { Text } from './text.tsx';
 import { SPACING } from './tokens.ts';
 
 interface EmptyStateProps {
@@ -27,7 +27,16 @@ export function EmptyState({
       <Column align="center">
         <Illustration name={illustration} width={isCompact ? 168 : 248} />
       </Column>
-      <Heading title={title} subtitle={message} align="center" />
+      <Column align="center" gap="xs">
+        <Text role="heading" variant="heading" align="center">
+          {title}
+        </Text>
+        {message !== undefined && (
+          <Text color="textSecondary" align="center" style={styles.message}>
+            {message}
+          </Text>
+        )}
+      </Column>
       {action && (
         <View style={styles.action}>
           <Button variant="secondary" size="small" {...action} />
@@ -46,5 +55,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xxl,
   },
+  message: { maxWidth: 290 },
   action: { minWidth: 200, maxWidth: '100%', alignSelf: 'center', marginTop: SPACING.xs },
 });

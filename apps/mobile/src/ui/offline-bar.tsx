@@ -7,15 +7,15 @@ import { Row } from './row.tsx';
 import { Text } from './text.tsx';
 import { useTheme } from './theme.tsx';
 
-/** Extends under the status bar in the inverse colors, so the status bar style must invert too. */
+/** Dark in both color schemes. It extends under the status bar, which must use its light style. */
 export function OfflineBar({ message }: { message: string }): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <View style={{ paddingTop: insets.top, backgroundColor: colors.inverse }}>
+    <View style={{ paddingTop: insets.top, backgroundColor: colors.offlineBar }}>
       <Row accessible role="alert" aria-live="polite" justify="center" paddingX="lg" paddingY="sm">
-        <Icon icon={WifiOff} size={16} color="onInverse" />
-        <Text variant="captionStrong" color="onInverse" style={styles.message}>
+        <Icon icon={WifiOff} size={16} color="onOfflineBar" />
+        <Text variant="captionStrong" color="onOfflineBar" style={styles.message}>
           {message}
         </Text>
       </Row>

@@ -27,10 +27,11 @@ export function SwitchRow({
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
       isDisabled={isDisabled}
+      disabledOpacity={1}
       pressedScale={1}
     >
       <ListRowContent {...contentProps}>
-        <Switch isOn={isOn} activeColor={activeColor} />
+        <Switch isOn={isOn} activeColor={activeColor} isDisabled={isDisabled} />
       </ListRowContent>
     </Touchable>
   );

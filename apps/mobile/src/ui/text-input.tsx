@@ -16,7 +16,12 @@ export function TextInput({
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
       keyboardAppearance={colorScheme}
-      style={[styles.input, { color: colors.textPrimary }, style]}
+      style={[
+        styles.input,
+        { color: colors.textPrimary },
+        style,
+        inputProps.value === '' && styles.placeholder,
+      ]}
       {...inputProps}
     />
   );
@@ -32,4 +37,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  placeholder: { fontFamily: FONT_FAMILIES.regular },
 });

@@ -42,7 +42,9 @@ export function Tile({
       <View style={styles.illustration}>
         <Illustration name={illustration} width={illustrationWidth} />
       </View>
-      <Text variant={titleVariant}>{title}</Text>
+      <Text variant={titleVariant} numberOfLines={1} adjustsFontSizeToFit>
+        {title}
+      </Text>
       {subtitle !== undefined && (
         <Text variant="caption" color="textSecondary">
           {subtitle}

@@ -10,7 +10,7 @@ import { Column } from './column.tsx';
 import { Icon } from './icon.tsx';
 import { Row } from './row.tsx';
 import { Text } from './text.tsx';
-import { SPACING } from './tokens.ts';
+import { SIZES, SPACING } from './tokens.ts';
 import { useSlideInStyle } from './use-slide-in-style.ts';
 
 const SLIDE_IN_OFFSET = -120;
@@ -28,9 +28,9 @@ export function ToastMessage({ message, tone, detail }: Toast): ReactElement {
   const insets = useSafeAreaInsets();
   const slideInStyle = useSlideInStyle(SLIDE_IN_OFFSET);
   return (
-    <Animated.View style={[styles.toast, { top: insets.top + SPACING.sm }, slideInStyle]}>
-      <Card tone="inverse" paddingY="lg" isFloating>
-        <Row accessible role="alert" gap="md">
+    <Animated.View style={[styles.toast, { top: insets.top + SPACING.xs }, slideInStyle]}>
+      <Card tone="inverse" paddingY="none" isFloating>
+        <Row accessible role="alert" gap="md" paddingY="sm" style={styles.content}>
           <Icon icon={TONE_ICONS[tone]} color="onInverse" />
           <Column flex={1}>
             <Text variant="labelSmall" color="onInverse">
@@ -56,4 +56,6 @@ const styles = StyleSheet.create({
     zIndex: 1,
     pointerEvents: 'none',
   },
+  // Two lines fit in this height, which ends above the title of a Screen.
+  content: { minHeight: SIZES.control },
 });

@@ -24,6 +24,7 @@ const TEXT_PAIRS = [
   ...createPairs('warning', ['background', 'surface']),
   ...createPairs('danger', ['background', 'surface']),
   ...createPairs('onPrimary', ['primaryDark']),
+  ...createPairs('onOfflineBar', ['offlineBar']),
   ...createPairs('onPlate', ['plate']),
 ];
 

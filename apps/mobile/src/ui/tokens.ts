@@ -19,6 +19,8 @@ const LIGHT_COLORS = {
   onPrimary: '#FFFFFF',
   inverse: '#10141C',
   onInverse: '#FFFFFF',
+  offlineBar: '#10141C',
+  onOfflineBar: '#FFFFFF',
   success: '#0E7A43',
   successSurface: '#E4F6EC',
   warning: '#8A4B00',
@@ -60,6 +62,7 @@ const DARK_COLORS: Colors = {
   accentSurface: '#18274D',
   inverse: '#F4F6FA',
   onInverse: '#10141C',
+  offlineBar: '#323C50',
   success: '#5FD699',
   successSurface: '#12301F',
   warning: '#FFBF70',
@@ -93,6 +96,8 @@ export const SHADOWS = {
   raised: '0 1px 3px rgba(11, 18, 32, 0.14)',
   sheet: '0 -4px 24px rgba(11, 18, 32, 0.12)',
 };
+
+export const DISABLED_OPACITY = 0.45;
 
 export const MAX_FONT_SCALE = 1.3;
 

@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { PRESS_TIMING, TRANSITION_TIMING } from './motion.ts';
+import { DISABLED_OPACITY } from './tokens.ts';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 const PRESSED_OPACITY = 0.72;
-const DISABLED_OPACITY = 0.45;
 
 interface TouchableProps extends Omit<
   PressableProps,

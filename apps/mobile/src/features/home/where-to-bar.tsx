@@ -27,7 +27,7 @@ export function WhereToBar({ isDisabled, onStart }: WhereToBarProps): ReactEleme
       <Row>
         <Touchable isDisabled={isDisabled} style={styles.search} onPress={() => onStart(null)}>
           <Icon icon={Search} size={22} />
-          <Text variant="section" flex={1} numberOfLines={1}>
+          <Text variant="section" flex={1} numberOfLines={1} adjustsFontSizeToFit>
             {t('home.whereTo')}
           </Text>
         </Touchable>

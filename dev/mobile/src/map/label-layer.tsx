@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { G, Svg, Text, type TextProps } from 'react-native-svg';
 import { FrameView } from './frame-view.tsx';
 import { LandmarkIcon } from './landmark-icon.tsx';
-import type { PolylinesById } from './map-context.ts';
+import type { MarkerPointsById, PolylinesById } from './map-context.ts';
 import type { MapPalette } from './map-style.ts';
 import { selectVisibleLabels } from './select-visible-labels.ts';
 
@@ -68,6 +68,7 @@ const HaloedLabel = memo(function HaloedLabel({ label, palette }: HaloedLabelPro
 interface LabelLayerProps {
   scene: Scene;
   polylines: PolylinesById;
+  markerPoints: MarkerPointsById;
   isTrafficVisible: boolean;
   palette: MapPalette;
 }
@@ -75,11 +76,16 @@ interface LabelLayerProps {
 export const LabelLayer = memo(function LabelLayer({
   scene,
   polylines,
+  markerPoints,
   isTrafficVisible,
   palette,
 }: LabelLayerProps): ReactElement {
   const { frame } = scene;
-  const labels = selectVisibleLabels(scene, Object.values(polylines), isTrafficVisible);
+  const labels = selectVisibleLabels(scene, {
+    polylines: Object.values(polylines),
+    markerPoints: Object.values(markerPoints),
+    isTrafficVisible,
+  });
   const icons = labels.flatMap(({ icon }) => icon ?? []);
   return (
     <FrameView frame={frame}>

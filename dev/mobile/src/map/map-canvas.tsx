@@ -7,7 +7,7 @@ import { Attribution } from './attribution.tsx';
 import { BaseLayer } from './base-layer.tsx';
 import { LabelLayer } from './label-layer.tsx';
 import type { MapClient } from './map-client.ts';
-import { MapContext, type PolylinesById } from './map-context.ts';
+import { MapContext, type MarkerPointsById, type PolylinesById } from './map-context.ts';
 import { MAP_PALETTES } from './map-style.ts';
 import { PolylineLayer } from './polyline.tsx';
 import { TrafficLayer } from './traffic-layer.tsx';
@@ -31,7 +31,11 @@ export function MapCanvas({ client, size, children, ...props }: MapCanvasProps):
 
   const { viewport, target, isSettled } = controller;
   const [polylines, setPolylines] = useState<PolylinesById>({});
-  const context = useMemo(() => ({ viewport, isSettled, setPolylines }), [viewport, isSettled]);
+  const [markerPoints, setMarkerPoints] = useState<MarkerPointsById>({});
+  const context = useMemo(
+    () => ({ viewport, isSettled, setPolylines, setMarkerPoints }),
+    [viewport, isSettled],
+  );
 
   const frame = getFrame(target, size);
   const frameQuery = formatFrameQuery(frame);
@@ -79,6 +83,7 @@ export function MapCanvas({ client, size, children, ...props }: MapCanvasProps):
               <LabelLayer
                 scene={scene.data}
                 polylines={polylines}
+                markerPoints={markerPoints}
                 isTrafficVisible={isTrafficVisible}
                 palette={palette}
               />

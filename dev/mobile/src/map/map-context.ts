@@ -1,14 +1,17 @@
+import type { Point } from '@mobility/dev-city-map';
 import type { MapPolylineProps } from '@mobility/mobile/src/adapters/map/map-adapter.ts';
 import { createContext, type Dispatch, type SetStateAction, use } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import type { Viewport } from './viewport.ts';
 
 export type PolylinesById = Record<string, MapPolylineProps>;
+export type MarkerPointsById = Record<string, Point>;
 
 interface MapContextValue {
   viewport: SharedValue<Viewport>;
   isSettled: boolean;
   setPolylines: Dispatch<SetStateAction<PolylinesById>>;
+  setMarkerPoints: Dispatch<SetStateAction<MarkerPointsById>>;
 }
 
 export const MapContext = createContext<MapContextValue | null>(null);

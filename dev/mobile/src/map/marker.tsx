@@ -1,6 +1,7 @@
 import { projectCoordinates } from '@mobility/dev-city-map';
 import type { MapMarkerProps } from '@mobility/mobile/src/adapters/map/map-adapter.ts';
-import type { ReactElement } from 'react';
+import { omit } from 'es-toolkit';
+import { type ReactElement, useId, useLayoutEffect } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useMapContext } from './map-context.ts';
@@ -14,8 +15,16 @@ export function Marker({
   zIndex = 0,
   children,
 }: MapMarkerProps): ReactElement {
-  const { viewport } = useMapContext();
+  const id = useId();
+  const { viewport, setMarkerPoints } = useMapContext();
   const { x, y } = projectCoordinates(position);
+
+  // Registers with the map, which omits the labels under a marker.
+  useLayoutEffect(() => {
+    setMarkerPoints((points) => ({ ...points, [id]: { x, y } }));
+    return () => setMarkerPoints((points) => omit(points, [id]));
+  }, [setMarkerPoints, id, x, y]);
+
   const positionStyle = useAnimatedStyle(() => {
     const pixel = toViewPixels({ x, y }, viewport.get());
     return { transform: [{ translateX: pixel.x }, { translateY: pixel.y }] };

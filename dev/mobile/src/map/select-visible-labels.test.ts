@@ -17,29 +17,45 @@ function createScene(kind: LabelKind) {
   };
 }
 
-function createPolyline(...pixels: Point[]) {
+function toProjectedPoint({ x, y }: Point) {
   const scale = getPixelsPerMeter(FRAME.zoom);
-  return { points: pixels.map(({ x, y }) => unprojectPoint({ x: x / scale, y: y / scale })) };
+  return { x: x / scale, y: y / scale };
+}
+
+function createPolyline(...pixels: Point[]) {
+  return { points: pixels.map((pixel) => unprojectPoint(toProjectedPoint(pixel))) };
 }
 
 it('omits a label that a polyline crosses', () => {
   const polyline = createPolyline({ x: 0, y: 0 }, { x: 400, y: 400 });
 
-  expect(selectVisibleLabels(createScene('landmark'), [polyline], false)).toHaveLength(0);
+  expect(selectVisibleLabels(createScene('landmark'), { polylines: [polyline] })).toHaveLength(0);
 });
 
 it('keeps a label that a diagonal polyline passes', () => {
   const polyline = createPolyline({ x: 0, y: 400 }, { x: 400, y: 0 });
 
-  expect(selectVisibleLabels(createScene('landmark'), [polyline], false)).toHaveLength(1);
+  expect(selectVisibleLabels(createScene('landmark'), { polylines: [polyline] })).toHaveLength(1);
 });
 
 it('keeps a town label at the end of an intercity polyline', () => {
   const polyline = createPolyline({ x: 0, y: 0 }, { x: 100, y: 100 });
 
-  expect(selectVisibleLabels(createScene('town'), [polyline], false)).toHaveLength(1);
+  expect(selectVisibleLabels(createScene('town'), { polylines: [polyline] })).toHaveLength(1);
+});
+
+it('omits a label under a marker', () => {
+  const markerPoints = [toProjectedPoint({ x: 100, y: 85 })];
+
+  expect(selectVisibleLabels(createScene('landmark'), { markerPoints })).toHaveLength(0);
+});
+
+it('keeps a label 20 pixels from a marker', () => {
+  const markerPoints = [toProjectedPoint({ x: 100, y: 70 })];
+
+  expect(selectVisibleLabels(createScene('landmark'), { markerPoints })).toHaveLength(1);
 });
 
 it('omits road labels while traffic is visible', () => {
-  expect(selectVisibleLabels(createScene('road'), [], true)).toHaveLength(0);
+  expect(selectVisibleLabels(createScene('road'), { isTrafficVisible: true })).toHaveLength(0);
 });

@@ -10,6 +10,7 @@ import { ScreenMap } from '../../common/map/screen-map.tsx';
 import { StopMarkers } from '../../common/map/stop-markers.tsx';
 import { TrafficToggle } from '../../common/map/traffic-toggle.tsx';
 import { useFollowingCamera } from '../../common/map/use-following-camera.ts';
+import { UserLocationMarker } from '../../common/map/user-location-marker.tsx';
 import { OrderCard } from '../../common/orders/order-card.tsx';
 import { NearbyVehicles } from '../../common/supply/nearby-vehicles.tsx';
 import { useSupply } from '../../common/supply/use-supply.ts';
@@ -27,7 +28,6 @@ import { DestinationShortcuts } from './destination-shortcuts.tsx';
 import { PickupNotice } from './pickup-notice.tsx';
 import { ServiceGrid } from './service-grid.tsx';
 import { useStartBooking } from './use-start-booking.ts';
-import { UserLocationMarker } from './user-location-marker.tsx';
 import { WalletChip } from './wallet-chip.tsx';
 import { WhereToBar } from './where-to-bar.tsx';
 

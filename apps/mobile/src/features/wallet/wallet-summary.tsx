@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { useWriteErrorToast } from '../../api/use-write-error-toast.ts';
 import { useUpdateProfileMutation } from '../../common/account/profile-endpoints.ts';
 import { selectUser } from '../../state/session-slice.ts';
-import { BalanceCard, BalanceCardSkeleton } from '../../ui/balance-card.tsx';
+import { BalanceCard } from '../../ui/balance-card.tsx';
 import { Banner } from '../../ui/banner.tsx';
 import { Column } from '../../ui/column.tsx';
 import { SectionTitle } from '../../ui/section-title.tsx';
@@ -23,15 +23,11 @@ export function WalletSummary({ wallet }: { wallet: Wallet | undefined }): React
   return (
     <Column>
       <Column gap="md">
-        {wallet ? (
-          <BalanceCard
-            label={t('wallet.balance')}
-            amount={formatMoney(wallet.bonusBalance)}
-            caption={t('wallet.rewardHint', { percent: REWARD_PERCENT })}
-          />
-        ) : (
-          <BalanceCardSkeleton />
-        )}
+        <BalanceCard
+          label={t('wallet.balance')}
+          amount={formatMoney(wallet?.bonusBalance ?? user?.bonusBalance ?? 0)}
+          caption={t('wallet.rewardHint', { percent: REWARD_PERCENT })}
+        />
         {wallet && wallet.outstandingFeeAmount > 0 && (
           <Banner
             tone="warning"

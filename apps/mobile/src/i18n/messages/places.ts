@@ -22,6 +22,7 @@ const en = {
     hint: 'The driver goes exactly to the pin',
     tooClose: 'Move away from your other stop',
     confirm: 'Confirm this point',
+    unavailableMessage: 'You can still find the place by its name or address.',
     searchInstead: 'Search by name',
   },
   saved: {
@@ -68,6 +69,7 @@ const mn: Translation<typeof en> = {
     hint: 'Жолооч яг энэ цэгт очно',
     tooClose: 'Нөгөө цэгээсээ холдуулна уу',
     confirm: 'Энэ цэгийг сонгох',
+    unavailableMessage: 'Газраа нэр эсвэл хаягаар нь хайж болно.',
     searchInstead: 'Нэрээр хайх',
   },
   saved: {

@@ -46,7 +46,7 @@ const en = {
       'Your profile, photos, saved places and chats, and the addresses and notes in your orders.',
     keptTitle: 'What we keep',
     keptMessage:
-      'Order amounts, and a one-way code (a keyed hash) of your number, so that the signup bonus is given once and unpaid fees stay due.',
+      'Order amounts, and your number in an irreversibly coded form, so that the signup bonus is given once and unpaid fees stay due.',
     lostBonus: 'You’ll lose your {{amount}} bonus.',
     unsettledBalance: 'We still owe you {{amount}}. Settle it with our office first.',
     openOrder: 'You have an open order or a claimed job. Finish or cancel it first.',

@@ -27,7 +27,7 @@ const mn: Translation<typeof en> = {
   title: 'Хэтэвч',
   balance: 'Бонусын үлдэгдэл',
   rewardHint: 'Аялал бүрээс {{percent}}% бонус авна',
-  outstandingFee: 'Төлөөгүй цуцлалтын хураамж: {{amount}}',
+  outstandingFee: 'Цуцлалтын хураамж: {{amount}}',
   outstandingFeeHint: 'Дараагийн захиалгатайгаа хамт бэлнээр төлнө.',
   defaultPayment: 'Үндсэн төлбөрийн хэрэгсэл',
   paymentMethod: 'Төлбөрийн хэрэгсэл',

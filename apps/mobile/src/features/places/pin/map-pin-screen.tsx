@@ -8,11 +8,10 @@ import { selectStablePosition } from '../../../common/location/location-slice.ts
 import { CityMap } from '../../../common/map/city-map.tsx';
 import { MapBackButton } from '../../../common/map/map-back-button.tsx';
 import { selectIsMapAvailable } from '../../../common/map/map-slice.ts';
-import { MapUnavailable } from '../../../common/map/map-unavailable.tsx';
 import { RecenterButton } from '../../../common/map/recenter-button.tsx';
+import { UserLocationMarker } from '../../../common/map/user-location-marker.tsx';
 import type { PlacePurpose, ScreenProps } from '../../../navigation/routes.ts';
 import { selectBookingDraft } from '../../../state/booking-draft-slice.ts';
-import { Button } from '../../../ui/button.tsx';
 import { Column } from '../../../ui/column.tsx';
 import { MapSheet } from '../../../ui/map-sheet.tsx';
 import { MapTopBar } from '../../../ui/map-top-bar.tsx';
@@ -20,6 +19,7 @@ import { formatPurposeTitle, getStopKind } from '../place-purpose.ts';
 import { usePickup } from '../use-pickup.ts';
 import { CenterPin } from './center-pin.tsx';
 import { PinConfirmation } from './pin-confirmation.tsx';
+import { PinUnavailableScreen } from './pin-unavailable-screen.tsx';
 
 const PIN_ZOOM = 16;
 
@@ -38,11 +38,19 @@ function useInitialPoint(purpose: PlacePurpose): Coordinates {
   return (isDropoff ? dropoff : null) ?? pickup ?? CITY_CENTER;
 }
 
-export function MapPinScreen({ navigation, route }: ScreenProps<'MapPin'>): ReactElement {
+export function MapPinScreen({ route }: ScreenProps<'MapPin'>): ReactElement {
   const { purpose } = route.params;
+  const isMapAvailable = useSelector(selectIsMapAvailable);
+  return isMapAvailable ? (
+    <PinSelection purpose={purpose} />
+  ) : (
+    <PinUnavailableScreen purpose={purpose} />
+  );
+}
+
+function PinSelection({ purpose }: { purpose: PlacePurpose }): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const isMapAvailable = useSelector(selectIsMapAvailable);
   const position = useSelector(selectStablePosition);
   const [point, setPoint] = useState(useInitialPoint(purpose));
   const [camera, setCamera] = useState(() => createCamera(point));
@@ -68,32 +76,24 @@ export function MapPinScreen({ navigation, route }: ScreenProps<'MapPin'>): Reac
       <CityMap
         camera={camera}
         padding={padding}
-        fallback={<MapUnavailable padding={padding} />}
         onMoveStart={() => setIsMoving(true)}
         onMoveEnd={endMove}
+      >
+        <UserLocationMarker />
+      </CityMap>
+      <CenterPin
+        kind={getStopKind(purpose)}
+        label={formatPurposeTitle(t, purpose)}
+        isLifted={isMoving}
+        mapPadding={padding}
       />
-      {isMapAvailable && (
-        <CenterPin
-          kind={getStopKind(purpose)}
-          label={formatPurposeTitle(t, purpose)}
-          isLifted={isMoving}
-          mapPadding={padding}
-        />
-      )}
       <MapTopBar leading={<MapBackButton />} />
       <MapSheet
         isCollapsible={false}
         onHeightChange={setSheetHeight}
         controls={position && <RecenterButton onPress={() => moveCamera(position)} />}
       >
-        {isMapAvailable ? (
-          <PinConfirmation purpose={purpose} point={point} isMoving={isMoving} />
-        ) : (
-          <Button
-            label={t('places.pin.searchInstead')}
-            onPress={() => navigation.popTo('PlaceSearch', { purpose })}
-          />
-        )}
+        <PinConfirmation purpose={purpose} point={point} isMoving={isMoving} />
       </MapSheet>
     </Column>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useSelector } from 'react-redux';
 import { useAdapters } from '../../adapters/adapters.ts';
-import { selectDevicePosition } from '../../common/location/location-slice.ts';
+import { selectDevicePosition } from '../location/location-slice.ts';
 import { UserLocationDot } from '../../ui/user-location-dot.tsx';
 
 const ABOVE_VEHICLES_Z_INDEX = 1;

@@ -1,17 +1,17 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DetailRow } from '../../common/orders/detail-row.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
-import { ListRow } from '../../ui/list-row.tsx';
 
 export function ScheduledTimeRow({ scheduledAt }: { scheduledAt: string }): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   return (
-    <ListRow
+    <DetailRow
       icon={Clock}
-      iconTone="accent"
-      title={t('driver.offer.scheduledFor', { time: formatTime(scheduledAt) })}
+      title={formatTime(scheduledAt)}
+      subtitle={t('driver.offer.scheduledTime')}
     />
   );
 }

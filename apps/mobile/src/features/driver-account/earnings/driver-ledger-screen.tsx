@@ -43,18 +43,16 @@ export function DriverLedgerScreen({ navigation }: ScreenProps<'DriverLedger'>):
         header={header}
         onRefresh={earningsQuery.refetch}
         emptyState={
-          <Column paddingY="xl">
-            <EmptyState
-              isCompact
-              illustration="emptyWallet"
-              title={t('driverAccount.ledger.emptyTitle')}
-              message={t('driverAccount.ledger.emptyMessage')}
-              action={{
-                label: t('driverAccount.trips.emptyAction'),
-                onPress: () => navigation.popToTop(),
-              }}
-            />
-          </Column>
+          <EmptyState
+            isCompact
+            illustration="emptyWallet"
+            title={t('driverAccount.ledger.emptyTitle')}
+            message={t('driverAccount.ledger.emptyMessage')}
+            action={{
+              label: t('driverAccount.trips.emptyAction'),
+              onPress: () => navigation.popToTop(),
+            }}
+          />
         }
       />
     </Screen>

@@ -13,6 +13,7 @@ import { Divider } from '../../../ui/divider.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { useIsShortScreen } from '../../../ui/use-is-short-screen.ts';
+import { usePullToRefresh } from '../../../ui/use-pull-to-refresh.ts';
 import { useGetEarningsQuery } from '../../driver/driver-endpoints.ts';
 import { LedgerBalanceRow } from '../../driver/earnings/ledger-balance-row.tsx';
 import { WeekSelector } from './week-selector.tsx';
@@ -23,16 +24,10 @@ export function EarningsScreen({ navigation }: ScreenProps<'Earnings'>): ReactEl
   const now = useServerTime(MINUTE_MS);
   const isShortScreen = useIsShortScreen();
   const [weekOffset, setWeekOffset] = useState(0);
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const weekStart = fromCityTime(addWeeks(startOfISOWeek(toCityTime(now)), weekOffset));
   // The current week is requested by today's date, to share its cache entry with Driver home.
   const query = useGetEarningsQuery(getCityDate(weekOffset === 0 ? now : weekStart));
-
-  async function refreshEarnings(): Promise<void> {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
+  const pullToRefresh = usePullToRefresh(query.refetch);
 
   function renderWeek(): ReactElement {
     if (query.currentData) {
@@ -49,8 +44,7 @@ export function EarningsScreen({ navigation }: ScreenProps<'Earnings'>): ReactEl
     <Screen
       title={t('driverAccount.earnings.title')}
       onBack={() => navigation.goBack()}
-      onRefresh={() => void refreshEarnings()}
-      isRefreshing={isRefreshing}
+      {...pullToRefresh}
     >
       <WeekSelector weekStart={weekStart} weekOffset={weekOffset} onChange={setWeekOffset} />
       <Column justify="center" style={styles.week}>

@@ -31,18 +31,16 @@ export function ScheduledJobsScreen({ navigation }: ScreenProps<'ScheduledJobs'>
   }
 
   const emptyState = (
-    <Column paddingY="xxl">
-      <EmptyState
-        illustration="calendar"
-        title={t(`driverAccount.jobs.${status}.emptyTitle`)}
-        message={t(`driverAccount.jobs.${status}.emptyMessage`)}
-        action={{
-          label: t(`driverAccount.jobs.${status}.emptyAction`),
-          isLoading: query.isFetching,
-          onPress: () => (status === 'claimed' ? setStatus('available') : void query.refetch()),
-        }}
-      />
-    </Column>
+    <EmptyState
+      illustration="calendar"
+      title={t(`driverAccount.jobs.${status}.emptyTitle`)}
+      message={t(`driverAccount.jobs.${status}.emptyMessage`)}
+      action={{
+        label: t(`driverAccount.jobs.${status}.emptyAction`),
+        isLoading: query.isFetching,
+        onPress: () => (status === 'claimed' ? setStatus('available') : void query.refetch()),
+      }}
+    />
   );
 
   return (

@@ -19,7 +19,9 @@ import { ListRow } from '../../../ui/list-row.tsx';
 import { Row } from '../../../ui/row.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { useIsShortScreen } from '../../../ui/use-is-short-screen.ts';
+import { usePullToRefresh } from '../../../ui/use-pull-to-refresh.ts';
 import { MenuButton } from '../../menu/menu-button.tsx';
+import { useGetDriverQuery } from '../driver-endpoints.ts';
 
 const STATUS_ILLUSTRATIONS = {
   pending: 'driverHire',
@@ -33,6 +35,7 @@ export function RegistrationStatus({ driver }: { driver: Driver }): ReactElement
   const dispatch = useDispatch();
   const navigation = useAppNavigation();
   const isShortScreen = useIsShortScreen();
+  const pullToRefresh = usePullToRefresh(useGetDriverQuery().refetch);
   const { status, reason } = driver;
   if (status === 'approved') {
     return null;
@@ -57,6 +60,7 @@ export function RegistrationStatus({ driver }: { driver: Driver }): ReactElement
 
   return (
     <Screen
+      {...pullToRefresh}
       gap="lg"
       footer={footer}
       headerContent={

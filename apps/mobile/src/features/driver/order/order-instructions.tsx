@@ -4,11 +4,14 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ServiceDetails } from '../../../common/orders/service-details.tsx';
 import { Banner } from '../../../ui/banner.tsx';
 import { Column } from '../../../ui/column.tsx';
+import { Icon } from '../../../ui/icon.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { Text } from '../../../ui/text.tsx';
+import { SPACING } from '../../../ui/tokens.ts';
 import { LocationBanner } from '../location-banner.tsx';
 import { ScheduledTimeRow } from '../scheduled-time-row.tsx';
 import { DestinationChangeBanner } from './destination-change-banner.tsx';
@@ -43,14 +46,14 @@ export function OrderInstructions({ order }: { order: Order }): ReactElement {
         />
       )}
       {state === 'arrived' && <WaitingCard order={order} />}
-      <Column>
+      <Column style={styles.details}>
         {scheduledAt !== null && state !== 'in_progress' && (
           <ScheduledTimeRow scheduledAt={scheduledAt} />
         )}
         {notes.map(({ icon, label, text }) => (
           <ListRow
             key={label}
-            icon={icon}
+            leading={<Icon icon={icon} size={16} color="accent" />}
             title={<Text variant="value">{text}</Text>}
             titleLineCount={NOTE_LINE_COUNT}
             subtitle={label}
@@ -65,3 +68,6 @@ export function OrderInstructions({ order }: { order: Order }): ReactElement {
     </>
   );
 }
+
+// Aligns the text of the rows with the customer's name.
+const styles = StyleSheet.create({ details: { paddingLeft: SPACING.xl } });

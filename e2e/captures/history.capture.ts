@@ -153,6 +153,8 @@ test('empty, loading and failed history', async ({ server, openApp, t }) => {
   await failRequests(page, `/orders/${order.id}`);
   const releaseOrder = await holdRequests(page, `/orders/${order.id}`);
   await page.getByRole('button', { name: '7,500₮' }).click();
+  // The toast that announces the completed order covers the header.
+  await expect(page.getByRole('alert')).toBeHidden();
   await captureScreen(page, 'detail-loading');
   releaseOrder();
   await expect(getButton(page, t('common.actions.retry'))).toBeVisible();

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { DayHeading } from '../../common/lists/day-heading.tsx';
 import { PagedList } from '../../common/lists/paged-list.tsx';
 import { useServerTime } from '../../state/use-server-time.ts';
-import { Column } from '../../ui/column.tsx';
 import { useListPastOrdersInfiniteQuery } from './history-endpoints.ts';
 import { PastOrderRow } from './past-order-row.tsx';
 
@@ -35,7 +34,7 @@ export function PastOrderList({
         </>
       )}
       header={header}
-      emptyState={emptyState && <Column paddingY="xxl">{emptyState}</Column>}
+      emptyState={emptyState}
       skeletonLeading="thumbnail"
     />
   );

@@ -53,7 +53,8 @@ export function OrderDetailScreen({ navigation, route }: ScreenProps<'OrderDetai
       <OutcomeBanner order={order} role={role} />
       <Column>
         <OrderStops order={order} />
-        <ServiceDetails order={order} />
+        {/* The fare breakdown lists a deposit that was paid. */}
+        <ServiceDetails order={{ ...order, deposit: 0 }} />
         {isCompleted && <FareBreakdown order={order} role={role} />}
         {order.cancelFee > 0 && !order.isVoided && <CancelFeeBreakdown order={order} role={role} />}
       </Column>

@@ -106,7 +106,7 @@ function OrderReferenceRow({ orderId }: { orderId: string }): ReactElement | nul
         subtitle={compact([
           formatDate(order.startedAt ?? order.createdAt),
           order.dropoff?.label,
-        ]).join(' · ')}
+        ]).join('\n')}
         subtitleLineCount={2}
         trailing={<Illustration name={getOrderIllustration(order)} width={80} />}
       />

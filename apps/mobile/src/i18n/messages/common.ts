@@ -102,7 +102,7 @@ const mn: Translation<typeof en> = {
   couldNotSave: 'Хадгалж чадсангүй',
   couldNotLoad: 'Ачаалж чадсангүй',
   loading: 'Ачаалж байна',
-  pickup: 'Суух хаяг',
+  pickup: 'Эхлэх хаяг',
   dropoff: 'Очих газар',
   note: 'Тэмдэглэл',
   total: 'Нийт',

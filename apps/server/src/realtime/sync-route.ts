@@ -8,11 +8,11 @@ import type { ServerContext } from '../server-context.ts';
 export function registerSyncRoute(router: UserRouter, { db, clock }: ServerContext): void {
   router.get('/sync', async (ctx) => {
     const { userId } = ctx.state;
-    const [orders, offers, driverPositions] = await Promise.all([
+    const [orders, offers] = await Promise.all([
       listCurrentOrders(db, userId),
       listDriverOffers(db, userId, clock.getTime()),
-      listDriverPositions(db, userId),
     ]);
+    const driverPositions = orders.length > 0 ? await listDriverPositions(db, userId) : [];
     ctx.body = { orders, offers, driverPositions } satisfies SyncState;
   });
 }

@@ -14,6 +14,14 @@ import { DISPATCH_LEASE_MS } from './search-fields.ts';
 
 const BATCH_SIZE = 50;
 
+/** Most polls find nothing, and this check costs a fraction of an empty claim. */
+async function hasDueOrder({ db, clock }: ServerContext): Promise<boolean> {
+  const { rows } = await sql`
+    SELECT FROM orders WHERE next_dispatch_at <= ${clock.getTime()} ORDER BY next_dispatch_at LIMIT 1
+  `.execute(db);
+  return rows.length > 0;
+}
+
 /** Takes a lease on due orders. SKIP LOCKED gives each order to one instance. */
 function claimDueOrders({ db, clock }: ServerContext): Promise<OrderRow[]> {
   const now = clock.getTime();
@@ -26,7 +34,7 @@ function claimDueOrders({ db, clock }: ServerContext): Promise<OrderRow[]> {
           .select('id')
           .where('nextDispatchAt', '<=', now)
           .orderBy('nextDispatchAt')
-          // With a parameter as the limit, PostgreSQL would plan the statement at every poll.
+          // With a parameter as the limit, PostgreSQL would plan the statement at every claim.
           .limit(sql.lit(BATCH_SIZE))
           .forNoKeyUpdate()
           .skipLocked(),
@@ -78,9 +86,11 @@ async function dispatchOrder(context: ServerContext, dueOrder: OrderRow): Promis
 export async function dispatchDueOrders(context: ServerContext): Promise<void> {
   const reportError = (error: unknown): void =>
     context.errorReporter.reportError(error, { operation: 'dispatchOrder' });
-  let dueOrders: OrderRow[];
-  do {
-    dueOrders = await claimDueOrders(context);
+  while (await hasDueOrder(context)) {
+    const dueOrders = await claimDueOrders(context);
     await Promise.all(dueOrders.map((order) => dispatchOrder(context, order).catch(reportError)));
-  } while (dueOrders.length === BATCH_SIZE);
+    if (dueOrders.length < BATCH_SIZE) {
+      return;
+    }
+  }
 }

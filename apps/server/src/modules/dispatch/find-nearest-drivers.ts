@@ -100,7 +100,7 @@ export async function findNearestDrivers(
       .where('driverId', '<>', sql<string>`ALL(${excludedUserIds}::uuid[])`)
       .$if(search.isSequential, (query) => query.where(holdsNoSequentialOffer))
       .orderBy('distanceMeters')
-      .limit(search.limit)
+      .limit(sql.lit(search.limit))
       .execute();
     if (drivers.length === search.limit) {
       break;

@@ -3,7 +3,7 @@ import { ApiError } from '../../api-error.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { type DriverFix, savePositions } from './save-positions.ts';
 
-const FLUSH_INTERVAL_MS = 250;
+const FLUSH_INTERVAL_MS = 500;
 const MAX_PENDING_FIX_COUNT = 50_000;
 /** Keeps one driver from filling the buffer of all drivers. */
 const MAX_PENDING_FIXES_PER_DRIVER = 2000;

@@ -17,6 +17,14 @@ export interface DriverFix {
 
 type MovedOrderRow = PositionRow & Pick<OrderRow, 'id' | 'customerId' | 'state' | 'selection'>;
 
+/** Returns an array parameter of numbers or UUIDs. pg would quote and escape each element. */
+function formatColumn(
+  driverFixes: DriverFix[],
+  getValue: (driverFix: DriverFix) => number | string,
+): string {
+  return `{${driverFixes.map(getValue).join()}}`;
+}
+
 /**
  * In one statement, updates each driver's current position and extends the traces of active
  * orders. Then sends each new position to the order's customer.
@@ -32,12 +40,12 @@ export async function savePositions(
   const { rows } = await sql<MovedOrderRow>`
     WITH fixes AS (
       SELECT * FROM unnest(
-        ${driverFixes.map(({ driverId }) => driverId)}::uuid[],
-        ${driverFixes.map(({ fix }) => getGridCell(fix))}::bigint[],
-        ${driverFixes.map(({ fix }) => fix.lat)}::float8[],
-        ${driverFixes.map(({ fix }) => fix.lng)}::float8[],
-        ${driverFixes.map(({ fix }) => fix.heading)}::float8[],
-        ${driverFixes.map(({ fix }) => Date.parse(fix.recordedAt) / 1000)}::float8[]
+        ${formatColumn(driverFixes, ({ driverId }) => driverId)}::uuid[],
+        ${formatColumn(driverFixes, ({ fix }) => getGridCell(fix))}::bigint[],
+        ${formatColumn(driverFixes, ({ fix }) => fix.lat)}::float8[],
+        ${formatColumn(driverFixes, ({ fix }) => fix.lng)}::float8[],
+        ${formatColumn(driverFixes, ({ fix }) => fix.heading ?? 'NULL')}::float8[],
+        ${formatColumn(driverFixes, ({ fix }) => Date.parse(fix.recordedAt) / 1000)}::float8[]
       ) AS fix (driver_id, grid_cell, lat, lng, heading, epoch_seconds)
     ), traces AS (
       INSERT INTO trip_fixes (order_id, recorded_at, lat, lng)

@@ -34,7 +34,12 @@ test('first sign-in', async ({ server, openApp, t }) => {
   await completeProfile(page, t, 'Сараа');
   await captureScreen(page, 'profile-submitting');
 
+  const releasePlaceRequests = await holdRequests(page, '/places/saved');
   releaseRequests();
+  await expect(page.getByText(t('auth.bonus.title'))).toBeVisible();
+  await captureScreen(page, 'home-loading');
+
+  releasePlaceRequests();
   await expect(page.getByText(t('places.add.home'))).toBeVisible();
   await captureScreen(page, 'bonus-received');
 });

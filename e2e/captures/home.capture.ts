@@ -1,5 +1,3 @@
-import { offsetCoordinates } from '@mobility/domain';
-import { STATE_DEPARTMENT_STORE } from '@mobility/domain/test';
 import {
   bookOrder,
   createAcceptedOrder,
@@ -18,18 +16,20 @@ import { choosePlace } from '../support/steps/home.ts';
 import { HOME_PLACE, OUTSIDE_POSITION, savePlace } from '../support/steps/places.ts';
 
 const LONG_NAME = 'Энхтүвшингийн Мөнх-Эрдэнэбаяр Алтанцэцэг Лхагвасүрэнжавын Од';
-const VEHICLE_OFFSETS = [
-  { eastMeters: -330, northMeters: 180 },
-  { eastMeters: 280, northMeters: 240 },
-  { eastMeters: 150, northMeters: -300 },
+/** On Peace Avenue, Juulchin Street and Tömörchin Street of the sample city. */
+const VEHICLE_FIXES = [
+  { lat: 47.9156, lng: 106.9012, heading: 83 },
+  { lat: 47.9197, lng: 106.9098, heading: 263 },
+  { lat: 47.9204, lng: 106.903, heading: 175 },
 ];
 
 test('Home of a returning customer', async ({ server, openApp, t }) => {
   const { customer } = await createCompletedOrder(server);
   await savePlace(customer, HOME_PLACE);
-  for (const offset of VEHICLE_OFFSETS) {
-    const position = offsetCoordinates(STATE_DEPARTMENT_STORE, offset);
-    await createDriver(server, { position, services: ['taxi', 'delivery'] });
+  for (const fix of VEHICLE_FIXES) {
+    const driver = await createDriver(server, { position: fix, services: ['taxi', 'delivery'] });
+    await server.advanceTime({ seconds: 1 });
+    await driver.reportLocations([{ ...fix, recordedAt: server.clock.getTime().toISOString() }]);
   }
   const page = await openApp(customer);
   await expect(page.getByText(t('places.recent'))).toBeVisible();
@@ -87,10 +87,8 @@ test('Home without a usable location', async ({ server, openApp, t }) => {
 
 test('Home with orders', async ({ server, openApp, t }) => {
   const customer = await createCustomer(server);
-  const { driver } = await createClaimedOrder(server, {
-    customer,
-    startsIn: { hours: 15, minutes: 18 },
-  });
+  const driver = await createDriver(server, { position: VEHICLE_FIXES.at(-1) });
+  await createClaimedOrder(server, { customer, driver, startsIn: { hours: 15, minutes: 18 } });
   const page = await openApp(customer);
   await expect(page.getByTestId('order-card')).toHaveCount(1);
   await captureScreen(page, 'orders-upcoming');

@@ -107,4 +107,10 @@ test('saved places', async ({ server, openApp, context, t }) => {
   await getButton(page, t('places.saved.delete')).click();
   await expect(getButton(page, t('common.actions.delete'))).toBeInViewport();
   await captureScreen(page, 'edit-delete');
+
+  await getButton(page, t('common.actions.close')).click();
+  await page.getByRole('textbox', { name: t('places.saved.name') }).fill('Зах');
+  await getButton(page, t('common.actions.back')).click();
+  await expect(getButton(page, t('places.saved.discard'))).toBeInViewport();
+  await captureScreen(page, 'edit-discard');
 });

@@ -2,7 +2,7 @@ import { bookOrder, createCustomer } from '@mobility/server/test';
 import { captureScreen } from '../support/capture-screen.ts';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { failRequests } from '../support/intercept-requests.ts';
+import { failRequests, holdRequests } from '../support/intercept-requests.ts';
 import { openMenuItem } from '../support/steps/home.ts';
 import { pressSheetButton } from '../support/steps/navigation.ts';
 
@@ -39,9 +39,15 @@ test('settings', async ({ server, openApp, t }) => {
     .getByRole('textbox')
     .fill('Лувсаншаравын Эрдэнэбилэгтнэмэхмөнхзоригт Цэрэндоржпагмадула');
   await captureScreen(page, 'name');
+  const releaseRequests = await holdRequests(page, '/profile');
   await pressSheetButton(page, t('common.actions.save'));
+  await expect(page.getByText(t('device.retryingAfterTimeout'))).toBeVisible();
+  await captureScreen(page, 'name-timeout');
+  releaseRequests();
+
   await setDeviceState(page, { notificationPermission: 'denied' });
   await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByText(t('settings.saved'), { exact: true })).toBeHidden();
   await page.getByText(t('settings.notifications.deniedMessage')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'notifications-denied');
 

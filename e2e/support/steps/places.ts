@@ -3,8 +3,8 @@ import type { SavePlaceRequest } from '@mobility/domain';
 import type { UserClient } from '@mobility/server/test';
 import type { Page } from '@playwright/test';
 
-/** Darkhan, far north of every zone. */
-export const OUTSIDE_POSITION = { lat: 49.487, lng: 105.923 };
+/** Zuunmod, south of the city and outside every zone. */
+export const OUTSIDE_POSITION = { lat: 47.707, lng: 106.953 };
 
 export const HOME_PLACE = {
   kind: 'home',

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { MapCamera } from '../../adapters/map/map-adapter.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 
-const FOLLOWING_ZOOM = 14.5;
+const STREET_ZOOM = 14.5;
 
 interface FollowingCamera {
   camera: MapCamera;
@@ -12,16 +12,16 @@ interface FollowingCamera {
 }
 
 /** Follows `center` until the user moves the map, and again when the user returns to the screen. */
-export function useFollowingCamera(center: Coordinates): FollowingCamera {
+export function useFollowingCamera(center: Coordinates, zoom = STREET_ZOOM): FollowingCamera {
   const navigation = useAppNavigation();
-  const [camera, setCamera] = useState({ type: 'center' as const, center, zoom: FOLLOWING_ZOOM });
+  const [camera, setCamera] = useState({ type: 'center' as const, center, zoom });
   const [isFollowing, setIsFollowing] = useState(true);
-  if (isFollowing && camera.center !== center) {
-    setCamera({ ...camera, center });
+  if (isFollowing && (camera.center !== center || camera.zoom !== zoom)) {
+    setCamera({ ...camera, center, zoom });
   }
 
   function startFollowing(): void {
-    setCamera({ ...camera, center });
+    setCamera({ ...camera, center, zoom });
     setIsFollowing(true);
   }
 

@@ -33,6 +33,9 @@ import { WhereToBar } from './where-to-bar.tsx';
 
 const SHEET_HEIGHT_FRACTION = 0.6;
 
+/** Shows a customer outside the service area the way to the city. */
+const REGION_ZOOM = 9.5;
+
 export function HomeScreen({ navigation, route }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation();
   const isOnline = useSelector(selectIsOnline);
@@ -42,11 +45,14 @@ export function HomeScreen({ navigation, route }: ScreenProps<'Home'>): ReactEle
   const chosenPickup = route.params?.pickup ?? null;
   const pickup = chosenPickup ?? currentAddress;
   const supply = useSupply(pickup);
+  const isOutsideArea = supply?.isInServiceArea === false;
   const startBooking = useStartBooking(chosenPickup);
-  const { camera, startFollowing, stopFollowing } = useFollowingCamera(pickup ?? CITY_CENTER);
+  const { camera, startFollowing, stopFollowing } = useFollowingCamera(
+    pickup ?? CITY_CENTER,
+    isOutsideArea ? REGION_ZOOM : undefined,
+  );
   const [sheetHeight, setSheetHeight] = useState(0);
 
-  const isOutsideArea = supply?.isInServiceArea === false;
   const canBookTrip = isOnline && !isOutsideArea;
   const [upcomingOrders, currentOrders] = partition(orders, ({ state }) => state === 'scheduled');
 

@@ -6,7 +6,7 @@ import { type Size, type Viewport, ZOOM_STEPS_PER_LEVEL } from './viewport.ts';
 
 const MAX_FIT_ZOOM = 16;
 /** Applies when the padding covers nearly the whole view. */
-const MIN_FIT_SIZE_PIXELS = 64;
+const MIN_FIT_SIZE_PIXELS = 24;
 
 function fitAxis(values: number[], pixels: number): { center: number; zoom: number } {
   const min = Math.min(...values);

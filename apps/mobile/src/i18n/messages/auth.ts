@@ -64,15 +64,15 @@ const mn: Translation<typeof en> = {
   languageNames: { mn: 'Монгол', en: 'English' },
   signIn: {
     title: 'Хотын бүх унаа\nнэг аппад',
-    subtitle: 'Дугаараа оруулаад мессежээр код аваарай.',
+    subtitle: 'Дугаараа оруулаад код аваарай.',
     phone: 'Утасны дугаар',
     phoneError: '8 оронтой гар утасны дугаараа оруулна уу.',
-    bonusHint: 'Шинээр бүртгүүлээд <bold>{{amount}}</bold> бонус аваарай.',
+    bonusHint: 'Анх бүртгүүлбэл <bold>{{amount}}</bold> бонустой.',
     sendCode: 'Код авах',
   },
   code: {
     title: 'Кодоо оруулна уу',
-    sentTo: '{{phone}} дугаарт 6 оронтой код илгээлээ.',
+    sentTo: '{{phone}} дугаарт код илгээлээ.',
     requestedFor: 'Код авах дугаар: {{phone}}.',
     label: 'Баталгаажуулах код',
     verify: 'Баталгаажуулах',

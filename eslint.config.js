@@ -7,7 +7,10 @@ import typescriptEslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 const REACT_FILES = ['{apps,dev}/mobile/**/*.{ts,tsx}'];
-const HERMES_FILES = ['{apps,dev}/mobile/{index.tsx,src/**}', 'packages/domain/src/**'];
+const HERMES_FILES = [
+  '{apps,dev}/mobile/index.tsx',
+  '{apps/mobile,dev/mobile,packages/domain}/src/**/*.{ts,tsx}',
+];
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 const BARREL_IMPORTS = ['date-fns', 'lucide-react-native'].map((name) => ({
   name,

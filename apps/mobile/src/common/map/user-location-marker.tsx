@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useSelector } from 'react-redux';
 import { useAdapters } from '../../adapters/adapters.ts';
-import { selectDevicePosition } from '../location/location-slice.ts';
 import { UserLocationDot } from '../../ui/user-location-dot.tsx';
+import { selectDevicePosition } from '../location/location-slice.ts';
 
 const ABOVE_VEHICLES_Z_INDEX = 1;
 

@@ -1,6 +1,6 @@
 import { OFFER_TIMEOUT_MS, type UserNotification } from '@mobility/domain';
-import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds';
 import { secondsInHour, secondsInMinute } from 'date-fns/constants';
+import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds';
 import { chunk, partition, zip } from 'es-toolkit';
 import { Expo, type ExpoPushMessage } from 'expo-server-sdk';
 import type { ErrorReporter } from '../monitoring/error-reporter.ts';

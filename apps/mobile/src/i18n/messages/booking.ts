@@ -120,7 +120,7 @@ const mn: Translation<typeof en> = {
     outsideTitle: 'Үйлчилгээний бүсээс гадуур',
     outsideMessage: 'Такси дуудахын тулд хот доторх хаяг сонгоно уу.',
     tooCloseTitle: 'Очих газар хэт ойрхон байна',
-    tooCloseMessage: 'Эхлэх хаягаас {{meters}} метрээс хол газар сонгоно уу.',
+    tooCloseMessage: 'Суух хаягаас {{meters}} метрээс хол газар сонгоно уу.',
     tooFarTitle: 'Таксигаар явахад хэт хол байна',
     tooFarMessage: 'Хотод ойр газар сонгоно уу.',
   },

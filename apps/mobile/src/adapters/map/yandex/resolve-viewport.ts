@@ -6,7 +6,7 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 const MAX_FIT_ZOOM = 16;
 
 /** Applies when the padding covers nearly the whole view. */
-const MIN_FIT_LENGTH = 64;
+const MIN_FIT_LENGTH = 24;
 
 export interface Size {
   width: number;

@@ -57,12 +57,13 @@ function FreightForm({ catalog, previousOrder }: CatalogFormProps): ReactElement
   );
   const tariff = findTariff(catalog.tariffs, 'freight', getFreightVariant(scope, vehicleSize));
   const loaderFee = tariff && formatMoney(tariff.loaderFee * cargo.loadCount);
+  const hintName = form.formState.errors.weightKg ? 'invalidField' : missingInput;
 
   return (
     <BookingFormScreen
       service="freight"
       booking={booking}
-      hint={missingInput && t(`booking.hints.${missingInput}`)}
+      hint={hintName && t(`booking.hints.${hintName}`)}
       submitLabel={t('services.freight.book')}
       onSubmit={() => void submitForm()}
     >

@@ -23,7 +23,8 @@ import { TripErrorSheet } from './trip-error-sheet.tsx';
 import { useCustomerCarForm } from './use-customer-car-form.ts';
 
 /** The height that the sheet leaves below the status bar for the top bar, the route and its callouts. */
-const MIN_MAP_HEIGHT = 184;
+const MIN_MAP_HEIGHT = 188;
+const MAX_HEIGHT_FRACTION = 0.7;
 
 export function TaxiBookingScreen({ navigation, route }: ScreenProps<'TaxiBooking'>): ReactElement {
   const { t } = useTranslation();
@@ -55,6 +56,7 @@ export function TaxiBookingScreen({ navigation, route }: ScreenProps<'TaxiBookin
     dropoff: stops.dropoff.onPress,
     scheduledAt: scheduleSheet.open,
   };
+  const availableHeightFraction = 1 - (insets.top + MIN_MAP_HEIGHT) / windowHeight;
   const timing = {
     departureAt: trip.scheduledAt,
     pickupMinutes: supply?.pickupMinutesByClass[rideClass],
@@ -74,7 +76,7 @@ export function TaxiBookingScreen({ navigation, route }: ScreenProps<'TaxiBookin
       ) : (
         <MapSheet
           gap="none"
-          maxHeightFraction={1 - (insets.top + MIN_MAP_HEIGHT) / windowHeight}
+          maxHeightFraction={Math.min(MAX_HEIGHT_FRACTION, availableHeightFraction)}
           onHeightChange={setSheetHeight}
           header={
             !error && (

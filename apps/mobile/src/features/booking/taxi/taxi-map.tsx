@@ -9,9 +9,6 @@ import { formatAddress } from '../../../i18n/format-address.ts';
 import type { BookingDraft } from '../../../state/booking-draft-slice.ts';
 import { type TripTiming, useStopTimes } from './use-stop-times.ts';
 
-/** Less than the buttons' height, because they occupy only the corners. */
-const TOP_BAR_HEIGHT = 48;
-
 interface TaxiMapProps {
   trip: BookingDraft;
   estimate: Estimate | undefined;
@@ -34,7 +31,7 @@ export function TaxiMap({
   );
 
   return (
-    <ScreenMap camera={camera} sheetHeight={sheetHeight} topBarHeight={TOP_BAR_HEIGHT}>
+    <ScreenMap camera={camera} sheetHeight={sheetHeight}>
       {route && <RouteLine route={route} hasCongestionColors={!estimate.isApproximate} />}
       <StopMarkers pickup={pickup} dropoff={dropoff} />
       {pickup && (

@@ -11,6 +11,9 @@ import type { TFunction } from 'i18next';
 import { getDeviceState, setDeviceState } from '../device.ts';
 import { getButton } from '../locators.ts';
 
+/** Enough for the meter. Each further fix costs the app a reconnection and a map redraw. */
+const DRIVE_FIX_COUNT = 3;
+
 /** Stops the device clock of every tab at the server's time, so that billed times are exact. */
 export async function freezeDeviceClock(context: BrowserContext, server: TestServer) {
   await context.clock.setFixedTime(server.clock.getTime());
@@ -30,7 +33,7 @@ export async function advanceClocks(
   await setDeviceState(page, { isOnline });
 }
 
-/** Moves the device `meters` in a straight line towards `destination`, with one fix a minute. */
+/** Moves the device `meters` in a straight line towards `destination`, in `minutes`. */
 export async function driveTowards(
   page: Page,
   server: TestServer,
@@ -43,11 +46,16 @@ export async function driveTowards(
     destination,
     meters / calculateDistanceMeters(origin, destination),
   );
-  for (let minute = 1; minute <= minutes; minute++) {
+  // Records the origin without waiting for the periodic fix.
+  await setDeviceState(page, { position: { ...origin, heading } });
+  for (let fixCount = 1; fixCount <= DRIVE_FIX_COUNT; fixCount++) {
     // The device moves before the clocks do, so no fix has the new time with the old position.
-    const position = { ...interpolateCoordinates(origin, end, minute / minutes), heading };
+    const position = {
+      ...interpolateCoordinates(origin, end, fixCount / DRIVE_FIX_COUNT),
+      heading,
+    };
     await setDeviceState(page, { position });
-    await advanceClocks(page, server, { minutes: 1 });
+    await advanceClocks(page, server, { seconds: (minutes * 60) / DRIVE_FIX_COUNT });
     await setDeviceState(page, { position });
   }
 }

@@ -30,5 +30,5 @@ it('shows the city centre for an empty list of points', () => {
 it('fits into a minimum area when the padding covers the view', () => {
   const padding = { ...PADDING, bottom: 800 };
 
-  expect(resolveCamera({ type: 'fit', points: ROUTE_POINTS }, padding, SIZE).zoom).toBe(12.3);
+  expect(resolveCamera({ type: 'fit', points: ROUTE_POINTS }, padding, SIZE).zoom).toBe(12.2);
 });

@@ -11,7 +11,11 @@ export async function layOutList() {
   jest
     .spyOn(View.prototype as HostInstance, 'measure')
     .mockImplementation((onMeasure) => onMeasure(0, 0, LIST_LAYOUT.width, ROW_HEIGHT, 0, 0));
-  await fireEvent(screen.getByTestId('paged-list'), 'layout', {
+  const [scrollView] = screen.getByTestId('paged-list').children;
+  if (typeof scrollView !== 'object') {
+    throw new Error('testID=paged-list has no scroll view');
+  }
+  await fireEvent(scrollView, 'layout', {
     nativeEvent: { layout: LIST_LAYOUT },
   });
   await advanceTime(RENDER_DELAY_MS);

@@ -77,9 +77,8 @@ export function PagedList<Item>({
   }
 
   return (
-    <Column flex={1}>
+    <Column flex={1} testID="paged-list">
       <LegendList
-        testID="paged-list"
         data={items}
         extraData={renderItem}
         keyExtractor={getKey}

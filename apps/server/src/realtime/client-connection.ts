@@ -26,6 +26,11 @@ function parseFrame(frame: Buffer): unknown {
   }
 }
 
+export interface SocketUser {
+  session: Session;
+  canReportPositions: boolean;
+}
+
 /** One authenticated WebSocket. */
 export class ClientConnection {
   readonly session: Session;
@@ -33,16 +38,17 @@ export class ClientConnection {
   readonly #context: ServerContext;
   readonly #positionBuffer: PositionBuffer;
   #isAwaitingPong = false;
-  #canReportPositions = false;
+  #canReportPositions: boolean;
   #frameCount = 0;
 
   constructor(
     socket: WebSocket,
-    session: Session,
+    { session, canReportPositions }: SocketUser,
     context: ServerContext,
     positionBuffer: PositionBuffer,
   ) {
     this.session = session;
+    this.#canReportPositions = canReportPositions;
     this.#socket = socket;
     this.#context = context;
     this.#positionBuffer = positionBuffer;
@@ -130,7 +136,7 @@ export class ClientConnection {
     }
   }
 
-  /** Checks once per connection. `savePositions` ignores a driver who later loses the permission. */
+  /** For a driver approved after connecting. `savePositions` ignores one who loses the permission. */
   async #authorizePositionReports(): Promise<void> {
     // Pausing applies backpressure, so that an unauthorized client cannot queue queries.
     this.#socket.pause();

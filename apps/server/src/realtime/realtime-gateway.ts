@@ -3,11 +3,12 @@ import type { Duplex } from 'node:stream';
 import { REALTIME_PATH, REALTIME_PROTOCOL, type ServerEvent } from '@mobility/domain';
 import { match } from 'ts-pattern';
 import { type WebSocket, WebSocketServer } from 'ws';
-import { findSession, listEndedSessionIds, type Session } from '../modules/auth/sessions.ts';
+import { findSession, listEndedSessionIds } from '../modules/auth/sessions.ts';
 import { findOrder } from '../modules/orders/order-queries.ts';
+import { canReportPositions } from '../modules/positions/driver-positions.ts';
 import type { PositionBuffer } from '../modules/positions/position-buffer.ts';
 import type { ServerContext } from '../server-context.ts';
-import { ClientConnection } from './client-connection.ts';
+import { ClientConnection, type SocketUser } from './client-connection.ts';
 import type { BusMessage } from './event-bus.ts';
 
 const MAX_FRAME_BYTES = 100 * 1024;
@@ -93,11 +94,18 @@ export class RealtimeGateway {
     const session = await findSession(this.#context, getSessionToken(request));
     if (!session) {
       rejectUpgrade(socket, 401);
-    } else if (this.#getConnections(session.userId).length >= MAX_CONNECTIONS_PER_USER) {
+      return;
+    }
+    // Queried here, so that the overload check also bounds the queries of a mass reconnection.
+    const user = {
+      session,
+      canReportPositions: await canReportPositions(this.#context.db, session.userId),
+    };
+    if (this.#getConnections(session.userId).length >= MAX_CONNECTIONS_PER_USER) {
       rejectUpgrade(socket, 429);
     } else {
       this.#server.handleUpgrade(request, socket, head, (webSocket) =>
-        this.#addConnection(webSocket, session),
+        this.#addConnection(webSocket, user),
       );
     }
   }
@@ -106,12 +114,10 @@ export class RealtimeGateway {
     return this.#connectionsByUserId.get(userId) ?? [];
   }
 
-  #addConnection(socket: WebSocket, session: Session): void {
-    const connection = new ClientConnection(socket, session, this.#context, this.#positionBuffer);
-    this.#connectionsByUserId.set(session.userId, [
-      ...this.#getConnections(session.userId),
-      connection,
-    ]);
+  #addConnection(socket: WebSocket, user: SocketUser): void {
+    const { userId } = user.session;
+    const connection = new ClientConnection(socket, user, this.#context, this.#positionBuffer);
+    this.#connectionsByUserId.set(userId, [...this.#getConnections(userId), connection]);
     socket.on('close', () => this.#removeConnection(connection));
   }
 

@@ -18,14 +18,18 @@ export function presentPosition({ lat, lng, heading, recordedAt }: PositionRow):
   return { lat, lng, heading: heading ?? undefined, recordedAt: recordedAt.toISOString() };
 }
 
-export async function assertCanReportPositions(db: Database, userId: string): Promise<void> {
+export async function canReportPositions(db: Database, userId: string): Promise<boolean> {
   const driver = await db
     .selectFrom('drivers')
     .select('userId')
     .where('userId', '=', userId)
     .where(CAN_REPORT_POSITIONS)
     .executeTakeFirst();
-  if (!driver) {
+  return driver !== undefined;
+}
+
+export async function assertCanReportPositions(db: Database, userId: string): Promise<void> {
+  if (!(await canReportPositions(db, userId))) {
     throw new ApiError('driver_not_approved', `userId=${userId} is not an approved driver`);
   }
 }

@@ -84,6 +84,7 @@ CREATE UNIQUE INDEX orders_one_immediate_taxi_per_customer ON orders (customer_i
   WHERE service = 'taxi' AND scheduled_at IS NULL AND ended_at IS NULL;
 CREATE INDEX orders_open_by_customer ON orders (customer_id) WHERE ended_at IS NULL;
 CREATE INDEX ON orders (sequence);
+CREATE INDEX ON orders (state, sequence) WHERE state <> 'completed';
 -- With `service` in the history indexes, a filtered list reads only the rows that it returns.
 CREATE INDEX ON orders (customer_id, sequence, service);
 CREATE INDEX ON orders (driver_id, sequence, service) WHERE driver_id IS NOT NULL;

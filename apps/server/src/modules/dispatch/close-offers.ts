@@ -4,6 +4,7 @@ import type { ServerContext } from '../../server-context.ts';
 import { runInTransaction, type UnitOfWork } from '../../unit-of-work.ts';
 import { lockOrder } from '../orders/order-rows.ts';
 import { offerOrder } from './offer-order.ts';
+import { IS_OFFER_PENDING } from './offer-queries.ts';
 import { DISPATCH_LEASE_MS } from './search-fields.ts';
 
 type OfferKey = Pick<OfferRow, 'orderId' | 'driverId'>;
@@ -77,7 +78,7 @@ export async function withdrawDriverOffers(
     .selectFrom('offers')
     .select('orderId')
     .where('driverId', '=', driverId)
-    .where('status', '=', 'pending')
+    .where(IS_OFFER_PENDING)
     .execute();
   for (const { orderId } of offers) {
     await runInTransaction(context, async (unit) => {

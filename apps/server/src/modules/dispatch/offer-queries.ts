@@ -1,7 +1,11 @@
 import type { Offer } from '@mobility/domain';
+import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { OfferRow, OrderRow } from '../../database/tables/order-tables.ts';
 import { presentOrderPreview } from '../orders/present-order.ts';
+
+/** The status is a literal, so that a prepared statement can use the index of pending offers. */
+export const IS_OFFER_PENDING = sql<boolean>`offers.status = 'pending'`;
 
 export function presentOffer(
   order: OrderRow,
@@ -26,7 +30,7 @@ export async function listDriverOffers(
     .selectAll('orders')
     .select(['expiresAt', 'pickupDistanceKm', 'pickupDurationMin'])
     .where('offers.driverId', '=', driverId)
-    .where('status', '=', 'pending')
+    .where(IS_OFFER_PENDING)
     .where('expiresAt', '>', now)
     .orderBy('expiresAt')
     .execute();

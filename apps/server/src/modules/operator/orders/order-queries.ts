@@ -1,5 +1,6 @@
-import { isOpenState, type Order, type OrderState, type Page } from '@mobility/domain';
+import type { Order, OrderState, Page } from '@mobility/domain';
 import { pick } from 'es-toolkit';
+import { sql } from 'kysely';
 import type { Database } from '../../../database/database.ts';
 import { createSinglePage, type PageRequest, queryPage } from '../../../database/pagination.ts';
 import { selectOrdersWithParties } from '../../orders/order-queries.ts';
@@ -47,10 +48,8 @@ export async function searchOrders(
     query = query.where((eb) => eb.or({ customerId: user.id, driverId: user.id }));
   }
   if (state) {
-    // The condition on `endedAt` lets the index of open orders serve an open state.
-    query = query
-      .where('state', '=', state)
-      .where('endedAt', isOpenState(state) ? 'is' : 'is not', null);
+    // A literal, because a plan that suits every state would scan the table for a rare one.
+    query = query.where('state', '=', sql.lit(state));
   }
   return queryPage(query, page, presentOperatorOrder);
 }

@@ -11,12 +11,15 @@ export async function layOutList() {
   jest
     .spyOn(View.prototype as HostInstance, 'measure')
     .mockImplementation((onMeasure) => onMeasure(0, 0, LIST_LAYOUT.width, ROW_HEIGHT, 0, 0));
-  const [scrollView] = screen.getByTestId('paged-list').children;
-  if (typeof scrollView !== 'object') {
-    throw new Error('testID=paged-list has no scroll view');
+  // The first page loads before the layout, so that the order of the two is deterministic.
+  await advanceTime(RENDER_DELAY_MS);
+
+  const [scrollView] = screen
+    .getByTestId('paged-list')
+    .queryAll((node) => 'onLayout' in node.props);
+  if (!scrollView) {
+    throw new Error('testID=paged-list has no descendant with an onLayout handler');
   }
-  await fireEvent(scrollView, 'layout', {
-    nativeEvent: { layout: LIST_LAYOUT },
-  });
+  await fireEvent(scrollView, 'layout', { nativeEvent: { layout: LIST_LAYOUT } });
   await advanceTime(RENDER_DELAY_MS);
 }

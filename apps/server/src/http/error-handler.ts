@@ -4,6 +4,7 @@ import { match, P } from 'ts-pattern';
 import { ApiError } from '../api-error.ts';
 import { isTransientDatabaseError } from '../database/database-errors.ts';
 import type { ServerContext } from '../server-context.ts';
+import { getRoutePattern } from './get-route-pattern.ts';
 
 /** The body parser, raw-body and the router throw errors that have a 4xx `status`. */
 function convertError(error: unknown): ApiError {
@@ -43,7 +44,7 @@ export function createErrorHandler({
       const { status, code, message, details } = convertError(error);
       if (status >= 500 && !(error instanceof ApiError)) {
         errorReporter.reportError(error, {
-          operation: `${ctx.method} ${String(ctx.routerPath ?? 'unmatched')}`,
+          operation: `${ctx.method} ${getRoutePattern(ctx)}`,
           userId: ctx.state.userId,
         });
       }

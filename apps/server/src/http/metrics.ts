@@ -1,5 +1,6 @@
 import type { RouterMiddleware } from '@koa/router';
 import { Gauge, Histogram, Registry } from 'prom-client';
+import { getRoutePattern } from './get-route-pattern.ts';
 
 interface MetricSources {
   getSocketCount: () => number;
@@ -46,7 +47,7 @@ export function createMetrics(sources: MetricSources): Metrics {
       await next();
       stopTimer({
         method: ctx.method,
-        route: String(ctx.routerPath ?? 'unmatched'),
+        route: getRoutePattern(ctx),
         status: ctx.status,
       });
     },

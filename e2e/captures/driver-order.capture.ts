@@ -84,6 +84,7 @@ test('taxi ride', async ({ server, openApp, t }) => {
     customer.put(`/orders/${order.id}/destination`, { estimateId: estimate.id }),
     page.waitForResponse('**/route'),
   ]);
+  await expect(getVisibleText(page, t('driver.order.destinationChanged'))).toBeInViewport();
   await captureScreen(page, 'destination-changed');
 
   await getButton(page, t('common.actions.close')).click();

@@ -81,7 +81,7 @@ test('home', async ({ server, openApp, t }) => {
   await setDeviceState(page, { locationPermission: 'granted', isMapFailing: true });
   await failRequests(page, '/driver/availability');
   await getOnlineSwitch(page, t).click();
-  await expect(getVisibleText(page, t('common.couldNotSave'))).toBeVisible();
+  await expect(getVisibleText(page, t('errors.internal_error'))).toBeInViewport();
   await captureScreen(page, 'home-could-not-save');
 });
 

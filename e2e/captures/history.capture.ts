@@ -100,7 +100,9 @@ test('history and the receipt of each service', async ({ server, openApp, t }) =
 });
 
 test('orders without a fare, and support', async ({ server, openApp, t }) => {
-  const { customer, driver, order } = await createCompletedOrder(server);
+  const { customer, driver, order } = await createStartedOrder(server);
+  server.clock.advanceTime({ minutes: order.durationMin });
+  await driver.transitionOrder(order.id, 'complete');
   await server.operator.post(`/operator/orders/${order.id}/void`);
   await driver.delete('/profile');
   await bookOrder(customer);

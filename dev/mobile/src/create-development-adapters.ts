@@ -1,5 +1,6 @@
 import type { Adapters } from '@mobility/mobile/src/adapters/adapters.ts';
 import { openWebSocket } from '@mobility/mobile/src/adapters/network/open-web-socket.ts';
+import { uploadWithProgress } from '@mobility/mobile/src/adapters/network/upload-with-progress.ts';
 import type { StorageAdapter } from '@mobility/mobile/src/adapters/storage/storage-adapter.ts';
 import { addMapFailure } from '@mobility/mobile/test/fakes/add-map-failure.tsx';
 import { createFakeDeviceAdapters } from '@mobility/mobile/test/fakes/create-fake-device-adapters.ts';
@@ -45,6 +46,7 @@ export function createDevelopmentAdapters(device: FakeDevice): Adapters {
     network: createFakeNetwork(device, {
       fetch: (input, init) => fetch(input, init),
       openSocket: openWebSocket,
+      sendUpload: uploadWithProgress,
     }),
     map: addMapFailure(device, createSvgMapAdapter({ serverUrl })),
     photoPicker: createSamplePhotoPicker(device),

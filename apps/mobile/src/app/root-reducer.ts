@@ -5,6 +5,7 @@ import { savedResponsesSlice } from '../api/saved-responses-slice.ts';
 import { locationSlice } from '../common/location/location-slice.ts';
 import { mapSlice } from '../common/map/map-slice.ts';
 import { signupBonusSlice } from '../features/auth/signup-bonus-slice.ts';
+import { bookingAttemptsSlice } from '../features/booking/booking-attempts-slice.ts';
 import { chatDraftsSlice } from '../features/chat/chat-drafts-slice.ts';
 import { chatOutboxSlice } from '../features/chat/chat-outbox-slice.ts';
 import { navigationAppSlice } from '../features/driver/navigation-app/navigation-app-slice.ts';
@@ -14,22 +15,29 @@ import { clockSlice } from '../state/clock-slice.ts';
 import { connectionSlice } from '../state/connection-slice.ts';
 import { offersSlice } from '../state/offers-slice.ts';
 import { ordersSlice } from '../state/orders-slice.ts';
-import { sessionSlice, signedOut } from '../state/session-slice.ts';
+import { sessionSlice, signedIn, signedOut } from '../state/session-slice.ts';
 import { tokenSlice } from '../state/token-slice.ts';
+import {
+  expiredSessionsSlice,
+  restoreUndeliveredData,
+  retainUndeliveredData,
+} from './expired-sessions-slice.ts';
 
 const combinedReducer = combineSlices(
   api,
+  bookingAttemptsSlice,
   bookingDraftSlice,
   chatDraftsSlice,
   chatOutboxSlice,
   clockSlice,
   connectionSlice,
+  driverOutboxSlice,
+  expiredSessionsSlice,
   locationSlice,
   mapSlice,
   navigationAppSlice,
   offersSlice,
   ordersSlice,
-  driverOutboxSlice,
   savedResponsesSlice,
   sessionSlice,
   signupBonusSlice,
@@ -38,21 +46,35 @@ const combinedReducer = combineSlices(
 
 export type RootState = ReturnType<typeof combinedReducer>;
 
-/** The slices in the local snapshot. A change to their shape needs a migration in create-store.ts. */
+/** The slices in the local snapshot. A change to their shape needs a step in migrate-snapshot.ts. */
 export const SNAPSHOT_SLICES: (keyof RootState)[] = [
+  'bookingAttempts',
   'chatOutbox',
   'clock',
   'driverOutbox',
+  'expiredSessions',
   'navigationApp',
   'orders',
   'savedResponses',
   'session',
 ];
 
-/** A sign-out resets every slice that holds the user's data, and with it the snapshot. */
+/** A sign-out resets every other slice. */
+const DEVICE_SLICES = [
+  'clock',
+  'connection',
+  'expiredSessions',
+  'navigationApp',
+  'session',
+] as const;
+
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
   if (state && signedOut.match(action)) {
-    return combinedReducer(pick(state, ['clock', 'connection', 'session']), action);
+    const finalState = action.payload === 'expired' ? retainUndeliveredData(state) : state;
+    return combinedReducer(pick(finalState, DEVICE_SLICES), action);
+  }
+  if (state && signedIn.match(action)) {
+    return combinedReducer(restoreUndeliveredData(state, action.payload.user.id), action);
   }
   return combinedReducer(state, action);
 }

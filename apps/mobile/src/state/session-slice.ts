@@ -33,7 +33,7 @@ export const sessionSlice = createSlice({
       state.hasExpired = false;
       applyUser(state, payload.user);
     },
-    /** The root reducer resets every other slice on this action. */
+    /** The root reducer resets the user's other slices on this action. */
     signedOut(state, { payload: cause }: PayloadAction<'requested' | 'expired'>) {
       return { ...initialState, language: state.language, hasExpired: cause === 'expired' };
     },

@@ -1,7 +1,7 @@
 import type { Order } from '@mobility/domain';
 import type { AppThunk } from '../../../api/app-thunk.ts';
 import type { ApiRequest, RequestResult } from '../../../api/http-client.ts';
-import { isRetryableError } from '../../../api/request-error.ts';
+import { isRetryableError, type RequestError } from '../../../api/request-error.ts';
 import { sendRequest } from '../../../api/send-request.ts';
 import { receiveOrder, refreshOrder } from '../../../api/sync.ts';
 import { selectIsOnline } from '../../../state/connection-slice.ts';
@@ -12,21 +12,32 @@ import {
   stepDelivered,
   stepRejected,
 } from './driver-outbox-slice.ts';
+import { findOwnTrace } from './find-own-trace.ts';
 import { postLocations } from './post-locations.ts';
-import type { FixBatch } from './trip-trace.ts';
+import type { FixBatch, TripTrace } from './trip-trace.ts';
+
+/** An `unauthenticated` item is sent again after its user's next sign-in. */
+const TRANSIENT_REJECTION_CODES: RequestError['code'][] = ['rate_limited', 'unauthenticated'];
 
 function isTransientFailure({ error }: RequestResult): boolean {
-  return error !== undefined && (isRetryableError(error) || error.code === 'rate_limited');
+  return (
+    error !== undefined &&
+    (isRetryableError(error) || TRANSIENT_REJECTION_CODES.includes(error.code))
+  );
 }
 
-function deliverBatch(batch: FixBatch, canUseSocket: boolean): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, { realtimeClient, tripTrace }) => {
+function deliverBatch(
+  trace: TripTrace,
+  batch: FixBatch,
+  canUseSocket: boolean,
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { realtimeClient }) => {
     const isAcknowledged = canUseSocket && (await realtimeClient.storeLocations(batch.fixes));
     if (!isAcknowledged && isTransientFailure(await dispatch(postLocations(batch.fixes)))) {
       return false;
     }
     // A batch that the server refuses is skipped too, so that it cannot block the steps after it.
-    void tripTrace.markBatchDelivered(batch);
+    void trace.markBatchDelivered(batch);
     return true;
   };
 }
@@ -61,17 +72,21 @@ function deliverStep(step: QueuedStep): AppThunk<Promise<boolean>> {
  * acknowledged. Resolves to whether an item left the outbox.
  */
 export function deliverNextItem(canUseSocket: boolean): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { tripTrace }) => {
+  return async (dispatch, getState) => {
+    const trace = dispatch(findOwnTrace());
+    if (!trace) {
+      return false;
+    }
     const [step] = selectQueuedSteps(getState());
     if (!step && !selectActiveDriverOrder(getState())) {
-      void tripTrace.clearFixes();
+      void trace.clearFixes();
     }
     if (!selectIsOnline(getState())) {
       return false;
     }
-    const batch = tripTrace.findUndeliveredBatch(step?.precedingFixCount);
+    const batch = trace.findUndeliveredBatch(step?.precedingFixCount);
     if (batch) {
-      return dispatch(deliverBatch(batch, canUseSocket));
+      return dispatch(deliverBatch(trace, batch, canUseSocket));
     }
     return step ? dispatch(deliverStep(step)) : false;
   };

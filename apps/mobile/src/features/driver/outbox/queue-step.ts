@@ -4,16 +4,17 @@ import { selectClockOffsetMs } from '../../../state/clock-slice.ts';
 import { calculateProvisionalFare } from './calculate-provisional-fare.ts';
 import { selectLocalOrder } from './driver-orders.ts';
 import { type QueuedStep, type StepAction, stepQueued } from './driver-outbox-slice.ts';
+import { findOwnTrace } from './find-own-trace.ts';
 
 /** Stores a step for delivery, unless the order's state does not allow it, as on a repeated press. */
 export function queueStep(orderId: string, action: StepAction): AppThunk {
-  return (dispatch, getState, { adapters, tripTrace }) => {
+  return (dispatch, getState, { adapters }) => {
     const order = selectLocalOrder(getState(), orderId);
     if (!order || !getNextState(order.state, 'driver', action)) {
       return;
     }
     const now = new Date(Date.now() + selectClockOffsetMs(getState()));
-    const fixes = tripTrace.listFixes(orderId);
+    const fixes = dispatch(findOwnTrace())?.listFixes(orderId) ?? [];
     const step: QueuedStep = {
       orderId,
       action,

@@ -17,7 +17,7 @@ function buildFix(index: number): LocationFix {
 
 async function createTrace({ fixCount = 0, storage = createMemoryStorage() } = {}) {
   const monitoring = { setUserId: jest.fn(), reportError: jest.fn() };
-  const trace = new TripTrace({ storage, monitoring });
+  const trace = new TripTrace({ storage, monitoring }, 'driver-1');
   await trace.restoreFixes();
   await Promise.all(range(fixCount).map((index) => trace.appendFix(ORDER_ID, buildFix(index))));
   return { trace, storage, monitoring };

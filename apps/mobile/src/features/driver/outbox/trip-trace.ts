@@ -1,15 +1,7 @@
 import { type LocationFix, MAX_FIXES_PER_REPORT } from '@mobility/domain';
 import type { Adapters } from '../../../adapters/adapters.ts';
-import type { StorageAdapter } from '../../../adapters/storage/storage-adapter.ts';
-import { readTrace, removeTrace, type Trace, writeChunk, writeHeader } from './trace-storage.ts';
-
-declare module '../../../api/app-thunk.ts' {
-  interface AppServices {
-    tripTrace: TripTrace;
-  }
-}
-
-type TraceAdapters = Pick<Adapters, 'storage' | 'monitoring'>;
+import type { MonitoringAdapter } from '../../../adapters/monitoring/monitoring-adapter.ts';
+import { getTraceKey, type Trace, TraceStorage } from './trace-storage.ts';
 
 export interface FixBatch {
   orderId: string;
@@ -18,24 +10,26 @@ export interface FixBatch {
 }
 
 /**
- * The fixes of the driver's current order, stored outside the snapshot. One trace suffices, because
+ * The fixes of one driver's current order, stored outside the snapshot. One trace suffices, because
  * the server assigns the next order only after the current one has ended.
  */
 export class TripTrace {
-  readonly #adapters: TraceAdapters;
+  readonly #storage: TraceStorage;
+  readonly #monitoring: MonitoringAdapter;
   #trace: Trace | null = null;
   #pendingWrites: Promise<void> = Promise.resolve();
 
-  constructor(adapters: TraceAdapters) {
-    this.#adapters = adapters;
+  constructor({ storage, monitoring }: Pick<Adapters, 'storage' | 'monitoring'>, userId: string) {
+    this.#storage = new TraceStorage(storage, getTraceKey(userId));
+    this.#monitoring = monitoring;
   }
 
   /** An unreadable trace must not prevent the app from starting. */
   async restoreFixes(): Promise<void> {
     try {
-      this.#trace = await readTrace(this.#adapters.storage);
+      this.#trace = await this.#storage.readTrace();
     } catch (error) {
-      this.#adapters.monitoring.reportError(error);
+      this.#monitoring.reportError(error);
     }
   }
 
@@ -52,7 +46,7 @@ export class TripTrace {
     }
     const fixIndex = trace.fixes.length;
     trace.fixes.push(fix);
-    return this.#queueWrite((storage) => writeChunk(storage, trace, fixIndex));
+    return this.#queueWrite(() => this.#storage.writeChunk(trace, fixIndex));
   }
 
   /** Returns the oldest undelivered fixes before `maxEndIndex` that fit in one request. */
@@ -73,29 +67,26 @@ export class TripTrace {
       return this.#pendingWrites;
     }
     trace.deliveredCount = endIndex;
-    return this.#queueWrite((storage) => writeHeader(storage, trace));
+    return this.#queueWrite(() => this.#storage.writeHeader(trace));
   }
 
   clearFixes(): Promise<void> {
     const trace = this.#trace;
     this.#trace = null;
-    return trace ? this.#queueWrite((storage) => removeTrace(storage, trace)) : this.#pendingWrites;
+    return trace ? this.#queueWrite(() => this.#storage.removeTrace(trace)) : this.#pendingWrites;
   }
 
   #startTrace(orderId: string): Trace {
     void this.clearFixes();
     const trace: Trace = { orderId, fixes: [], deliveredCount: 0 };
     this.#trace = trace;
-    void this.#queueWrite((storage) => writeHeader(storage, trace));
+    void this.#queueWrite(() => this.#storage.writeHeader(trace));
     return trace;
   }
 
   /** Runs the writes in order. After a failed write, the fixes are still delivered from memory. */
-  #queueWrite(write: (storage: StorageAdapter) => Promise<void>): Promise<void> {
-    const { storage, monitoring } = this.#adapters;
-    this.#pendingWrites = this.#pendingWrites
-      .then(() => write(storage))
-      .catch(monitoring.reportError);
+  #queueWrite(write: () => Promise<void>): Promise<void> {
+    this.#pendingWrites = this.#pendingWrites.then(write).catch(this.#monitoring.reportError);
     return this.#pendingWrites;
   }
 }

@@ -8,6 +8,7 @@ import {
 import { selectClockOffsetMs } from '../../../state/clock-slice.ts';
 import { selectIsOnline, selectIsSocketOpen } from '../../../state/connection-slice.ts';
 import { selectActiveLocalOrder } from '../outbox/driver-orders.ts';
+import { findOwnTrace } from '../outbox/find-own-trace.ts';
 import type { OutboxSender } from '../outbox/outbox-sender.ts';
 import { postLocations } from '../outbox/post-locations.ts';
 import { toLocationFix } from './to-location-fix.ts';
@@ -34,8 +35,9 @@ function selectIsMetering(state: StoreState): boolean {
 }
 
 function appendToTrace(orderId: string, fixes: LocationFix[]): AppThunk {
-  return (_dispatch, _getState, { tripTrace }) => {
-    fixes.forEach((fix) => void tripTrace.appendFix(orderId, fix));
+  return (dispatch) => {
+    const trace = dispatch(findOwnTrace());
+    fixes.forEach((fix) => void trace?.appendFix(orderId, fix));
   };
 }
 

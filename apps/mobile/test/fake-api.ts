@@ -92,6 +92,12 @@ export class FakeApi implements Transport {
       : new Response(JSON.stringify(result), { headers });
   };
 
+  /** Reports half of the bytes as sent until the response. */
+  sendUpload: Transport['sendUpload'] = (request, { onProgress }) => {
+    onProgress(0.5);
+    return this.fetch(request);
+  };
+
   openSocket: Transport['openSocket'] = (_url, _protocols, listeners) => {
     this.#socketListeners = listeners;
     void Promise.resolve().then(() =>

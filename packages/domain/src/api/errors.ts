@@ -46,7 +46,7 @@ export type ErrorCode = keyof typeof ERROR_STATUSES;
 export interface ErrorDetails {
   /** Dot-separated path of the rejected request field. */
   field?: string;
-  /** With `rate_limited`. */
+  /** With `rate_limited`, and with status 503 if the delay is known. */
   retryAfterSeconds?: number;
   /** With `cancel_fee_changed`: the fee in MNT that the customer must confirm. */
   cancelFee?: number;

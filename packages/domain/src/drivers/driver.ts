@@ -20,6 +20,11 @@ export const VEHICLE_COLOURS = [
 ] as const;
 export type VehicleColour = (typeof VEHICLE_COLOURS)[number];
 
+/** Returns undefined for a `colour` that has no translation. */
+export function findVehicleColour(colour: string): VehicleColour | undefined {
+  return VEHICLE_COLOURS.find((candidate) => candidate === colour);
+}
+
 /** The body limit of `POST /photos`. `GET /photos/:id` serves the re-encoded image. */
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import {
+  calculateRouteHeading,
   calculateSpeedKmh,
   getCongestion,
   getRoutePoints,
@@ -49,5 +50,20 @@ describe('mergeRouteSegments', () => {
 describe('getRoutePoints', () => {
   it('lists the point that two segments share once', () => {
     expect(getRoutePoints({ segments: SEGMENTS })).toEqual(buildPoints(1, 2, 3, 4));
+  });
+});
+
+describe('calculateRouteHeading', () => {
+  it.each([
+    [90, 'a route to the east', [106.9, 106.91]],
+    [270, 'a route to the west whose first 7 m lead east', [106.9, 106.9001, 106.89]],
+    [0, 'a route of 7 m', [106.9, 106.9001]],
+    [0, 'a route without points', []],
+  ])('returns %i° for %s', (expectedHeading, _, longitudes) => {
+    const points = buildPoints(...longitudes);
+
+    expect(calculateRouteHeading({ segments: [{ congestion: 'low', points }] })).toBe(
+      expectedHeading,
+    );
   });
 });

@@ -1,15 +1,18 @@
-import type { Coordinates } from './coordinates.ts';
+import { calculateDistanceMeters, calculateHeading, type Coordinates } from './coordinates.ts';
 
 const SECONDS_PER_HOUR = 3600;
 const HIGH_CONGESTION_BELOW_KMH = 11;
 const MEDIUM_CONGESTION_BELOW_KMH = 18;
 
+/** The direction to a nearer point of a route changes with every small bend. */
+const MIN_HEADING_DISTANCE_METERS = 20;
+
 export type Congestion = 'low' | 'medium' | 'high';
 
 /** A polyline with one congestion level. It starts at the last point of the previous segment. */
-export interface RouteSegment {
+export interface RouteSegment<Point = Coordinates> {
   congestion: Congestion;
-  points: Coordinates[];
+  points: Point[];
 }
 
 export interface TravelTime {
@@ -40,8 +43,10 @@ export function getCongestion(speedKmh: number): Congestion {
 }
 
 /** Joins consecutive segments that have the same congestion level. */
-export function mergeRouteSegments(segments: readonly RouteSegment[]): RouteSegment[] {
-  const mergedSegments: RouteSegment[] = [];
+export function mergeRouteSegments<Point>(
+  segments: readonly RouteSegment<Point>[],
+): RouteSegment<Point>[] {
+  const mergedSegments: RouteSegment<Point>[] = [];
   for (const { congestion, points } of segments) {
     const previousSegment = mergedSegments.at(-1);
     if (previousSegment?.congestion === congestion) {
@@ -55,4 +60,16 @@ export function mergeRouteSegments(segments: readonly RouteSegment[]): RouteSegm
 
 export function getRoutePoints(route: Pick<Route, 'segments'>): Coordinates[] {
   return route.segments.flatMap(({ points }, index) => (index === 0 ? points : points.slice(1)));
+}
+
+/** Returns the heading at the start of `route`, or 0 if the route is too short to have one. */
+export function calculateRouteHeading(route: Pick<Route, 'segments'>): number {
+  const [from, ...laterPoints] = getRoutePoints(route);
+  if (!from) {
+    return 0;
+  }
+  const to = laterPoints.find(
+    (point) => calculateDistanceMeters(from, point) >= MIN_HEADING_DISTANCE_METERS,
+  );
+  return to ? calculateHeading(from, to) : 0;
 }

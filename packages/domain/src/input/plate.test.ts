@@ -18,6 +18,8 @@ describe('plateSchema', () => {
   it.each([
     ['1234 UNA', '1234 УНА'],
     ['1234 uba', '1234 УБА'],
+    ['1234 ömü', '1234 ӨМҮ'],
+    ['1234 UBW', '1234 УБВ'],
   ])('converts the Latin letters of "%s" by sound', (input, expectedPlate) => {
     expect(plateSchema.assert(input)).toBe(expectedPlate);
   });

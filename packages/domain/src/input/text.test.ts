@@ -38,6 +38,18 @@ describe('createLineSchema', () => {
     expect(lineSchema.assert(' Бат\n\t Болд ')).toBe('Бат Болд');
   });
 
+  it('removes the invisible marks of pasted text', () => {
+    expect(lineSchema.assert('\u202AБат\u00ADболд\u202C')).toBe('Батболд');
+  });
+
+  it('keeps the joiner of an emoji', () => {
+    expect(lineSchema.assert('👩\u200D🔧')).toBe('👩\u200D🔧');
+  });
+
+  it('rejects a line of invisible marks when minLength is 1', () => {
+    expect(getValidationMessage(lineSchema('\u200B'))).toBe('must be non-empty');
+  });
+
   it('rejects a blank line when minLength is 1', () => {
     expect(getValidationMessage(lineSchema(' \n '))).toBe('must be non-empty');
   });

@@ -3,12 +3,21 @@ import { getValidationMessage } from '../../test/get-validation-message.ts';
 import { weightSchema } from './weight.ts';
 
 describe('weightSchema', () => {
-  it.each([1200, '1200', '1,200', '1 200', '1\u00A0200', "1'200", ' 1200 kg ', '1,200КГ'])(
-    'reads %j as 1200 kg',
-    (input) => {
-      expect(weightSchema.assert(input)).toBe(1200);
-    },
-  );
+  it.each([
+    1200,
+    '1200',
+    '1,200',
+    '1 200',
+    '1\u00A0200',
+    "1'200",
+    '1’200',
+    ' 1200 kg ',
+    '1,200КГ',
+    '1 200 кг.',
+    '\u200E1200',
+  ])('reads %j as 1200 kg', (input) => {
+    expect(weightSchema.assert(input)).toBe(1200);
+  });
 
   it.each([1, 20_000])('accepts the limit of %i kg', (weightKg) => {
     expect(weightSchema.assert(weightKg)).toBe(weightKg);

@@ -1,7 +1,7 @@
-import { sum, sumBy } from 'es-toolkit';
-import { calculateDistanceMeters, type Coordinates } from '../geo/coordinates.ts';
-import { listSteps } from '../geo/list-steps.ts';
+import { sum } from 'es-toolkit';
+import type { Coordinates } from '../geo/coordinates.ts';
 import type { LocationFix } from '../geo/location-fix.ts';
+import { calculatePathMeters, listSteps } from '../geo/polyline.ts';
 import { MINUTE_MS } from '../time/durations.ts';
 import { fitCorners } from './fit-corners.ts';
 import { removeJumps } from './remove-jumps.ts';
@@ -27,10 +27,6 @@ export interface TraceMeasurement {
   distanceMeters: number;
   /** For a missing start or end of the trace, at the mean speed of the rest. */
   extrapolatedMeters: number;
-}
-
-export function calculatePathMeters(path: readonly Coordinates[]): number {
-  return sumBy(listSteps(path), ({ from, to }) => calculateDistanceMeters(from, to));
 }
 
 /** Returns the fixes within `period` that `measureTrace` uses: in time order and without jumps. */

@@ -10,11 +10,12 @@ const ARRIVAL = {
 };
 
 describe('createWaitingPeriod', () => {
-  it('ends free waiting after 3 minutes and allows a no-show after 5', () => {
-    expect(createWaitingPeriod(TARIFF, ARRIVAL)).toMatchObject({
-      freeUntil: '2027-01-11T04:08:00.000Z',
-      noShowAllowedAt: '2027-01-11T04:10:00.000Z',
-    });
+  it('ends free waiting after 3 minutes', () => {
+    expect(createWaitingPeriod(TARIFF, ARRIVAL).freeUntil).toBe('2027-01-11T04:08:00.000Z');
+  });
+
+  it('allows a no-show after 5 minutes', () => {
+    expect(createWaitingPeriod(TARIFF, ARRIVAL).noShowAllowedAt).toBe('2027-01-11T04:10:00.000Z');
   });
 
   it.each([

@@ -1,15 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { getValidationMessage } from '../../test/get-validation-message.ts';
-import {
-  completeProfileSchema,
-  emailSchema,
-  updateProfileSchema,
-  verifyCodeSchema,
-} from './user.ts';
+import { completeProfileSchema, emailSchema, updateProfileSchema } from './user.ts';
 
 describe('emailSchema', () => {
   it.each([
     ['saraa@example.mn ', 'saraa@example.mn'],
+    ['\u200Esaraa@example.mn', 'saraa@example.mn'],
     ['bat.erdene+taxi@mail.example.com', 'bat.erdene+taxi@mail.example.com'],
   ])('accepts "%s"', (input, expectedEmail) => {
     expect(emailSchema.assert(input)).toBe(expectedEmail);
@@ -21,18 +17,6 @@ describe('emailSchema', () => {
       expect(getValidationMessage(emailSchema(input))).toContain('must be an email address');
     },
   );
-});
-
-describe('verifyCodeSchema', () => {
-  it.each(['012345', '012 345', ' 012-345 '])('normalizes the code "%s"', (code) => {
-    expect(verifyCodeSchema.assert({ phone: '99112233', code }).code).toBe('012345');
-  });
-
-  it.each(['12345', '1234567', '12345a'])('rejects the code "%s"', (code) => {
-    expect(getValidationMessage(verifyCodeSchema({ phone: '99112233', code }))).toMatch(
-      /^code must/,
-    );
-  });
 });
 
 describe('completeProfileSchema', () => {

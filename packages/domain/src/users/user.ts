@@ -1,10 +1,7 @@
 import { type } from 'arktype';
-import { phoneSchema } from '../input/phone.ts';
-import { createLineSchema, removeSeparators } from '../input/text.ts';
+import { createLineSchema, removeInvisibleMarks } from '../input/text.ts';
 import { type PaymentMethod, paymentMethodSchema } from '../pricing/payment.ts';
 
-export const CODE_LENGTH = 6;
-export const CODE_RESEND_SECONDS = 60;
 export const MAX_NAME_LENGTH = 60;
 
 export const LANGUAGES = ['mn', 'en'] as const;
@@ -13,7 +10,10 @@ export type LocalizedText = Record<Language, string>;
 
 export const languageSchema = type.enumerated(...LANGUAGES);
 export const nameSchema = createLineSchema({ minLength: 1, maxLength: MAX_NAME_LENGTH });
-export const emailSchema = type('string.trim').to('string.email <= 254');
+export const emailSchema = type('string').pipe(
+  (input) => removeInvisibleMarks(input).trim(),
+  type('string.email <= 254'),
+);
 
 /** `GET /profile` */
 export interface User {
@@ -33,22 +33,6 @@ export interface User {
   /** Whether this account received the bonus. False for a number that had it before. */
   signupBonusGranted: boolean;
   createdAt: string;
-}
-
-/** `POST /auth/code` returns `{resendAfterSeconds}`. */
-export const requestCodeSchema = type({ phone: phoneSchema, 'language?': languageSchema });
-export type CodeRequest = typeof requestCodeSchema.infer;
-
-/** `POST /auth/verify`. `POST /auth/sign-out` ends the session. */
-export const verifyCodeSchema = type({
-  phone: phoneSchema,
-  code: type('string').pipe(removeSeparators, type('string.digits').exactlyLength(CODE_LENGTH)),
-});
-export type VerifyCodeRequest = typeof verifyCodeSchema.infer;
-
-export interface SignInResult {
-  token: string;
-  user: User;
 }
 
 /** `POST /profile/complete` */

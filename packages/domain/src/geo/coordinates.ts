@@ -61,16 +61,3 @@ export function interpolateCoordinates(
     lng: from.lng + (to.lng - from.lng) * fraction,
   };
 }
-
-/** Returns where `point` projects onto the line through `from` (0) and `to` (1). */
-export function calculateProjectionFraction(
-  point: Coordinates,
-  from: Coordinates,
-  to: Coordinates,
-): number {
-  const line = calculateDisplacement(from, to);
-  const target = calculateDisplacement(from, point);
-  const squaredLength = line.eastMeters ** 2 + line.northMeters ** 2;
-  const dotProduct = line.eastMeters * target.eastMeters + line.northMeters * target.northMeters;
-  return squaredLength === 0 ? 0 : dotProduct / squaredLength;
-}

@@ -1,11 +1,7 @@
 import { clamp, minBy, sumBy } from 'es-toolkit';
-import {
-  calculateDistanceMeters,
-  calculateProjectionFraction,
-  type Coordinates,
-  interpolateCoordinates,
-} from './coordinates.ts';
-import { listSteps } from './list-steps.ts';
+import { calculateDistanceMeters, type Coordinates } from './coordinates.ts';
+import { listSteps } from './polyline.ts';
+import { projectOntoSegment } from './projection.ts';
 import { type Congestion, mergeRouteSegments, type Route } from './route.ts';
 
 /** A vehicle farther than this from its route needs a new route. */
@@ -35,16 +31,11 @@ function sumEdgeMeters(edges: Edge[]): number {
   return sumBy(edges, ({ from, to }) => calculateDistanceMeters(from, to));
 }
 
-function projectOntoEdge(position: Coordinates, { from, to }: Edge): Coordinates {
-  const fraction = calculateProjectionFraction(position, from, to);
-  return interpolateCoordinates(from, to, clamp(fraction, 0, 1));
-}
-
 /** Projects `position` onto `route` and prorates the route's distance and duration. */
 export function calculateRouteProgress(route: Route, position: Coordinates): RouteProgress {
   const edges = listEdges(route);
   const projections = edges.map((edge, index) => {
-    const point = projectOntoEdge(position, edge);
+    const point = projectOntoSegment(position, edge.from, edge.to);
     return { edge, index, point, offRouteMeters: calculateDistanceMeters(position, point) };
   });
   const nearest = minBy(projections, (projection) => projection.offRouteMeters);

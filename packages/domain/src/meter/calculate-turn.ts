@@ -9,6 +9,7 @@ export interface Turn {
   /** From 0 (straight ahead) to 180 (straight back). */
   angleDegrees: number;
   shorterLegMeters: number;
+  longerLegMeters: number;
   /** How far the shorter leg departs from the continuation of the longer one. */
   offsetMeters: number;
   /** Of both legs. */
@@ -21,13 +22,13 @@ export function calculateTurn(previous: TracePoint, vertex: TracePoint, next: Tr
     calculateHeading(vertex, next) - calculateHeading(previous, vertex),
   );
   const angleDegrees = Math.min(headingChange, 360 - headingChange);
-  const shorterLegMeters = Math.min(
-    calculateDistanceMeters(previous, vertex),
-    calculateDistanceMeters(vertex, next),
-  );
+  const entryMeters = calculateDistanceMeters(previous, vertex);
+  const exitMeters = calculateDistanceMeters(vertex, next);
+  const shorterLegMeters = Math.min(entryMeters, exitMeters);
   return {
     angleDegrees,
     shorterLegMeters,
+    longerLegMeters: Math.max(entryMeters, exitMeters),
     offsetMeters: shorterLegMeters * Math.sin(Math.min(angleDegrees, 90) * RADIANS_PER_DEGREE),
     durationMs: next.timeMs - previous.timeMs,
   };

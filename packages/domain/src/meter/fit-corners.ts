@@ -1,43 +1,51 @@
-import { meanBy } from 'es-toolkit';
-import {
-  calculateDistanceMeters,
-  calculateProjectionFraction,
-  type Coordinates,
-  interpolateCoordinates,
-} from '../geo/coordinates.ts';
+import { meanBy, partition } from 'es-toolkit';
+import { calculateDistanceMeters, type Coordinates } from '../geo/coordinates.ts';
+import { projectOntoLine, projectOntoSegment } from '../geo/projection.ts';
 import type { Vertex } from './simplify-trace.ts';
 
 /** The part of a leg, next to the corner, whose points locate the road. */
 const FITTED_LEG_FRACTION = 0.4;
 
-/** Nearer to the corner, noise and smoothing mix the points of the two legs. */
-const CORNER_RADIUS_METERS = 25;
-const MIN_FITTED_POINT_COUNT = 3;
+/** As in k-means, each pass assigns the points to the legs that the previous pass fitted. */
+const PASS_COUNT = 3;
 
-/** Returns two points on the road from `legEnd` to `corner`. */
-function fitLeg(
-  points: readonly Coordinates[],
-  corner: Vertex,
-  legEnd: Vertex,
-): [Coordinates, Coordinates] {
-  const radiusMeters = calculateDistanceMeters(corner, legEnd) * FITTED_LEG_FRACTION;
-  const nearbyPoints = points
-    .slice(Math.min(corner.index, legEnd.index), Math.max(corner.index, legEnd.index) + 1)
-    .filter((point) => calculateDistanceMeters(corner, point) <= radiusMeters);
-  const unmixedPoints = nearbyPoints.filter(
-    (point) => calculateDistanceMeters(corner, point) >= CORNER_RADIUS_METERS,
-  );
-  const fittedPoints =
-    unmixedPoints.length >= MIN_FITTED_POINT_COUNT ? unmixedPoints : nearbyPoints;
-  const centroid = {
-    lat: meanBy(fittedPoints, (point) => point.lat),
-    lng: meanBy(fittedPoints, (point) => point.lng),
-  };
-  return [legEnd, centroid];
+function calculateOffsetMeters(point: Coordinates, from: Coordinates, to: Coordinates): number {
+  return calculateDistanceMeters(point, projectOntoSegment(point, from, to));
 }
 
-function projectOntoLine(point: Coordinates, [from, to]: [Coordinates, Coordinates]): Coordinates {
-  return interpolateCoordinates(from, to, calculateProjectionFraction(point, from, to));
+/** Returns a point on the road between `corner` and `legEnd`. */
+function calculateLegCentroid(
+  legPoints: readonly Coordinates[],
+  corner: Coordinates,
+  legEnd: Coordinates,
+): Coordinates {
+  const radiusMeters = calculateDistanceMeters(corner, legEnd) * FITTED_LEG_FRACTION;
+  const samples = [corner, ...legPoints].filter(
+    (point) => calculateDistanceMeters(corner, point) <= radiusMeters,
+  );
+  return { lat: meanBy(samples, ({ lat }) => lat), lng: meanBy(samples, ({ lng }) => lng) };
+}
+
+function moveCornersOntoLegs(
+  vertices: readonly Vertex[],
+  points: readonly Coordinates[],
+): Vertex[] {
+  return vertices.map((corner, index) => {
+    const previous = vertices[index - 1];
+    const next = vertices[index + 1];
+    if (!previous || !next) {
+      return corner;
+    }
+    const [entryPoints, exitPoints] = partition(
+      points.slice(previous.index, next.index + 1),
+      (point) =>
+        calculateOffsetMeters(point, previous, corner) < calculateOffsetMeters(point, corner, next),
+    );
+    const entryCentroid = calculateLegCentroid(entryPoints, corner, previous);
+    const exitCentroid = calculateLegCentroid(exitPoints, corner, next);
+    const pointOnEntry = projectOntoLine(corner, previous, entryCentroid);
+    return { ...corner, ...projectOntoLine(pointOnEntry, next, exitCentroid) };
+  });
 }
 
 /**
@@ -47,14 +55,10 @@ function projectOntoLine(point: Coordinates, [from, to]: [Coordinates, Coordinat
 export function fitCorners(
   vertices: readonly Vertex[],
   points: readonly Coordinates[],
-): Coordinates[] {
-  return vertices.map((corner, index) => {
-    const previous = vertices[index - 1];
-    const next = vertices[index + 1];
-    if (!previous || !next) {
-      return corner;
-    }
-    const pointOnEntry = projectOntoLine(corner, fitLeg(points, corner, previous));
-    return projectOntoLine(pointOnEntry, fitLeg(points, corner, next));
-  });
+): readonly Coordinates[] {
+  let fittedVertices = vertices;
+  for (let passCount = 0; passCount < PASS_COUNT; passCount += 1) {
+    fittedVertices = moveCornersOntoLegs(fittedVertices, points);
+  }
+  return fittedVertices;
 }

@@ -56,6 +56,16 @@ describe('a noisy trace', () => {
     expect(calculateErrorPercent(generateDrive({ seed }))).toBeLessThan(2);
   });
 
+  it('of 10 minutes measures within 2 percent for at least 95 of 100 seeds', () => {
+    const errorsPercent = range(1, 101).map((seed) =>
+      calculateErrorPercent(generateDrive({ seed, durationSeconds: 600 })),
+    );
+
+    expect(errorsPercent.filter((errorPercent) => errorPercent < 2).length).toBeGreaterThanOrEqual(
+      95,
+    );
+  });
+
   it.each([
     ['a straight street', { hasTurns: false }],
     ['a constant 10 km/h', { hasStops: false }],

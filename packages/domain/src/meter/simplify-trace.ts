@@ -7,6 +7,13 @@ const TOLERANCE_FACTOR = 16;
 const MIN_TOLERANCE_METERS = 20;
 export const MAX_TOLERANCE_METERS = 50;
 
+/**
+ * The first and last legs can be short, because a trip starts and ends anywhere along a street.
+ * The adjoining leg must have the length of a street, which the drift of a parked car does not.
+ */
+const END_LEG_TOLERANCE_METERS = 25;
+const MIN_STREET_METERS = 100;
+
 /** A sharper turn is either a U-turn or noise. */
 const REVERSAL_DEGREES = 120;
 
@@ -43,8 +50,13 @@ function isSpike({ angleDegrees, offsetMeters, durationMs }: Turn): boolean {
 }
 
 /** A reversal has twice the tolerance, because reflected signals cause more of them than drivers. */
-function isWithinTolerance({ angleDegrees, offsetMeters }: Turn, toleranceMeters: number): boolean {
-  return offsetMeters < (angleDegrees > REVERSAL_DEGREES ? 2 * toleranceMeters : toleranceMeters);
+function getTurnToleranceMeters(turn: Turn, hasEndLeg: boolean, toleranceMeters: number): number {
+  if (turn.angleDegrees > REVERSAL_DEGREES) {
+    return 2 * toleranceMeters;
+  }
+  return hasEndLeg && turn.longerLegMeters >= MIN_STREET_METERS
+    ? Math.min(toleranceMeters, END_LEG_TOLERANCE_METERS)
+    : toleranceMeters;
 }
 
 /** Returns for each vertex 0 (a spike), its turn offset (other noise) or Infinity (end or corner). */
@@ -61,7 +73,9 @@ function listNoiseOffsets(vertices: readonly Vertex[], toleranceMeters: number):
     }
     const isSparse =
       next.index - previous.index === 2 && turn.shorterLegMeters >= SPARSE_STEP_METERS;
-    return !isSparse && isWithinTolerance(turn, toleranceMeters) ? turn.offsetMeters : Infinity;
+    const hasEndLeg = index === 1 || index === vertices.length - 2;
+    const isCorner = turn.offsetMeters >= getTurnToleranceMeters(turn, hasEndLeg, toleranceMeters);
+    return isSparse || isCorner ? Infinity : turn.offsetMeters;
   });
 }
 

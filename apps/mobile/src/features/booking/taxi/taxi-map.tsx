@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { createFitCamera } from '../../../common/map/create-fit-camera.ts';
 import { RouteLine } from '../../../common/map/route-line.tsx';
 import { ScreenMap } from '../../../common/map/screen-map.tsx';
-import { StopCallout, StopMarkers } from '../../../common/map/stop-markers.tsx';
+import { StopCallout } from '../../../common/map/stop-callout.tsx';
+import { StopMarkers } from '../../../common/map/stop-markers.tsx';
 import { formatAddress } from '../../../i18n/format-address.ts';
 import type { BookingDraft } from '../../../state/booking-draft-slice.ts';
 import { type TripTiming, useStopTimes } from './use-stop-times.ts';
@@ -38,6 +39,7 @@ export function TaxiMap({
         <StopCallout
           position={pickup}
           otherPosition={dropoff}
+          route={route}
           value={pickupTime}
           label={formatAddress(t, pickup)}
         />
@@ -46,6 +48,7 @@ export function TaxiMap({
         <StopCallout
           position={dropoff}
           otherPosition={pickup}
+          route={route}
           value={dropoffTime}
           label={formatAddress(t, dropoff)}
         />

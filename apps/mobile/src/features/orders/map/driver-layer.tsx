@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../../adapters/adapters.ts';
 import { RouteLine } from '../../../common/map/route-line.tsx';
-import { StopCallout } from '../../../common/map/stop-markers.tsx';
+import { StopCallout } from '../../../common/map/stop-callout.tsx';
 import { getNextStop } from '../../../common/orders/order-leg.ts';
 import { useLegProgress } from '../../../common/orders/use-leg-progress.ts';
 import { formatAddress } from '../../../i18n/format-address.ts';
@@ -44,6 +44,7 @@ export function DriverLayer({ order }: { order: Order }): ReactElement {
         <StopCallout
           position={nextStop}
           otherPosition={position}
+          route={progress?.remainingRoute}
           value={progress ? formatDuration(progress.durationMin) : undefined}
           label={order.state === 'accepted' ? t('orders.meetHere') : formatAddress(t, nextStop)}
         />

@@ -37,6 +37,7 @@ export function OrderMap({ order, sheetHeight }: OrderMapProps): ReactElement {
     null,
   );
   const lockedCamera = cameraLock?.state === state ? cameraLock.camera : null;
+  // The map moves only for a new camera object, so recentring passes a copy.
   const camera = useMemo(() => lockedCamera ?? { ...orderCamera }, [lockedCamera, orderCamera]);
   const isDropoffVisible = state === 'scheduled' || state === 'in_progress';
 

@@ -11,7 +11,7 @@ const en = {
   customerCar: 'Customer’s car',
   live: 'Live',
   offline: 'No connection. Retrying…',
-  openFooter: 'This page updates automatically.',
+  openFooter: 'Updates automatically · Schematic map',
   endedFooter: 'The location is no longer shared.',
   notFoundTitle: 'This link is no longer active',
   notFoundBody: 'A trip link expires a day after the trip ends. Ask the sender for a new one.',
@@ -65,7 +65,7 @@ const mn: PageText = {
   customerCar: 'Захиалагчийн машин',
   live: 'Шууд',
   offline: 'Сүлжээ тасарлаа. Дахин холбогдож байна…',
-  openFooter: 'Энэ хуудас автоматаар шинэчлэгдэнэ.',
+  openFooter: 'Автоматаар шинэчлэгдэнэ · Тойм зураг',
   endedFooter: 'Байршил хуваалцахыг зогсоосон.',
   notFoundTitle: 'Холбоос хүчингүй байна',
   notFoundBody:

@@ -1,14 +1,15 @@
 import {
+  findVehicleColour,
   getCityDate,
   STALE_POSITION_MS,
   toCityTime,
-  VEHICLE_COLOURS,
   type VehicleCategory,
+  type VehicleColour,
 } from '@mobility/domain';
 import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import { format } from 'date-fns/format';
-import { compact } from 'es-toolkit';
+import { compact, round } from 'es-toolkit';
 import type { OrderWithParties } from '../orders/present-order.ts';
 import type { TripProgress } from './get-trip-progress.ts';
 import type { PageText } from './page-texts.ts';
@@ -22,7 +23,12 @@ interface SharedTrip {
   time: { label: string; clockTime: string; date: string | null } | null;
   completedFraction: number | null;
   positionAge: string | null;
-  vehicle: { plate: string; description: string; category: VehicleCategory } | null;
+  vehicle: {
+    plate: string;
+    description: string;
+    category: VehicleCategory;
+    colour?: VehicleColour;
+  } | null;
   stops: { kind: 'pickup' | 'dropoff'; label: string }[];
 }
 
@@ -34,8 +40,11 @@ interface TripSnapshot extends TripProgress {
 function formatDuration(seconds: number, text: PageText): string {
   const totalMinutes = Math.max(1, Math.round(seconds / 60));
   const hours = Math.floor(totalMinutes / 60);
-  const minutesText = `${totalMinutes % 60} ${text.minuteUnit}`;
-  return hours === 0 ? minutesText : `${hours} ${text.hourUnit} ${minutesText}`;
+  const minutes = totalMinutes % 60;
+  return compact([
+    hours > 0 && `${hours} ${text.hourUnit}`,
+    minutes > 0 && `${minutes} ${text.minuteUnit}`,
+  ]).join(' ');
 }
 
 function formatTitle({ order, remainingRoute }: TripSnapshot, text: PageText): string {
@@ -51,7 +60,7 @@ function formatTitle({ order, remainingRoute }: TripSnapshot, text: PageText): s
 function formatSubtitle({ order, remainingRoute }: TripSnapshot, text: PageText): string {
   const service = text.services[order.service];
   const distanceKm = remainingRoute ? remainingRoute.distanceMeters / 1000 : order.distanceKm;
-  return distanceKm === 0 ? service : `${service} · ${distanceKm.toFixed(1)} ${text.kilometerUnit}`;
+  return distanceKm === 0 ? service : `${service} · ${round(distanceKm, 1)} ${text.kilometerUnit}`;
 }
 
 function formatTime(label: string, time: Date, now: Date): SharedTrip['time'] {
@@ -95,9 +104,9 @@ function presentVehicle(order: OrderWithParties, text: PageText): SharedTrip['ve
     return { plate: order.bookingDetails.plate, description: text.customerCar, category: 'car' };
   }
   const { plate, model, colour, category } = order.driver.vehicle;
-  const knownColour = VEHICLE_COLOURS.find((candidate) => candidate === colour);
+  const knownColour = findVehicleColour(colour);
   const colourName = knownColour ? text.colours[knownColour] : colour;
-  return { plate, description: `${colourName} ${model}`, category };
+  return { plate, description: `${colourName} ${model}`, category, colour: knownColour };
 }
 
 function presentStops({ pickup, dropoff }: OrderWithParties, text: PageText): SharedTrip['stops'] {

@@ -31,7 +31,9 @@ describe('shared trip page', () => {
     ['progress', '<progress value="0.50"'],
     ['plate', '4821 УБЕ'],
     ['vehicle', 'Yellow Hyundai Sonata'],
+    ['vehicle colour', 'data-vehicle-colour="yellow"'],
     ['position', VEHICLE_MARKER],
+    ['street names', '<text>Peace Avenue</text>'],
   ])('shows the %s halfway through a trip', async (_part, expectedHtml) => {
     const server = await createTestServer();
     const { customer, driver, order } = await createStartedOrder(server);

@@ -3,8 +3,8 @@ import type { Language } from '@mobility/domain';
 import { Eta } from 'eta';
 import type { ServerContext } from '../../server-context.ts';
 import type { OrderWithParties } from '../orders/present-order.ts';
-import { createTripMap } from './create-trip-map.ts';
 import { getTripProgress } from './get-trip-progress.ts';
+import { createTripMap } from './map/create-trip-map.ts';
 import { PAGE_TEXTS } from './page-texts.ts';
 import { presentSharedTrip } from './present-shared-trip.ts';
 

@@ -8,9 +8,14 @@
   --accent-surface: #eaf0ff;
   --success: #0e7a43;
   --warning: #f5a800;
-  --land: #e9ecf1;
-  --land-grid: #d5dae3;
-  --route-whole: #b4bdcb;
+  --land: #e3e7ee;
+  --country: #eef1f5;
+  --park: #cfe8d2;
+  --plaza: #f1ebdd;
+  --water: #b5d3f5;
+  --minor-road: #f8f9fb;
+  --major-road: #ffffff;
+  --route-whole: #9ba6ba;
   --shadow: 0 2px 16px rgb(11 18 32 / 12%);
 }
 
@@ -25,8 +30,13 @@
     --accent-surface: #18274d;
     --success: #5fd699;
     --land: #171c27;
-    --land-grid: #262e3d;
-    --route-whole: #4a5363;
+    --country: #1e2532;
+    --park: #182b27;
+    --plaza: #22262f;
+    --water: #18304f;
+    --minor-road: #272f40;
+    --major-road: #353f55;
+    --route-whole: #6c7890;
     --shadow: 0 0 0 1px var(--border);
   }
 }
@@ -124,6 +134,7 @@ main {
   display: flex;
   flex-direction: column;
   min-height: 100dvh;
+  overflow: hidden;
 }
 
 .sheet {
@@ -150,7 +161,7 @@ main {
   .sheet {
     align-self: start;
     width: 400px;
-    margin: 88px 16px 16px;
+    margin: 116px 16px 16px;
     border-radius: 24px;
   }
 }

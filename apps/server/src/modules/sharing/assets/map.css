@@ -1,7 +1,3 @@
-main {
-  background: radial-gradient(var(--land-grid) 1px, transparent 1.5px) 0 0 / 16px 16px;
-}
-
 .scene {
   display: grid;
   flex: 1;
@@ -35,11 +31,56 @@ main {
   margin-top: 48px;
 }
 
-polyline {
+path {
   fill: none;
   stroke-linecap: round;
   stroke-linejoin: round;
   stroke-width: 5;
+}
+
+.country {
+  fill: var(--country);
+  stroke: var(--route-whole);
+  stroke-width: 1;
+}
+
+.forest,
+.park {
+  fill: var(--park);
+}
+
+.plaza {
+  fill: var(--plaza);
+}
+
+.water {
+  fill: var(--water);
+}
+
+.river {
+  stroke: var(--water);
+}
+
+.stream {
+  stroke: var(--water);
+  stroke-width: 3;
+}
+
+.railway {
+  stroke: var(--route-whole);
+  stroke-width: 1;
+  stroke-dasharray: 4 4;
+  opacity: 0.6;
+}
+
+.collector {
+  stroke: var(--minor-road);
+  stroke-width: 3;
+}
+
+.arterial,
+.highway {
+  stroke: var(--major-road);
 }
 
 .route-casing {
@@ -71,21 +112,50 @@ polyline {
   opacity: 0.16;
 }
 
-.landmark circle {
+.label circle {
   fill: var(--text-secondary);
   stroke: var(--background);
   stroke-width: 2;
 }
 
-.landmark text {
+.label text {
   fill: var(--text-secondary);
   stroke: var(--land);
-  stroke-width: 4;
+  stroke-width: 3;
   stroke-linejoin: round;
   paint-order: stroke;
   font-size: 11px;
-  font-weight: 500;
+  font-weight: 600;
   text-anchor: middle;
+  transform: translateY(17px);
+}
+
+.town text {
+  transform: translateY(32px);
+}
+
+.street text {
+  font-size: 10px;
+  font-weight: 400;
+  transform: translateY(3.5px);
+}
+
+@keyframes pulse {
+  from {
+    opacity: 0.4;
+    transform: scale(0.4);
+  }
+
+  to {
+    opacity: 0;
+    transform: scale(1.3);
+  }
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  .halo {
+    animation: pulse 2s ease-out infinite;
+  }
 }
 
 @media (min-aspect-ratio: 11/20) {

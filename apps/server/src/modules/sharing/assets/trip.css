@@ -1,6 +1,6 @@
 .badge {
   position: absolute;
-  top: -15px;
+  top: -42px;
   left: 16px;
   display: flex;
   align-items: center;
@@ -72,16 +72,10 @@ progress::-moz-progress-bar {
 }
 
 .vehicle {
-  padding: 14px 8px 14px 16px;
+  padding: 14px 12px 14px 16px;
   border-radius: 16px;
   background: var(--surface);
   font-weight: 500;
-}
-
-.vehicle img {
-  flex: none;
-  width: min(148px, 30vw);
-  height: auto;
 }
 
 /* A plate is black on white in both themes. */

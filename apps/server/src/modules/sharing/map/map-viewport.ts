@@ -3,7 +3,8 @@ import { round } from 'es-toolkit';
 
 export const MAP_SIZE = { width: 390, height: 340 };
 const MAP_PADDING = { horizontal: 52, vertical: 84 };
-const MIN_METERS_PER_PIXEL = 2;
+/** The schematic has too little detail and accuracy for a closer view. */
+const MIN_METERS_PER_PIXEL = 6;
 
 export interface Pixel {
   x: number;

@@ -3,11 +3,12 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
-import { selectActiveLocalOrder } from '../features/driver/outbox/driver-orders.ts';
+import { selectActiveLocalOrder } from '../features/driver/outbox/local-orders.ts';
 import { selectIsOnline } from '../state/connection-slice.ts';
 import { Column } from '../ui/column.tsx';
 import { OfflineBar } from '../ui/offline-bar.tsx';
 import { useTheme } from '../ui/theme.tsx';
+import { ToastOutlet } from '../ui/toast-outlet.tsx';
 import { useDeviceEvents } from './use-device-events.ts';
 import { useRetryToasts } from './use-retry-toasts.ts';
 
@@ -33,7 +34,13 @@ export function ConnectionLayout({ children }: { children: ReactNode }): ReactEl
       {!isOnline && (
         <OfflineBar message={t(isDriving ? 'device.offlineDuringTrip' : 'common.noConnection')} />
       )}
-      <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+      <SafeAreaInsetsContext value={screenInsets}>
+        <Column flex={1}>
+          {/* This outlet moves down with the screen when the bar appears. */}
+          <ToastOutlet isPressable />
+          {children}
+        </Column>
+      </SafeAreaInsetsContext>
     </Column>
   );
 }

@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
@@ -13,7 +14,10 @@ import { Text } from './text.tsx';
 import { SIZES, SPACING } from './tokens.ts';
 import { useSlideInStyle } from './use-slide-in-style.ts';
 
-const SLIDE_IN_OFFSET = -120;
+const SLIDE_IN_OFFSET = -180;
+
+/** Clears the buttons of a `ScreenHeader` and of a `MapTopBar`. */
+const TOP_OFFSET = SIZES.touchTarget + SPACING.md;
 
 const TONE_ICONS = { info: Info, success: CircleCheck, danger: CircleAlert };
 
@@ -21,15 +25,26 @@ export interface Toast {
   message: string;
   tone: keyof typeof TONE_ICONS;
   detail?: string;
+  /** Without it, touches pass through the toast. */
+  onPress?: () => void;
 }
 
-/** Appears at the top, where it covers neither the primary button nor the keyboard. */
-export function ToastMessage({ message, tone, detail }: Toast): ReactElement {
+/** Appears below the top buttons, where it covers neither Back, the footer nor the keyboard. */
+export function ToastMessage({ message, tone, detail, onPress }: Toast): ReactElement {
   const insets = useSafeAreaInsets();
   const slideInStyle = useSlideInStyle(SLIDE_IN_OFFSET);
+  const pointerEvents = onPress ? 'auto' : 'none';
   return (
-    <Animated.View style={[styles.toast, { top: insets.top + SPACING.xs }, slideInStyle]}>
-      <Card tone="inverse" paddingY="none" isFloating>
+    <Animated.View
+      style={[styles.toast, { top: insets.top + TOP_OFFSET, pointerEvents }, slideInStyle]}
+    >
+      <Card
+        tone="inverse"
+        paddingY="none"
+        isFloating
+        onPress={onPress}
+        aria-label={onPress && message}
+      >
         <Row accessible role="alert" gap="md" paddingY="sm" style={styles.content}>
           <Icon icon={TONE_ICONS[tone]} color="onInverse" />
           <Column flex={1}>
@@ -42,6 +57,7 @@ export function ToastMessage({ message, tone, detail }: Toast): ReactElement {
               </Text>
             )}
           </Column>
+          {onPress && <Icon icon={ChevronRight} color="onInverse" />}
         </Row>
       </Card>
     </Animated.View>
@@ -49,13 +65,6 @@ export function ToastMessage({ message, tone, detail }: Toast): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toast: {
-    position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
-    zIndex: 1,
-    pointerEvents: 'none',
-  },
-  // Two lines fit in this height, which ends above the title of a Screen.
+  toast: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, zIndex: 1 },
   content: { minHeight: SIZES.control },
 });

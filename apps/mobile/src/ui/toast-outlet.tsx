@@ -38,11 +38,16 @@ export function ToastOutletProvider({ toast, children }: ToastOutletProviderProp
   return <ToastOutletContext value={state}>{children}</ToastOutletContext>;
 }
 
+interface ToastOutletProps {
+  /** Enables a toast's `onPress`. An overlay omits it, because it would cover the opened screen. */
+  isPressable?: boolean;
+}
+
 /**
  * A native overlay covers the app's root view, so the root and each overlay have an outlet. Only
  * the most recently mounted outlet displays the toast.
  */
-export function ToastOutlet(): ReactElement | null {
+export function ToastOutlet({ isPressable = false }: ToastOutletProps): ReactElement | null {
   const outletId = useId();
   const { toast, activeOutletId, registerOutlet } = use(ToastOutletContext) ?? {};
   useEffect(() => registerOutlet?.(outletId), [registerOutlet, outletId]);
@@ -50,5 +55,11 @@ export function ToastOutlet(): ReactElement | null {
   if (!toast || activeOutletId !== outletId) {
     return null;
   }
-  return <ToastMessage key={toast.message} {...toast} />;
+  return (
+    <ToastMessage
+      key={toast.message}
+      {...toast}
+      onPress={isPressable ? toast.onPress : undefined}
+    />
+  );
 }

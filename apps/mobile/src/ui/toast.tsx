@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import {
   createContext,
   type ReactElement,
@@ -13,9 +14,11 @@ import { ToastOutlet, ToastOutletProvider } from './toast-outlet.tsx';
 
 const TOAST_DURATION_MS = 4000;
 
+type ToastOptions = Pick<Toast, 'detail' | 'onPress'>;
+
 interface ToastApi {
   /** Replaces the current toast. The function's identity is stable. */
-  showToast: (message: string, tone?: Toast['tone'], detail?: string) => void;
+  showToast: (message: string, tone?: Toast['tone'], options?: ToastOptions) => void;
   /** Removes the current toast only if it displays `message`. */
   hideToast: (message: string) => void;
 }
@@ -26,7 +29,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const [toast, setToast] = useState<Toast | null>(null);
   const api = useMemo<ToastApi>(
     () => ({
-      showToast: (message, tone = 'info', detail) => setToast({ message, tone, detail }),
+      showToast: (message, tone = 'info', options) => setToast({ message, tone, ...options }),
       hideToast: (message) =>
         setToast((currentToast) => (currentToast?.message === message ? null : currentToast)),
     }),
@@ -37,7 +40,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     if (!toast) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    AccessibilityInfo.announceForAccessibility(compact([toast.message, toast.detail]).join('. '));
     const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [toast]);

@@ -2,6 +2,7 @@ import type { UserNotification } from '@mobility/domain';
 import { buildAcceptedOrder, buildOrder, buildUser } from '@mobility/domain/test';
 import { act, screen } from '@testing-library/react-native';
 import { createErrorResponse, createPage } from '../../../test/fake-api.ts';
+import { pressButton } from '../../../test/press-button.ts';
 import { advanceTime, renderApp } from '../../../test/render-app.tsx';
 import { setDeviceState } from '../../../test/set-device-state.ts';
 import { orderReceived } from '../../state/orders-slice.ts';
@@ -146,12 +147,28 @@ describe('a notification from the WebSocket', () => {
     expect(screen.queryByText('Notification title')).not.toBeOnTheScreen();
   });
 
-  it('is displayed with a haptic on the screen of its order when the driver approaches', async () => {
+  it('opens its order when pressed', async () => {
+    const app = await renderApp({ route: WALLET_ROUTE, orders: [order] });
+    await sendNotification(app, { kind: 'order', orderId: order.id });
+
+    await pressButton('Notification title');
+
+    expect(await screen.findByText('Finding your driver')).toBeOnTheScreen();
+  });
+
+  it('is displayed on the screen of its order when the driver approaches', async () => {
     const app = await renderApp({ route: ORDER_ROUTE, orders: [order] });
 
     await sendNotification(app, { kind: 'approach', orderId: order.id });
 
     expect(screen.getByText('Notification title')).toBeOnTheScreen();
+  });
+
+  it('plays a haptic when the driver approaches', async () => {
+    const app = await renderApp({ route: ORDER_ROUTE, orders: [order] });
+
+    await sendNotification(app, { kind: 'approach', orderId: order.id });
+
     expect(app.device.state.haptics).toEqual(['warning']);
   });
 

@@ -10,13 +10,14 @@ import { selectIsSocketOpen, serverEventReceived } from '../../state/connection-
 import { useActionListener } from '../../state/use-action-listener.ts';
 import { useToast } from '../../ui/toast.tsx';
 import { findNotificationTarget } from './notification-target.ts';
+import type { OpenNotification } from './use-open-notification.ts';
 
 /** Displays a notification as a toast in the open app, unless its own screen is in front. */
-export function useInAppNotifications(): void {
+export function useInAppNotifications(openNotification: OpenNotification): void {
   const store = useStore<StoreState>();
   const navigationContainer = useNavigationContainer();
   const { feedback, notifications } = useAdapters();
-  const { showToast } = useToast();
+  const { showToast, hideToast } = useToast();
   const isSocketOpen = useSelector(selectIsSocketOpen);
 
   function needsToast(data: UserNotification['data']): boolean {
@@ -35,7 +36,13 @@ export function useInAppNotifications(): void {
       return;
     }
     if (needsToast(data)) {
-      showToast(title, 'info', body);
+      showToast(title, 'info', {
+        detail: body,
+        onPress() {
+          hideToast(title);
+          openNotification(data);
+        },
+      });
     }
     if (data.kind === 'approach') {
       feedback.playHaptic('warning');

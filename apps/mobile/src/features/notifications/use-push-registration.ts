@@ -9,6 +9,7 @@ import { selectOrders } from '../../state/orders-slice.ts';
 import { selectUser, selectUserId } from '../../state/session-slice.ts';
 import { driverApi } from '../driver/driver-endpoints.ts';
 import { startTokenRegistration } from './start-token-registration.ts';
+import { useNotificationPermission } from './use-notification-permission.ts';
 
 function useNotificationChannels(): void {
   const { t } = useTranslation();
@@ -26,34 +27,30 @@ function useNotificationChannels(): void {
 }
 
 /** Asks when the reason is evident to the user: with the first order, or on going online. */
-function useNotificationPermission(): PermissionStatus | null {
+function usePermissionPrompt(permission: PermissionStatus | null): void {
   const { notifications, monitoring } = useAdapters();
-  const [permission, setPermission] = useState<PermissionStatus | null>(null);
   const isEnabled = useSelector(selectUser)?.notificationsEnabled === true;
   const hasOrder = useSelector(selectOrders).length > 0;
   const isDriverOnline = driverApi.endpoints.getDriver.useQueryState().data?.online === true;
   const shouldAsk = permission === 'undetermined' && isEnabled && (hasOrder || isDriverOnline);
-
-  useEffect(() => notifications.watchPermission(setPermission), [notifications]);
 
   useEffect(() => {
     if (shouldAsk) {
       notifications.requestPermission().catch(monitoring.reportError);
     }
   }, [monitoring, notifications, shouldAsk]);
-
-  return permission;
 }
 
 /** Prepares the device for push messages and registers its token with the server. */
 export function usePushRegistration(): void {
+  const permission = useNotificationPermission();
   useNotificationChannels();
+  usePermissionPrompt(permission);
   const dispatch = useAppDispatch();
   const userId = useSelector(selectUserId);
   const isOnline = useSelector(selectIsOnline);
-  const isGranted = useNotificationPermission() === 'granted';
   const [isRegistered, setIsRegistered] = useState(false);
-  const shouldRegister = isGranted && isOnline && !isRegistered;
+  const shouldRegister = permission === 'granted' && isOnline && !isRegistered;
 
   useEffect(
     () =>

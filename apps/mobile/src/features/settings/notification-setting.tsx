@@ -1,14 +1,14 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PermissionStatus } from '../../adapters/adapter-types.ts';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { useWriteErrorToast } from '../../api/use-write-error-toast.ts';
 import { useUpdateProfileMutation } from '../../common/account/profile-endpoints.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Column } from '../../ui/column.tsx';
 import { SwitchRow } from '../../ui/switch-row.tsx';
+import { useNotificationPermission } from '../notifications/use-notification-permission.ts';
 
 export function NotificationSetting({ isEnabled }: { isEnabled: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -36,10 +36,7 @@ export function NotificationSetting({ isEnabled }: { isEnabled: boolean }): Reac
 function PermissionBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { notifications, linking, monitoring } = useAdapters();
-  const [permission, setPermission] = useState<PermissionStatus | null>(null);
-
-  useEffect(() => notifications.watchPermission(setPermission), [notifications]);
-
+  const permission = useNotificationPermission();
   if (permission === null || permission === 'granted') {
     return null;
   }

@@ -20,7 +20,7 @@ export function StarRating({ value, onChange }: StarRatingProps): ReactElement {
   return (
     <Row role="radiogroup" gap="none" justify="center">
       {STAR_COUNTS.map((starCount) => {
-        const color = starCount <= value ? colors.bonus : colors.border;
+        const isFilled = starCount <= value;
         return (
           <Touchable
             key={starCount}
@@ -31,7 +31,12 @@ export function StarRating({ value, onChange }: StarRatingProps): ReactElement {
             pressedScale={0.85}
             style={styles.star}
           >
-            <Star size={44} color={color} fill={color} />
+            <Star
+              size={44}
+              strokeWidth={1}
+              color={isFilled ? colors.bonus : colors.outline}
+              fill={isFilled ? colors.bonus : colors.surface}
+            />
           </Touchable>
         );
       })}

@@ -4,11 +4,10 @@ import { useSelector } from 'react-redux';
 import type { StoreState } from '../../api/app-thunk.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { selectOrder } from '../../state/orders-slice.ts';
-import { ListSkeleton } from '../../ui/list-skeleton.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { Skeleton } from '../../ui/skeleton.tsx';
 import { QueryErrorState } from '../lists/query-error-state.tsx';
 import { useGetOrderQuery } from './order-endpoints.ts';
+import { OrderSkeleton } from './order-skeleton.tsx';
 
 interface OrderLoaderProps {
   orderId: string;
@@ -32,18 +31,12 @@ function LoadingScreen({ orderId }: { orderId: string }): ReactElement {
     }
   }, [hasEnded, navigation, orderId]);
 
+  if (!query.isError) {
+    return <OrderSkeleton />;
+  }
   return (
-    <Screen onBack={() => navigation.goBack()} gap="lg">
-      {query.isError ? (
-        <QueryErrorState query={query} />
-      ) : (
-        <>
-          <Skeleton height={280} radius="control" />
-          <Skeleton width="60%" height={28} />
-          <Skeleton height={96} radius="control" />
-          <ListSkeleton rowCount={3} />
-        </>
-      )}
+    <Screen onBack={() => navigation.goBack()}>
+      <QueryErrorState query={query} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import {
   formatPhone,
   getCityDate,
   MINUTE_MS,
+  type OrderRole,
   PARCEL_LIMITS,
   type Service,
   type ServiceSelection,
@@ -31,12 +32,14 @@ type Details<Name extends Service> = BookingDetails &
 interface ServiceDetailsProps {
   /** An Order, an Offer or a ScheduledJob. */
   order: ServiceSelection & { details: BookingDetails; deposit: number };
+  viewerRole?: OrderRole;
   canCallRecipient?: boolean;
 }
 
 /** The rows that are specific to the order's service. Renders nothing where there are none. */
 export function ServiceDetails({
   order,
+  viewerRole = 'driver',
   canCallRecipient = false,
 }: ServiceDetailsProps): ReactElement | null {
   const { t } = useTranslation();
@@ -47,7 +50,7 @@ export function ServiceDetails({
         title={compact([details.plate, t(`common.transmissions.${details.transmission}`)]).join(
           ' · ',
         )}
-        subtitle={t('orders.details.customerCar')}
+        subtitle={t(`orders.details.customerCar.${viewerRole}`)}
       />
     ))
     .with({ service: 'delivery' }, ({ details }) => (
@@ -98,7 +101,7 @@ function RentalRow({ details }: { details: Details<'rental'> }): ReactElement {
   const now = useServerTime(MINUTE_MS);
   const { startAt, endAt, withDriver } = details;
   const duration = formatDuration((Date.parse(endAt) - Date.parse(startAt)) / MINUTE_MS);
-  const isSameDay = getCityDate(new Date(startAt)) === getCityDate(new Date(endAt));
+  const isSameDay = getCityDate(startAt) === getCityDate(endAt);
   const end = isSameDay ? formatTime(endAt) : formatDateTime(endAt, now);
   return (
     <DetailRow

@@ -7,11 +7,9 @@ import { useErrorMessage } from '../../api/use-error-message.ts';
 import { useTransitionOrderMutation } from '../../common/orders/order-endpoints.ts';
 import { selectClockOffsetMs } from '../../state/clock-slice.ts';
 import { Button } from '../../ui/button.tsx';
-import { Card } from '../../ui/card.tsx';
 import { ConfirmSheet } from '../../ui/confirm-sheet.tsx';
-import { DisplayAmount } from '../../ui/display-amount.tsx';
-import { Text } from '../../ui/text.tsx';
 import { useSheet } from '../../ui/use-sheet.ts';
+import { CancelFeeCard } from './cancel-fee-card.tsx';
 
 /** Unmounting it closes its confirmation, so that one never outlives the state that it describes. */
 export function CancelOrderButton({ order, flex }: { order: Order; flex?: number }): ReactElement {
@@ -66,13 +64,10 @@ export function CancelOrderButton({ order, flex }: { order: Order; flex?: number
         onConfirm={() => void cancelOrder()}
       >
         {hasFee && (
-          <Card align="center" paddingY="lg">
-            <Text color="textSecondary">{t('orders.cancel.fee')}</Text>
-            <DisplayAmount>{amount}</DisplayAmount>
-            <Text variant="caption" color="textSecondary" align="center">
-              {t(`orders.cancel.feePayment.${order.payment}`)}
-            </Text>
-          </Card>
+          <CancelFeeCard
+            fee={expectedCancelFee}
+            caption={t(`orders.cancel.feePayment.${order.payment}`)}
+          />
         )}
       </ConfirmSheet>
     </>

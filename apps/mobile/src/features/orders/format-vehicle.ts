@@ -1,4 +1,4 @@
-import { type Vehicle, VEHICLE_COLOURS } from '@mobility/domain';
+import { findVehicleColour, type Vehicle } from '@mobility/domain';
 import type { TFunction } from 'i18next';
 
 /** Returns the colour and the model, such as "Yellow Hyundai Sonata". */
@@ -6,6 +6,6 @@ export function formatVehicle(
   t: TFunction,
   { colour, model }: Pick<Vehicle, 'colour' | 'model'>,
 ): string {
-  const knownColour = VEHICLE_COLOURS.find((name) => name === colour);
+  const knownColour = findVehicleColour(colour);
   return `${knownColour ? t(`common.colours.${knownColour}`) : colour} ${model}`;
 }

@@ -34,7 +34,7 @@ describe('a scheduled order', () => {
 });
 
 describe('cancellation', () => {
-  it('closes the open confirmation and resumes Searching when the driver cancels', async () => {
+  it('closes the open confirmation when the driver cancels', async () => {
     const { api } = await renderOrder(buildAcceptedOrder());
     await pressAndFlush('Cancel');
     expect(screen.getByText('Cancel this order?')).toBeOnTheScreen();
@@ -45,6 +45,16 @@ describe('cancellation', () => {
     });
 
     expect(screen.queryByText('Cancel this order?')).not.toBeOnTheScreen();
+  });
+
+  it('resumes Searching when the driver cancels', async () => {
+    const { api } = await renderOrder(buildAcceptedOrder());
+
+    await sendEvent(api, {
+      type: 'order',
+      order: buildOrder({ version: 3, driverCancelCount: 1 }),
+    });
+
     expect(screen.queryByText('Bat-Erdene')).not.toBeOnTheScreen();
     expect(screen.getByText('Finding your driver')).toBeOnTheScreen();
     expect(screen.getByText('Your driver cancelled')).toBeOnTheScreen();

@@ -38,7 +38,7 @@ export function OrderSummary({ order }: { order: Order }): ReactElement {
         }
       />
       <FareCard order={order} />
-      <ServiceDetails order={order} />
+      <ServiceDetails order={order} viewerRole="customer" />
     </Column>
   );
 }

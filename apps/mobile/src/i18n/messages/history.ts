@@ -19,7 +19,6 @@ const en = {
   },
   detail: {
     getHelp: 'Get help',
-    bookAgain: 'Book again',
     shareReceipt: 'Share receipt',
     shareFailed: 'Could not share the receipt',
     deletedAccount: 'Deleted account',
@@ -75,7 +74,6 @@ const mn: Translation<typeof en> = {
   },
   detail: {
     getHelp: 'Тусламж авах',
-    bookAgain: 'Дахин захиалах',
     shareReceipt: 'Баримт хуваалцах',
     shareFailed: 'Баримтыг хуваалцаж чадсангүй',
     deletedAccount: 'Устгасан бүртгэл',

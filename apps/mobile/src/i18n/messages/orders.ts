@@ -3,6 +3,7 @@ import type { Translation } from '../translation.ts';
 const en = {
   verifiedDriver: 'Verified driver',
   meetHere: 'Meet here',
+  bookAgain: 'Book again',
   recenter: 'Show the trip',
   stalePosition: 'Position updated {{age}} ago',
   notCharged: 'You haven’t been charged',
@@ -126,7 +127,6 @@ const en = {
     paidWithBonus: 'Paid with bonus',
     unpaid: 'To pay in cash',
     unpaidHint: 'With your next order',
-    bookAgain: 'Book again',
   },
   payment: {
     payCash: 'Pay the driver in cash',
@@ -160,7 +160,7 @@ const en = {
     unreadMessages: 'Message, {{unreadCount}} unread',
   },
   details: {
-    customerCar: 'Customer’s own car',
+    customerCar: { customer: 'Your car', driver: 'Customer’s own car' },
     parcel: '{{size}} parcel',
     parcelLimits: 'Up to {{weightKg}} kg and {{lengthCm}} cm',
     recipient: 'Recipient · {{phone}}',
@@ -178,6 +178,7 @@ const en = {
 const mn: Translation<typeof en> = {
   verifiedDriver: 'Баталгаажсан',
   meetHere: 'Энд уулзана',
+  bookAgain: 'Дахин захиалах',
   recenter: 'Аяллыг харуулах',
   stalePosition: 'Байршил {{age}} шинэчлэгдсэнгүй',
   notCharged: 'Танаас төлбөр аваагүй',
@@ -301,7 +302,6 @@ const mn: Translation<typeof en> = {
     paidWithBonus: 'Бонусаар төлсөн',
     unpaid: 'Бэлнээр төлнө',
     unpaidHint: 'Дараагийн захиалгатай хамт',
-    bookAgain: 'Дахин захиалах',
   },
   payment: {
     payCash: 'Жолоочид бэлнээр төлөх',
@@ -335,7 +335,7 @@ const mn: Translation<typeof en> = {
     unreadMessages: 'Мессеж, {{unreadCount}} уншаагүй',
   },
   details: {
-    customerCar: 'Захиалагчийн машин',
+    customerCar: { customer: 'Таны машин', driver: 'Захиалагчийн машин' },
     parcel: '{{size}} илгээмж',
     parcelLimits: '{{weightKg}} кг, {{lengthCm}} см хүртэл',
     recipient: 'Хүлээн авагч · {{phone}}',

@@ -23,7 +23,7 @@ export function OrderActions({ order, role }: { order: Order; role: OrderRole })
         onPress={() => navigation.navigate('Support', { orderId: order.id })}
       />
       {role === 'customer' && mode === 'customer' && (
-        <Button label={t('history.detail.bookAgain')} flex={1} onPress={() => bookAgain(order)} />
+        <Button label={t('orders.bookAgain')} flex={1} onPress={() => bookAgain(order)} />
       )}
     </Row>
   );

@@ -6,8 +6,8 @@ import { useLegProgress } from '../../../common/orders/use-leg-progress.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useHasPassed } from '../../../state/use-has-passed.ts';
 import { useServerTime } from '../../../state/use-server-time.ts';
-import { Heading } from '../../../ui/heading.tsx';
 import { useDriverPosition } from '../use-driver-position.ts';
+import { StatusHeading } from './status-heading.tsx';
 
 export function ActiveHeading({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
@@ -15,12 +15,18 @@ export function ActiveHeading({ order }: { order: Order }): ReactElement {
     return <ApproachHeading order={order} />;
   }
   if (order.state === 'arrived') {
-    return <Heading title={t(`orders.arrived.${order.service}`)} />;
+    return <StatusHeading orderId={order.id} title={t(`orders.arrived.${order.service}`)} />;
   }
   return match(order)
-    .with({ service: 'rental' }, ({ details }) => <RentalHeading endAt={details.endAt} />)
+    .with({ service: 'rental' }, ({ details }) => (
+      <RentalHeading order={order} endAt={details.endAt} />
+    ))
     .with({ service: 'service' }, () => (
-      <Heading title={t('orders.work.title')} subtitle={t('orders.work.hint')} />
+      <StatusHeading
+        orderId={order.id}
+        title={t('orders.work.title')}
+        subtitle={t('orders.work.hint')}
+      />
     ))
     .otherwise(({ service }) => <TripHeading order={order} service={service} />);
 }
@@ -30,7 +36,8 @@ function ApproachHeading({ order }: { order: Order }): ReactElement {
   const { formatDuration, formatTime } = useFormatters();
   const progress = useLegProgress(order, useDriverPosition(order.id));
   return (
-    <Heading
+    <StatusHeading
+      orderId={order.id}
       title={
         progress
           ? t('orders.approach.title', { duration: formatDuration(progress.durationMin) })
@@ -57,13 +64,14 @@ function TripHeading({
   const now = useServerTime(MINUTE_MS);
   const progress = useLegProgress(order, useDriverPosition(order.id));
   if (!progress) {
-    return <Heading title={t(`orders.trip.statuses.${service}`)} />;
+    return <StatusHeading orderId={order.id} title={t(`orders.trip.statuses.${service}`)} />;
   }
 
   const arrivalAt = new Date(now.getTime() + progress.durationMin * MINUTE_MS);
   const isToday = getCityDate(arrivalAt) === getCityDate(now);
   return (
-    <Heading
+    <StatusHeading
+      orderId={order.id}
       title={t(`orders.trip.titles.${service}`, { duration: formatDuration(progress.durationMin) })}
       subtitle={t('orders.trip.arrival', {
         time: isToday ? formatTime(arrivalAt) : formatDateTime(arrivalAt, now),
@@ -73,7 +81,7 @@ function TripHeading({
   );
 }
 
-function RentalHeading({ endAt }: { endAt: string }): ReactElement {
+function RentalHeading({ order, endAt }: { order: Order; endAt: string }): ReactElement {
   const { t } = useTranslation();
   const { formatDay, formatTime } = useFormatters();
   const now = useServerTime(MINUTE_MS);
@@ -81,9 +89,14 @@ function RentalHeading({ endAt }: { endAt: string }): ReactElement {
   const day = formatDay(endAt, now);
   const time = formatTime(endAt);
   return isOverdue ? (
-    <Heading title={t('orders.rental.overdueTitle')} subtitle={t('orders.rental.overdueHint')} />
+    <StatusHeading
+      orderId={order.id}
+      title={t('orders.rental.overdueTitle')}
+      subtitle={t('orders.rental.overdueHint')}
+    />
   ) : (
-    <Heading
+    <StatusHeading
+      orderId={order.id}
       title={t('orders.rental.title', { time })}
       subtitle={t('orders.rental.hint', { day })}
     />

@@ -72,6 +72,18 @@ describe('an active order', () => {
     expect(device.state.openedUrls).toEqual(['tel:+97688114455']);
   });
 
+  it.each([
+    ['Call police · 102', 'tel:102'],
+    ['Call ambulance · 103', 'tel:103'],
+  ])('dials from the safety sheet on "%s"', async (buttonName, expectedUrl) => {
+    const { device } = await renderOrder(buildInProgressOrder());
+    await pressAndFlush('Safety');
+
+    await pressAndFlush(buttonName);
+
+    expect(device.state.openedUrls).toEqual([expectedUrl]);
+  });
+
   it('plays a haptic when the driver arrives', async () => {
     const { api, device } = await renderOrder(buildAcceptedOrder());
 
@@ -138,7 +150,7 @@ describe('an active order', () => {
 });
 
 describe('countdowns', () => {
-  it('keeps the waiting countdown right after leaving the screen and returning', async () => {
+  it('continues the waiting countdown while the screen is closed', async () => {
     await renderOrder(buildArrivedOrder(), { route: { name: 'Home' }, serverTime: ARRIVAL_TIME });
     await pressAndFlush('Back');
 
@@ -148,7 +160,7 @@ describe('countdowns', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('1:50');
   });
 
-  it('keeps the waiting countdown right when the device clock changes', async () => {
+  it('ignores a change of the device clock', async () => {
     const { api } = await renderOrder(buildArrivedOrder(), { serverTime: ARRIVAL_TIME });
 
     jest.setSystemTime(Date.now() + 10 * MINUTE_MS);

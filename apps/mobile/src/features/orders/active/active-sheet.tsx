@@ -14,7 +14,6 @@ import type { OrderSheetProps } from '../order-sheet-props.ts';
 import { OrderSummary } from '../order-summary.tsx';
 import { ActiveHeading } from './active-heading.tsx';
 import { ShareTripButton } from './share-trip-button.tsx';
-import { StalePositionTag } from './stale-position-tag.tsx';
 import { VehicleCard } from './vehicle-card.tsx';
 import { WaitingCard } from './waiting-card.tsx';
 
@@ -56,12 +55,7 @@ export function ActiveSheet({ order, onHeightChange }: OrderSheetProps): ReactEl
       gap="sm"
       maxHeightFraction={Math.min(MAX_HEIGHT_FRACTION, maxHeight / windowHeight)}
       onHeightChange={onHeightChange}
-      header={
-        <>
-          <ActiveHeading order={order} />
-          <StalePositionTag orderId={order.id} />
-        </>
-      }
+      header={<ActiveHeading order={order} />}
       footer={
         <Row>
           <ShareTripButton orderId={order.id} />

@@ -1,24 +1,17 @@
-import type { Order, OrderDriver } from '@mobility/domain';
+import { findVehicleColour, type Order, type OrderDriver } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../ui/card.tsx';
 import { Column } from '../../../ui/column.tsx';
-import { Illustration, type IllustrationName } from '../../../ui/illustration.tsx';
 import { PlateBadge } from '../../../ui/plate-badge.tsx';
 import { Row } from '../../../ui/row.tsx';
 import { Text } from '../../../ui/text.tsx';
+import { VehicleIllustration } from '../../../ui/vehicle-illustration.tsx';
 import { formatVehicle } from '../format-vehicle.ts';
 
 interface VehicleCardProps {
   order: Order;
   vehicle: OrderDriver['vehicle'];
-}
-
-function getVehicleIllustration({ order, vehicle }: VehicleCardProps): IllustrationName {
-  if (order.rideClass) {
-    return order.rideClass;
-  }
-  return vehicle.category === 'car' ? 'basic' : vehicle.category;
 }
 
 /** Large while the customer looks for the vehicle, and one row after Start. */
@@ -44,7 +37,10 @@ export function VehicleCard({ order, vehicle }: VehicleCardProps): ReactElement 
           </Text>
         </Column>
         <Column flex={2}>
-          <Illustration name={getVehicleIllustration({ order, vehicle })} width="100%" />
+          <VehicleIllustration
+            category={vehicle.category}
+            colour={findVehicleColour(vehicle.colour)}
+          />
         </Column>
       </Row>
     </Card>

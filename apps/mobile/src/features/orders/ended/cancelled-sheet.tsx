@@ -6,14 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../navigation/routes.ts';
 import { Banner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
-import { Card } from '../../../ui/card.tsx';
 import { Column } from '../../../ui/column.tsx';
-import { DisplayAmount } from '../../../ui/display-amount.tsx';
 import { Heading } from '../../../ui/heading.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { MapSheet } from '../../../ui/map-sheet.tsx';
-import { Text } from '../../../ui/text.tsx';
 import { useBookAgain } from '../../booking/use-book-again.ts';
+import { CancelFeeCard } from '../cancel-fee-card.tsx';
 import type { OrderSheetProps } from '../order-sheet-props.ts';
 
 export function CancelledSheet({ order, onHeightChange }: OrderSheetProps): ReactElement {
@@ -35,7 +33,7 @@ export function CancelledSheet({ order, onHeightChange }: OrderSheetProps): Reac
         <>
           <Button label={t('common.actions.done')} onPress={() => navigation.popTo('Home')} />
           <Button
-            label={t('orders.cancelled.bookAgain')}
+            label={t('orders.bookAgain')}
             variant="secondary"
             onPress={() => bookAgain(order)}
           />
@@ -56,10 +54,7 @@ function FeeSummary({ order: { cancelFee, bonusUsed } }: { order: Order }): Reac
   const unpaidAmount = cancelFee - bonusUsed;
   return (
     <Column gap="xs">
-      <Card align="center" paddingY="lg">
-        <Text color="textSecondary">{t('orders.cancel.fee')}</Text>
-        <DisplayAmount>{formatMoney(cancelFee)}</DisplayAmount>
-      </Card>
+      <CancelFeeCard fee={cancelFee} />
       {bonusUsed > 0 && (
         <ListRow
           icon={Gift}

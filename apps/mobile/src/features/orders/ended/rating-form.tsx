@@ -1,4 +1,4 @@
-import type { Order } from '@mobility/domain';
+import type { Order, OrderDriver } from '@mobility/domain';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,8 @@ import { Row } from '../../../ui/row.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { StarRating } from '../../../ui/star-rating.tsx';
 import { SuccessMark } from '../../../ui/success-mark.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { useIsShortScreen } from '../../../ui/use-is-short-screen.ts';
 import { PaymentCard } from './payment-card.tsx';
 import { RatingCommentField } from './rating-comment-field.tsx';
 import { useRatingForm } from './use-rating-form.ts';
@@ -20,6 +22,7 @@ import { useRatingForm } from './use-rating-form.ts';
 export function RatingForm({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isShortScreen = useIsShortScreen();
   const openHome = (): void => navigation.popTo('Home');
   const { control, stars, setStars, isSending, sendRating, discardPrompt } = useRatingForm(
     order,
@@ -30,7 +33,7 @@ export function RatingForm({ order }: { order: Order }): ReactElement {
 
   return (
     <Screen
-      gap="lg"
+      gap={isShortScreen ? 'lg' : 'xl'}
       headerContent={
         <Row justify="space-between">
           <Button
@@ -72,6 +75,7 @@ export function RatingForm({ order }: { order: Order }): ReactElement {
       ) : (
         <>
           <Column gap="md">
+            {order.driver && !isShortScreen && <DriverPortrait driver={order.driver} />}
             <RatingQuestion order={order} />
             <StarRating value={stars} onChange={setStars} />
           </Column>
@@ -83,21 +87,25 @@ export function RatingForm({ order }: { order: Order }): ReactElement {
   );
 }
 
+function DriverPortrait({ driver }: { driver: OrderDriver }): ReactElement {
+  const portrait = usePhotoSource(driver.portraitPhotoId);
+  return (
+    <Column align="center">
+      <Avatar name={driver.name} source={portrait} size={88} />
+    </Column>
+  );
+}
+
 function RatingQuestion({ order: { driver, service } }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const portrait = usePhotoSource(driver?.portraitPhotoId);
   return (
-    <>
+    <Column gap="xs">
+      <Heading align="center" title={t(`orders.rating.titles.${service}`)} />
       {driver && (
-        <Column align="center">
-          <Avatar name={driver.name} source={portrait} size={72} />
-        </Column>
+        <Text color="textSecondary" align="center" numberOfLines={1}>
+          {driver.vehicle.plate} · {driver.name}
+        </Text>
       )}
-      <Heading
-        align="center"
-        title={t(`orders.rating.titles.${service}`)}
-        subtitle={driver ? `${driver.name} · ${driver.vehicle.plate}` : undefined}
-      />
-    </>
+    </Column>
   );
 }

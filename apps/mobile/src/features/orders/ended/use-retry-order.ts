@@ -41,7 +41,7 @@ export function useRetryOrder(order: Order): OrderRetry {
       return;
     }
     const choices = pick(order, ['rideClass', 'payment', 'note', 'details']);
-    submitOrder({ estimateId: estimate.id, ...choices }).catch((error: unknown) => {
+    submitOrder(order.service, { estimateId: estimate.id, ...choices }).catch((error: unknown) => {
       showWriteError(error);
       if (toRequestError(error).field === 'estimateId') {
         refetch();

@@ -1,11 +1,4 @@
-import {
-  calculateDistanceMeters,
-  calculateHeading,
-  getRoutePoints,
-  type LocationFix,
-  type Order,
-  type Route,
-} from '@mobility/domain';
+import { calculateRouteHeading, type Order } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../../adapters/adapters.ts';
@@ -17,18 +10,6 @@ import { formatAddress } from '../../../i18n/format-address.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useDriverPosition } from '../use-driver-position.ts';
 
-/** A nearer route point can coincide with the vehicle, and then gives no direction. */
-const MIN_LOOKAHEAD_METERS = 20;
-
-/** A fix without a heading takes the direction of the route. */
-function getVehicleHeading(position: LocationFix, remainingRoute?: Route): number {
-  const [from, ...laterPoints] = remainingRoute ? getRoutePoints(remainingRoute) : [];
-  const to =
-    from &&
-    laterPoints.find((point) => calculateDistanceMeters(from, point) >= MIN_LOOKAHEAD_METERS);
-  return position.heading ?? (from && to ? calculateHeading(from, to) : 0);
-}
-
 /** Everything on the map that follows the driver's position. */
 export function DriverLayer({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
@@ -37,6 +18,7 @@ export function DriverLayer({ order }: { order: Order }): ReactElement {
   const position = useDriverPosition(order.id);
   const progress = useLegProgress(order, position);
   const nextStop = getNextStop(order);
+  const routeHeading = progress ? calculateRouteHeading(progress.remainingRoute) : 0;
   return (
     <>
       {progress && <RouteLine route={progress.remainingRoute} />}
@@ -50,10 +32,7 @@ export function DriverLayer({ order }: { order: Order }): ReactElement {
         />
       )}
       {position && (
-        <map.VehicleMarker
-          position={position}
-          heading={getVehicleHeading(position, progress?.remainingRoute)}
-        />
+        <map.VehicleMarker position={position} heading={position.heading ?? routeHeading} />
       )}
     </>
   );

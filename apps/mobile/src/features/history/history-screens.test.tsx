@@ -108,6 +108,20 @@ describe('OrderDetailScreen', () => {
     ]);
   });
 
+  it.each([
+    { isVoided: false, expectedText: 'Standard taxi11,300₮' },
+    { isVoided: true, expectedText: 'Standard taxi0₮' },
+  ])(
+    'displays the charged amount below the title for isVoided=$isVoided',
+    async ({ isVoided, expectedText }) => {
+      await renderOrderDetail(buildCompletedOrder({ isVoided }));
+
+      expect(screen.getByRole('heading', { name: 'Standard taxi' }).parent).toHaveTextContent(
+        expectedText,
+      );
+    },
+  );
+
   it('splits a cancel fee into the bonus part and the unpaid part', async () => {
     await renderOrderDetail(
       buildArrivedOrder({

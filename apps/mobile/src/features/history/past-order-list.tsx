@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 import { DayHeading } from '../../common/lists/day-heading.tsx';
 import { PagedList } from '../../common/lists/paged-list.tsx';
 import { useServerTime } from '../../state/use-server-time.ts';
+import { Column } from '../../ui/column.tsx';
+import { ListSkeleton } from '../../ui/list-skeleton.tsx';
+import { Skeleton } from '../../ui/skeleton.tsx';
 import { useListPastOrdersInfiniteQuery } from './history-endpoints.ts';
 import { PastOrderRow } from './past-order-row.tsx';
 
@@ -36,6 +39,12 @@ export function PastOrderList({
       header={header}
       emptyState={emptyState}
       skeletonLeading="thumbnail"
+      skeleton={
+        <Column gap="sm" paddingY="lg">
+          <Skeleton width="30%" height={20} />
+          <ListSkeleton rowCount={6} leading="thumbnail" />
+        </Column>
+      }
     />
   );
 }

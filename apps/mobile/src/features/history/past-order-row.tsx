@@ -12,16 +12,13 @@ import { useAppNavigation } from '../../navigation/routes.ts';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { Thumbnail } from '../../ui/thumbnail.tsx';
+import { getChargedAmount } from './get-charged-amount.ts';
 
 function formatOutcome(t: TFunction, { isVoided, state }: Order): string | null {
   if (isVoided) {
     return t('history.voided');
   }
   return state === 'completed' ? null : t(`common.orderStates.${state}`);
-}
-
-function getChargedAmount({ isVoided, finalFare, cancelFee }: Order): number {
-  return isVoided ? 0 : (finalFare ?? cancelFee);
 }
 
 export function PastOrderRow({ order, now }: { order: Order; now: Date }): ReactElement {

@@ -7,6 +7,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters.ts';
+import { useAppNavigation } from '../../navigation/routes.ts';
 import { ListRow } from '../../ui/list-row.tsx';
 
 const REASON_ICONS = {
@@ -38,6 +39,8 @@ export function BonusTransactionRow({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
+  const navigation = useAppNavigation();
+  const { orderId } = transaction;
   return (
     <ListRow
       {...REASON_ICONS[transaction.reason]}
@@ -46,6 +49,7 @@ export function BonusTransactionRow({
       subtitle={formatDateTime(transaction.createdAt, now)}
       value={formatSignedMoney(transaction.amount)}
       valueColor={transaction.amount > 0 ? 'success' : 'textPrimary'}
+      onPress={orderId ? () => navigation.navigate('OrderDetail', { orderId }) : undefined}
     />
   );
 }

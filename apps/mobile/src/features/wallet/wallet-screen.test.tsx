@@ -1,6 +1,9 @@
-import { buildUser } from '@mobility/domain/test';
+import type { BonusTransaction } from '@mobility/domain';
+import { buildCompletedOrder, buildUser } from '@mobility/domain/test';
 import { screen, userEvent } from '@testing-library/react-native';
 import { createErrorResponse, createPage } from '../../../test/fake-api.ts';
+import { layOutList } from '../../../test/lay-out-list.ts';
+import { pressButton } from '../../../test/press-button.ts';
 import { advanceTime, renderApp } from '../../../test/render-app.tsx';
 
 describe('WalletScreen', () => {
@@ -29,6 +32,31 @@ describe('WalletScreen', () => {
     });
 
     expect(await screen.findByText('No bonus activity yet')).toBeOnTheScreen();
+  });
+
+  it('opens the receipt of a transaction', async () => {
+    const order = buildCompletedOrder();
+    const reward: BonusTransaction = {
+      id: 'reward',
+      userId: order.customerId,
+      amount: 226,
+      reason: 'ride_reward',
+      orderId: order.id,
+      order: null,
+      createdAt: order.createdAt,
+    };
+    await renderApp({
+      route: { name: 'Wallet' },
+      responses: {
+        'GET /wallet/transactions': createPage([reward]),
+        [`GET /orders/${order.id}`]: order,
+      },
+    });
+    await layOutList();
+
+    await pressButton(/^Ride reward/);
+
+    expect(await screen.findByRole('button', { name: 'Share receipt' })).toBeOnTheScreen();
   });
 
   it('removes the retry toast when a retry succeeds', async () => {

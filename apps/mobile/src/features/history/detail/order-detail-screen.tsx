@@ -54,7 +54,7 @@ export function OrderDetailScreen({ navigation, route }: ScreenProps<'OrderDetai
       <Column>
         <OrderStops order={order} />
         {/* The fare breakdown lists a deposit that was paid. */}
-        <ServiceDetails order={{ ...order, deposit: 0 }} />
+        <ServiceDetails order={{ ...order, deposit: 0 }} viewerRole={role} />
         {isCompleted && <FareBreakdown order={order} role={role} />}
         {order.cancelFee > 0 && !order.isVoided && <CancelFeeBreakdown order={order} role={role} />}
       </Column>

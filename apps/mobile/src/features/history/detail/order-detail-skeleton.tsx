@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { ROUTE_PREVIEW_HEIGHT } from '../../../common/map/route-preview.tsx';
+import { Column } from '../../../ui/column.tsx';
 import { Divider } from '../../../ui/divider.tsx';
 import { Row } from '../../../ui/row.tsx';
 import { SkeletonGroup } from '../../../ui/skeleton-group.tsx';
@@ -12,7 +13,10 @@ export function OrderDetailSkeleton(): ReactElement {
   return (
     <SkeletonGroup gap="lg">
       <Skeleton height={ROUTE_PREVIEW_HEIGHT} radius="control" />
-      <Skeleton width="50%" height={28} />
+      <Column gap="sm">
+        <Skeleton width="35%" height={16} />
+        <Skeleton width="45%" height={32} />
+      </Column>
       <Skeleton width="75%" height={20} />
       <Skeleton width="60%" height={20} />
       <Divider marginY="sm" />

@@ -1,4 +1,4 @@
-import type { Order, OrderRole } from '@mobility/domain';
+import { formatMoney, type Order, type OrderRole } from '@mobility/domain';
 import { compact } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
@@ -8,9 +8,11 @@ import { formatOrderTitle } from '../../../common/orders/order-labels.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useLanguage } from '../../../i18n/use-language.ts';
 import { Column } from '../../../ui/column.tsx';
+import { DisplayAmount } from '../../../ui/display-amount.tsx';
 import { Illustration } from '../../../ui/illustration.tsx';
 import { Row } from '../../../ui/row.tsx';
 import { Text } from '../../../ui/text.tsx';
+import { getChargedAmount } from '../get-charged-amount.ts';
 
 function formatCounterpart(t: TFunction, order: Order, role: OrderRole): string | null {
   if (role === 'driver') {
@@ -27,18 +29,24 @@ export function OrderHeading({ order, role }: { order: Order; role: OrderRole })
   const { formatDate } = useFormatters();
   const language = useLanguage();
   const date = formatDate(order.startedAt ?? order.createdAt);
+  const amount = getChargedAmount(order);
 
   return (
-    <Row>
-      <Column flex={1}>
-        <Text role="heading" variant="heading">
-          {formatOrderTitle(t, language, order)}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {compact([date, formatCounterpart(t, order, role)]).join('\n')}
-        </Text>
-      </Column>
-      <Illustration name={getOrderIllustration(order)} width={88} />
-    </Row>
+    <Column>
+      <Row>
+        <Column flex={1}>
+          <Text role="heading" variant="label">
+            {formatOrderTitle(t, language, order)}
+          </Text>
+          <DisplayAmount size="medium" color={amount > 0 ? 'textPrimary' : 'textSecondary'}>
+            {formatMoney(amount)}
+          </DisplayAmount>
+        </Column>
+        <Illustration name={getOrderIllustration(order)} width={104} />
+      </Row>
+      <Text variant="caption" color="textSecondary">
+        {compact([date, formatCounterpart(t, order, role)]).join(' · ')}
+      </Text>
+    </Column>
   );
 }

@@ -1,6 +1,5 @@
 import { arktypeResolver } from '@hookform/resolvers/arktype';
 import { MAX_SUPPORT_MESSAGE_LENGTH, SUPPORT_TOPICS, supportRequestSchema } from '@mobility/domain';
-import { compact } from 'es-toolkit';
 import Backpack from 'lucide-react-native/icons/backpack';
 import Banknote from 'lucide-react-native/icons/banknote';
 import MessageCircleMore from 'lucide-react-native/icons/message-circle-more';
@@ -8,23 +7,17 @@ import type { ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWriteErrorToast } from '../../../api/use-write-error-toast.ts';
-import { useGetOrderQuery } from '../../../common/orders/order-endpoints.ts';
-import { getOrderIllustration } from '../../../common/orders/order-illustrations.ts';
-import { formatOrderTitle } from '../../../common/orders/order-labels.ts';
-import { useFormatters } from '../../../i18n/use-formatters.ts';
-import { useLanguage } from '../../../i18n/use-language.ts';
 import { DiscardSheet } from '../../../navigation/discard-sheet.tsx';
 import { useAppNavigation } from '../../../navigation/routes.ts';
 import { useDiscardPrompt } from '../../../navigation/use-discard-prompt.ts';
 import { Button } from '../../../ui/button.tsx';
-import { Card } from '../../../ui/card.tsx';
 import { Column } from '../../../ui/column.tsx';
 import { FormTextField } from '../../../ui/form-text-field.tsx';
-import { Illustration } from '../../../ui/illustration.tsx';
-import { ListRow } from '../../../ui/list-row.tsx';
 import { RadioRow } from '../../../ui/radio-row.tsx';
 import { Screen } from '../../../ui/screen.tsx';
+import { useIsShortScreen } from '../../../ui/use-is-short-screen.ts';
 import { useRequestSupportMutation } from '../history-endpoints.ts';
+import { OrderReferenceCard } from './order-reference-card.tsx';
 
 const TOPIC_ICONS = { lostItem: Backpack, fare: Banknote, other: MessageCircleMore };
 
@@ -36,6 +29,7 @@ interface SupportFormProps {
 export function SupportForm({ orderId, onSent }: SupportFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isShortScreen = useIsShortScreen();
   const showWriteError = useWriteErrorToast();
   const [requestSupport, { isLoading }] = useRequestSupportMutation();
   const { control, handleSubmit } = useForm({
@@ -62,7 +56,7 @@ export function SupportForm({ orderId, onSent }: SupportFormProps): ReactElement
         />
       }
     >
-      <OrderReferenceRow orderId={orderId} />
+      {!isShortScreen && <OrderReferenceCard orderId={orderId} />}
       <Column role="radiogroup" aria-label={t('history.support.topic')}>
         {SUPPORT_TOPICS.map((topic) => (
           <RadioRow
@@ -86,30 +80,5 @@ export function SupportForm({ orderId, onSent }: SupportFormProps): ReactElement
       />
       <DiscardSheet {...discardPrompt} title={t('history.support.discardTitle')} />
     </Screen>
-  );
-}
-
-function OrderReferenceRow({ orderId }: { orderId: string }): ReactElement | null {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const language = useLanguage();
-  // Order detail has just loaded the order.
-  const { currentData: order } = useGetOrderQuery(orderId, { refetchOnMountOrArgChange: false });
-  if (!order) {
-    return null;
-  }
-
-  return (
-    <Card paddingY="xs">
-      <ListRow
-        title={formatOrderTitle(t, language, order)}
-        subtitle={compact([
-          formatDate(order.startedAt ?? order.createdAt),
-          order.dropoff?.label,
-        ]).join('\n')}
-        subtitleLineCount={2}
-        trailing={<Illustration name={getOrderIllustration(order)} width={80} />}
-      />
-    </Card>
   );
 }

@@ -1,3 +1,4 @@
+import Phone from 'lucide-react-native/icons/phone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
@@ -26,15 +27,16 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
 
   const isDriver = user.role === 'driver';
   return (
-    <Screen
-      title={t('settings.title')}
-      subtitle={formatInternationalPhone(user.phone)}
-      onBack={() => navigation.goBack()}
-      gap="sm"
-    >
+    <Screen title={t('settings.title')} onBack={() => navigation.goBack()} gap="none">
       <ModeCard isRegisteredDriver={isDriver} />
       <Column>
+        <SectionTitle>{t('settings.profile')}</SectionTitle>
         <ProfileFieldRow field="name" value={user.name} />
+        <ListRow
+          icon={Phone}
+          title={t('settings.phone')}
+          subtitle={formatInternationalPhone(user.phone)}
+        />
         <ProfileFieldRow field="email" value={user.email} placeholder={t('settings.email.empty')} />
 
         <SectionTitle>{t('settings.preferences')}</SectionTitle>

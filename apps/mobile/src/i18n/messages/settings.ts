@@ -2,6 +2,8 @@ import type { Translation } from '../translation.ts';
 
 const en = {
   title: 'Settings',
+  profile: 'Profile',
+  phone: 'Phone number',
   preferences: 'Preferences',
   account: 'Account',
   saved: 'Saved',
@@ -56,6 +58,8 @@ const en = {
 
 const mn: Translation<typeof en> = {
   title: 'Тохиргоо',
+  profile: 'Хувийн мэдээлэл',
+  phone: 'Утасны дугаар',
   preferences: 'Ерөнхий',
   account: 'Бүртгэл',
   saved: 'Хадгаллаа',

@@ -11,6 +11,7 @@ interface PlateFieldProps<Input extends FieldValues> {
   control: Control<Input>;
   name: FieldPath<Input>;
   confirmationHint: string;
+  autoFocus?: boolean;
 }
 
 /** Accepts Latin or Cyrillic letters, and displays valid input as the Cyrillic plate that it means. */
@@ -18,6 +19,7 @@ export function PlateField<Input extends FieldValues>({
   control,
   name,
   confirmationHint,
+  autoFocus,
 }: PlateFieldProps<Input>): ReactElement {
   const { t } = useTranslation();
   const plate = plateSchema(useWatch({ control, name }));
@@ -32,6 +34,7 @@ export function PlateField<Input extends FieldValues>({
         errorMessage={t('booking.driverHire.plateError')}
         autoCapitalize="characters"
         autoCorrect={false}
+        autoFocus={autoFocus}
       />
       {typeof plate === 'string' && (
         <Row accessible role="status" aria-live="polite" gap="md">

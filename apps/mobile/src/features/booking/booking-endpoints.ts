@@ -9,13 +9,14 @@ import type {
 } from '@mobility/domain';
 import { api } from '../../api/api.ts';
 import { storeOrderResponse } from '../../common/orders/order-endpoints.ts';
+import type { BookingAttempt } from './booking-attempts-slice.ts';
 
 export const {
   useCreateOrderMutation,
   useGetCatalogQuery,
   useGetEstimateQuery,
   useGetForecastQuery,
-  useLazyFindOrderByEstimateQuery,
+  useLazyFindAttemptOrderQuery,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     getCatalog: build.query<Catalog, void>({
@@ -29,15 +30,20 @@ export const {
     getForecast: build.query<TrafficForecast, string>({
       query: (estimateId) => ({ path: `/estimate/${estimateId}/forecast` }),
     }),
-    createOrder: build.mutation<Order, CreateOrderRequest>({
-      query: (request) => ({ method: 'POST', path: '/orders', json: request }),
+    createOrder: build.mutation<Order, { request: CreateOrderRequest; idempotencyKey: string }>({
+      query: ({ request, idempotencyKey }) => ({
+        method: 'POST',
+        path: '/orders',
+        json: request,
+        idempotencyKey,
+      }),
       onQueryStarted: storeOrderResponse,
     }),
     /** Searches the customer's latest orders, in every state. */
-    findOrderByEstimate: build.query<Order | null, string>({
-      query: () => ({ path: '/orders', searchParams: { role: 'customer' } }),
-      transformResponse: (page: Page<Order>, _meta, estimateId) =>
-        page.items.find((order) => order.estimateId === estimateId) ?? null,
+    findAttemptOrder: build.query<Order | null, BookingAttempt>({
+      query: ({ service }) => ({ path: '/orders', searchParams: { role: 'customer', service } }),
+      transformResponse: (page: Page<Order>, _meta, { estimateIds }) =>
+        page.items.find((order) => estimateIds.includes(order.estimateId)) ?? null,
     }),
   }),
 });

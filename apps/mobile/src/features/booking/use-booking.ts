@@ -6,18 +6,17 @@ import type {
   PaymentMethod,
   RideClass,
 } from '@mobility/domain';
-import { useEffect, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import { useAdapters } from '../../adapters/adapters.ts';
+import { useState } from 'react';
+import type { ErrorOption } from 'react-hook-form';
+import { useSelector } from 'react-redux';
 import { type RequestError, toRequestError } from '../../api/request-error.ts';
 import { useErrorMessage } from '../../api/use-error-message.ts';
 import { useWriteErrorToast } from '../../api/use-write-error-toast.ts';
-import { useAppNavigation } from '../../navigation/routes.ts';
 import { type DiscardPrompt, useDiscardPrompt } from '../../navigation/use-discard-prompt.ts';
-import { draftCleared } from '../../state/booking-draft-slice.ts';
 import { selectIsOnline } from '../../state/connection-slice.ts';
 import { selectUser } from '../../state/session-slice.ts';
 import { type LiveEstimate, useLiveEstimate } from './use-live-estimate.ts';
+import { useOpenBookedOrder } from './use-open-booked-order.ts';
 import { useOrderSubmission } from './use-order-submission.ts';
 
 interface BookingInputs {
@@ -40,29 +39,14 @@ export interface Booking {
   setNote: (note: string) => void;
   canSubmit: boolean;
   isSubmitting: boolean;
-  /** Calls `onDetailRejected` if the server rejects one of `details`. Other errors show a toast. */
+  /** Calls the form's `setError` if the server rejects one of `details`. Other errors show a toast. */
   submitBooking: <Details extends BookingDetails>(
     details?: Details,
-    onDetailRejected?: (name: keyof Details) => void,
+    setError?: (name: keyof Details, error: ErrorOption, options: { shouldFocus: boolean }) => void,
   ) => void;
   /** Returns the server's error for a request field, such as `pickup`, in the user's words. */
   getFieldError: (field: string) => string | undefined;
   discardPrompt: DiscardPrompt;
-}
-
-/** Leaves the booking flow for the order's screen as soon as `orderId` is set. */
-function useOpenBookedOrder(orderId: string | undefined): void {
-  const dispatch = useDispatch();
-  const navigation = useAppNavigation();
-  const { feedback } = useAdapters();
-
-  useEffect(() => {
-    if (orderId) {
-      feedback.playHaptic('success');
-      navigation.reset({ routes: [{ name: 'Home' }, { name: 'Order', params: { orderId } }] });
-      dispatch(draftCleared());
-    }
-  }, [dispatch, feedback, navigation, orderId]);
 }
 
 function findRejectedDetail<Details extends BookingDetails>(
@@ -98,18 +82,18 @@ export function useBooking({
   const discardPrompt = useDiscardPrompt(!orderId && (hasTypedText || note !== initialNote));
   useOpenBookedOrder(orderId);
 
-  const submitBooking: Booking['submitBooking'] = (details, onDetailRejected) => {
-    if (!estimate || !option) {
+  const submitBooking: Booking['submitBooking'] = (details, setError) => {
+    if (!request || !estimate || !option) {
       return;
     }
     setRejection(undefined);
     const order = { estimateId: estimate.id, rideClass: option.rideClass, payment, note, details };
-    submitOrder(order).catch((cause: unknown) => {
+    submitOrder(request.service, order).catch((cause: unknown) => {
       const error = toRequestError(cause);
       const rejectedDetail = findRejectedDetail(error, details);
       setRejection({ estimateId: estimate.id, error });
-      if (rejectedDetail && onDetailRejected) {
-        onDetailRejected(rejectedDetail);
+      if (rejectedDetail && setError) {
+        setError(rejectedDetail, { type: 'server' }, { shouldFocus: true });
         return;
       }
       showWriteError(error);

@@ -1,43 +1,92 @@
-import type { CreateOrderRequest } from '@mobility/domain';
-import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { type CreateOrderRequest, isOpenState, type Service } from '@mobility/domain';
+import { union } from 'es-toolkit';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { useAdapters } from '../../adapters/adapters.ts';
+import { useAppDispatch } from '../../api/app-thunk.ts';
+import { toRequestError } from '../../api/request-error.ts';
+import { refreshOrder } from '../../api/sync.ts';
 import { orderReceived, selectCustomerOrders } from '../../state/orders-slice.ts';
-import { useCreateOrderMutation, useLazyFindOrderByEstimateQuery } from './booking-endpoints.ts';
+import { useToast } from '../../ui/toast.tsx';
+import {
+  attemptSubmitted,
+  bookedOrderOpened,
+  type BookingAttempt,
+  selectBookingAttempts,
+} from './booking-attempts-slice.ts';
+import { useCreateOrderMutation, useLazyFindAttemptOrderQuery } from './booking-endpoints.ts';
 
 interface OrderSubmission {
   /** Rejects with a `RequestError`. */
-  submitOrder: (request: CreateOrderRequest) => Promise<void>;
+  submitOrder: (service: Service, request: CreateOrderRequest) => Promise<void>;
   isSubmitting: boolean;
   /** Set once the order is stored, whether the response, the WebSocket or a sync delivered it. */
   orderId: string | undefined;
 }
 
-/** Creates at most one order, however often `submitOrder` is called and with whichever estimate. */
+/** Creates at most one order per `BookingAttempt`, whichever requests `submitOrder` receives. */
 export function useOrderSubmission(): OrderSubmission {
-  const dispatch = useDispatch();
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const { createUuid } = useAdapters();
+  const dispatch = useAppDispatch();
+  const attempts = useSelector(selectBookingAttempts);
   const orders = useSelector(selectCustomerOrders);
   const [createOrder] = useCreateOrderMutation();
-  const [findOrderByEstimate] = useLazyFindOrderByEstimateQuery();
-  const [submittedEstimateId, setSubmittedEstimateId] = useState<string | null>(null);
+  const [findAttemptOrder] = useLazyFindAttemptOrderQuery();
+  const [awaitedEstimateIds, setAwaitedEstimateIds] = useState<string[]>([]);
   const [isSubmitting, setIsSubmitting] = useState(false);
+  const bookedOrder = orders.find((order) => awaitedEstimateIds.includes(order.estimateId));
 
-  async function submitOrder(request: CreateOrderRequest): Promise<void> {
+  useEffect(() => {
+    if (bookedOrder) {
+      dispatch(bookedOrderOpened(bookedOrder));
+    }
+  }, [bookedOrder, dispatch]);
+
+  /** Handles `conflict`, which means that another request of `attempt` has created an order. */
+  async function loadExistingOrder(attempt: BookingAttempt, conflict: unknown): Promise<void> {
+    const order = await findAttemptOrder(attempt).unwrap();
+    if (!order) {
+      // A later request created the order, and the screen that sent it opens it.
+      return;
+    }
+    dispatch(orderReceived(order));
+    if (isOpenState(order.state)) {
+      setAwaitedEstimateIds([order.estimateId]);
+      showToast(t('booking.alreadyBooked'), 'info');
+    } else if (!awaitedEstimateIds.includes(order.estimateId)) {
+      // The order of an abandoned screen has ended, so the customer's next request has a new key.
+      throw conflict;
+    }
+  }
+
+  async function submitOrder(service: Service, request: CreateOrderRequest): Promise<void> {
+    const { idempotencyKey = createUuid(), estimateIds = [] } = attempts[service] ?? {};
+    const attempt = {
+      service,
+      idempotencyKey,
+      estimateIds: union(estimateIds, [request.estimateId]),
+    };
+    dispatch(attemptSubmitted(attempt));
+    setAwaitedEstimateIds(union(awaitedEstimateIds, [request.estimateId]));
     setIsSubmitting(true);
     try {
-      // The previous attempt can have succeeded although its response was lost.
-      const existingOrder =
-        submittedEstimateId && (await findOrderByEstimate(submittedEstimateId).unwrap());
-      if (existingOrder) {
-        dispatch(orderReceived(existingOrder));
-        return;
+      const order = await createOrder({ request, idempotencyKey }).unwrap();
+      if (estimateIds.includes(request.estimateId)) {
+        // A repeated request receives the first response, which can be outdated.
+        await dispatch(refreshOrder(order.id));
       }
-      setSubmittedEstimateId(request.estimateId);
-      await createOrder(request).unwrap();
+    } catch (error) {
+      if (toRequestError(error).code !== 'idempotency_key_reused') {
+        throw error;
+      }
+      await loadExistingOrder(attempt, error);
     } finally {
       setIsSubmitting(false);
     }
   }
 
-  const submittedOrder = orders.find((order) => order.estimateId === submittedEstimateId);
-  return { submitOrder, isSubmitting, orderId: submittedOrder?.id };
+  return { submitOrder, isSubmitting, orderId: bookedOrder?.id };
 }

@@ -43,11 +43,7 @@ export function DeliveryBookingScreen({ route }: ScreenProps<'DeliveryBooking'>)
     previousOrder,
     hasTypedText: formState.isDirty,
   });
-  const submitForm = handleSubmit((recipient) =>
-    booking.submitBooking(recipient, (name) =>
-      setError(name, { type: 'server' }, { shouldFocus: true }),
-    ),
-  );
+  const submitForm = handleSubmit((recipient) => booking.submitBooking(recipient, setError));
   const missingStopHint = t(pickup ? 'booking.hints.dropoff' : 'booking.hints.pickup');
 
   return (

@@ -51,9 +51,7 @@ function FreightForm({ catalog, previousOrder }: CatalogFormProps): ReactElement
     hasTypedText: form.formState.isDirty,
   });
   const submitForm = form.handleSubmit(({ cargoDescription }) =>
-    booking.submitBooking({ cargoDescription }, (name) =>
-      form.setError(name, { type: 'server' }, { shouldFocus: true }),
-    ),
+    booking.submitBooking({ cargoDescription }, form.setError),
   );
   const tariff = findTariff(catalog.tariffs, 'freight', getFreightVariant(scope, vehicleSize));
   const loaderFee = tariff && formatMoney(tariff.loaderFee * cargo.loadCount);

@@ -25,11 +25,9 @@ export function DriverHireSheet({
   ...sheetProps
 }: DriverHireSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit, setError } = form;
+  const { control, getValues, handleSubmit, setError } = form;
   const { field: transmissionField } = useController({ control, name: 'transmission' });
-  const submitForm = handleSubmit((car) =>
-    booking.submitBooking(car, (name) => setError(name, { type: 'server' })),
-  );
+  const submitForm = handleSubmit((car) => booking.submitBooking(car, setError));
 
   return (
     <ModalSheet
@@ -56,6 +54,7 @@ export function DriverHireSheet({
         control={control}
         name="plate"
         confirmationHint={t('booking.driverHire.plateConfirmation')}
+        autoFocus={getValues('plate') === ''}
       />
       <SegmentedControl
         label={t('booking.driverHire.transmission')}

@@ -2,7 +2,12 @@ import { createCustomer, createDriverAt, createLateCancellation } from '@mobilit
 import { captureScreen } from '../support/capture-screen.ts';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { failRequests, holdRequests, overrideResponses } from '../support/intercept-requests.ts';
+import {
+  dropResponse,
+  failRequests,
+  holdRequests,
+  overrideResponses,
+} from '../support/intercept-requests.ts';
 import { getButton, getOption, getPicker, getTextField } from '../support/locators.ts';
 import { getBookTaxiButton } from '../support/steps/booking.ts';
 import { chooseDestination, choosePlace } from '../support/steps/home.ts';
@@ -119,6 +124,8 @@ test('loading and failures', async ({ server, openApp, t }) => {
   await setDeviceState(page, { isMapFailing: true });
   await expect(getButton(page, t('device.reloadMap'))).toBeVisible();
   await captureScreen(page, 'map-unavailable');
+  await setDeviceState(page, { isMapFailing: false });
+  await getButton(page, t('device.reloadMap')).click();
 
   await failRequests(page, '/orders');
   const releaseOrders = await holdRequests(page, '/orders');
@@ -129,4 +136,21 @@ test('loading and failures', async ({ server, openApp, t }) => {
   releaseOrders();
   await expect(page.getByText(t('errors.internal_error'))).toBeVisible();
   await captureScreen(page, 'could-not-save');
+});
+
+test('a changed booking after a lost response', async ({ server, openApp, t }) => {
+  const page = await openApp(await createCustomer(server), {
+    device: { isWebSocketBlocked: true },
+  });
+  await failRequests(page, '/sync');
+  await page.route('**/orders', dropResponse);
+  await chooseDestination(page, t);
+  await getBookTaxiButton(page, t).click();
+  await expect(page.getByText(t('errors.network'))).toBeVisible();
+  await page.unroute('**/orders');
+
+  await getOption(page, t('common.rideClasses.eco')).click();
+  await getBookTaxiButton(page, t, 'eco').click();
+  await expect(page.getByText(t('booking.alreadyBooked'))).toBeVisible();
+  await captureScreen(page, 'already-booked');
 });

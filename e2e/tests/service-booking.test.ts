@@ -128,6 +128,7 @@ test('intercity freight with a deposit leads from the form to the receipt', asyn
   const page = await openApp(await createCustomer(server));
 
   await openService(page, t, 'freight');
+  await getOption(page, 'Intercity').click();
   await chooseCity(page, t, 'Дархан');
   await getTextField(page, 'Weight').fill('1,200');
   await getTextField(page, 'What are you moving?').fill('Furniture');
@@ -175,4 +176,29 @@ test('a booking whose response was lost creates one order, even after its estima
 
   await expect(getHeading(page, 'No driver available')).toBeVisible();
   expect((await customer.get<OrderPage<Order>>('/orders')).items).toHaveLength(1);
+});
+
+test('a delayed booking request creates no order after the customer has booked with other inputs', async ({
+  server,
+  openApp,
+  t,
+}) => {
+  const customer = await createCustomer(server);
+  const page = await openApp(customer);
+  const restoreRequests = await failRequests(page, '/orders', 'server_unavailable');
+  const firstRequest = page.waitForRequest('**/orders');
+  await openService(page, t, 'service');
+  await getButton(page, 'Request help').click();
+  await expect(page.getByText(t('errors.server_unavailable'))).toBeVisible();
+  await restoreRequests();
+  await getOption(page, 'Towing').click();
+  await getButton(page, 'Request help').click();
+  await expect(getHeading(page, 'Finding your driver')).toBeVisible();
+
+  const delayedResponse = await page.request.fetch(await firstRequest);
+
+  expect(await delayedResponse.json()).toMatchObject({ error: { code: 'idempotency_key_reused' } });
+  expect((await customer.get<OrderPage<Order>>('/orders')).items).toMatchObject([
+    { details: { serviceTypeId: 'towing' } },
+  ]);
 });

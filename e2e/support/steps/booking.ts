@@ -20,10 +20,8 @@ export async function chooseTimeTomorrow(page: Page, t: TFunction, label: string
   await closeSheet(page, t('common.actions.confirm'));
 }
 
-/** Switches the freight form to intercity and chooses the first town that matches `query`. */
+/** Chooses the first town that matches `query` in the open list of towns. */
 export async function chooseCity(page: Page, t: TFunction, query: string) {
-  await getOption(page, t('common.freightScopes.intercity')).click();
-  await getPicker(page, t('common.dropoff')).click();
   await getTextField(page, t('services.freight.citySearch')).fill(query);
   await page.getByRole('dialog').getByRole('radio').first().click();
   await page.getByTestId('modal-sheet-backdrop').waitFor({ state: 'detached' });

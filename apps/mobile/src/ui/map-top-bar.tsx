@@ -5,21 +5,18 @@ import { SPACING } from './tokens.ts';
 
 interface MapTopBarProps {
   leading?: ReactNode;
-  /** Fills the width between `leading` and `trailing`. */
-  center?: ReactNode;
   trailing?: ReactNode;
   /** Full-width content below the controls, such as a floating card. */
   children?: ReactNode;
 }
 
 /** Floats controls over the top of a map, below the status bar. */
-export function MapTopBar({ leading, center, trailing, children }: MapTopBarProps): ReactElement {
+export function MapTopBar({ leading, trailing, children }: MapTopBarProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { top: insets.top + SPACING.sm }]}>
       <View style={styles.controls}>
         <View>{leading}</View>
-        {Boolean(center) && <View style={styles.center}>{center}</View>}
         <View>{trailing}</View>
       </View>
       {children}
@@ -41,5 +38,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  center: { flex: 1, marginLeft: SPACING.sm },
 });

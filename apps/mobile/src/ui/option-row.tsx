@@ -7,6 +7,10 @@ import { Text } from './text.tsx';
 import { SIZES, SPACING } from './tokens.ts';
 import { Touchable } from './touchable.tsx';
 import { useFrameStyle } from './use-frame-style.ts';
+import { useIsShortScreen } from './use-is-short-screen.ts';
+
+const REGULAR_SIZE = { minHeight: SIZES.row, paddingVertical: SPACING.xs, illustrationWidth: 80 };
+const COMPACT_SIZE = { minHeight: SIZES.touchTarget, paddingVertical: 2, illustrationWidth: 68 };
 
 interface OptionRowProps {
   illustration: IllustrationName;
@@ -31,14 +35,15 @@ export function OptionRow({
   ...touchableProps
 }: OptionRowProps): ReactElement {
   const frameStyle = useFrameStyle(isSelected ? 'selected' : 'plain');
+  const { illustrationWidth, ...sizeStyle } = useIsShortScreen() ? COMPACT_SIZE : REGULAR_SIZE;
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      style={[styles.row, frameStyle]}
+      style={[styles.row, sizeStyle, frameStyle]}
       {...touchableProps}
     >
-      <Illustration name={illustration} width={80} />
+      <Illustration name={illustration} width={illustrationWidth} />
       <Column flex={1}>
         <Row gap="none" justify="space-between" canWrap>
           <Text variant="label" style={styles.title}>
@@ -59,13 +64,11 @@ export function OptionRow({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: SIZES.row,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     marginHorizontal: -SPACING.sm,
     paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.xs,
   },
   title: { flexGrow: 1, flexBasis: 88, marginRight: SPACING.xs },
 });

@@ -7,7 +7,7 @@ interface SheetState {
 }
 
 /** Whether a modal sheet is open. */
-export function useSheet(): SheetState {
-  const [isOpen, setIsOpen] = useState(false);
+export function useSheet({ isInitiallyOpen = false } = {}): SheetState {
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   return { isOpen, open: () => setIsOpen(true), close: () => setIsOpen(false) };
 }

@@ -163,7 +163,6 @@ describe('FreightBookingScreen', () => {
   it.each(['Мөрөн', 'murun', 'huvsgul'])('finds a town by the query %s', async (query) => {
     await renderBooking('FreightBooking');
     await pressOption('Intercity');
-    await pressButton('Drop-off, Choose a town');
 
     await pasteText('Town or province', query);
 

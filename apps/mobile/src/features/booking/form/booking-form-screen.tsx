@@ -1,25 +1,9 @@
 import type { Service } from '@mobility/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useErrorMessage } from '../../../api/use-error-message.ts';
 import { DiscardSheet } from '../../../navigation/discard-sheet.tsx';
-import { useAppNavigation } from '../../../navigation/routes.ts';
-import { Banner } from '../../../ui/banner.tsx';
-import { Column } from '../../../ui/column.tsx';
-import { Screen } from '../../../ui/screen.tsx';
-import { Text } from '../../../ui/text.tsx';
-import type { Booking } from '../use-booking.ts';
 import { BookButton } from './book-button.tsx';
-import { PriceSummary } from './price-summary.tsx';
-
-/** The estimate's request fields whose errors the form components display themselves. */
-const FIELDS_WITH_OWN_ERROR = ['pickup', 'dropoff', 'scheduledAt', 'details.endAt'];
-
-interface PriceStatusProps {
-  booking: Booking;
-  /** Replaces the price, and names the input that the estimate still needs. */
-  hint?: string;
-}
+import { FormLayout } from './form-layout.tsx';
+import { PriceStatus, type PriceStatusProps } from './price-status.tsx';
 
 interface BookingFormScreenProps extends PriceStatusProps {
   service: Service;
@@ -37,12 +21,9 @@ export function BookingFormScreen({
   onSubmit,
   children,
 }: BookingFormScreenProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
   return (
-    <Screen
-      title={t(`common.services.${service}`)}
-      onBack={() => navigation.goBack()}
+    <FormLayout
+      service={service}
       footer={
         <>
           <PriceStatus booking={booking} hint={hint} />
@@ -52,28 +33,6 @@ export function BookingFormScreen({
     >
       {children}
       <DiscardSheet {...booking.discardPrompt} />
-    </Screen>
+    </FormLayout>
   );
-}
-
-function PriceStatus({ booking, hint }: PriceStatusProps): ReactElement {
-  const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const { error, isFetching, refetch } = booking.liveEstimate;
-
-  if (hint !== undefined || FIELDS_WITH_OWN_ERROR.includes(error?.field ?? '')) {
-    const errorHint = error?.code === 'outside_service_area' ? 'serviceArea' : 'invalidField';
-    return (
-      <Column paddingY="xs">
-        <Text variant="caption" color="textSecondary" align="center">
-          {hint ?? t(`booking.hints.${errorHint}`)}
-        </Text>
-      </Column>
-    );
-  }
-  if (error && !isFetching) {
-    const retryAction = { label: t('common.actions.retry'), onPress: refetch };
-    return <Banner tone="danger" message={getErrorMessage(error)} action={retryAction} />;
-  }
-  return <PriceSummary booking={booking} />;
 }

@@ -41,6 +41,9 @@ export function CargoFields({ cargo, trip, booking }: CargoFieldsProps): ReactEl
           })}
           suffix={t('services.freight.weightUnit')}
           inputMode="numeric"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('cargoDescription')}
           flex={1}
         />
       </Row>

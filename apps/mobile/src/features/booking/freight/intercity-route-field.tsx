@@ -17,6 +17,7 @@ interface IntercityRouteFieldProps {
   onCityChange: (cityId: string) => void;
 }
 
+/** Opens the list of cities on mount, unless one is already chosen. */
 export function IntercityRouteField({
   booking,
   pickup,
@@ -26,7 +27,7 @@ export function IntercityRouteField({
 }: IntercityRouteFieldProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const sheet = useSheet();
+  const sheet = useSheet({ isInitiallyOpen: city === undefined });
   const title = city?.name[language] ?? t('services.freight.chooseCity');
   const dropoff: TripStop = {
     title,

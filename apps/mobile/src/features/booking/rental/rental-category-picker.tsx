@@ -26,7 +26,7 @@ export function RentalCategoryPicker({
 }: RentalCategoryPickerProps): ReactElement {
   const { t } = useTranslation();
 
-  function describeCategory(category: RentalCategory): string {
+  function formatSeatsAndRate(category: RentalCategory): string {
     const seats = t('common.units.seats', { count: RENTAL_SEATS[category] });
     const tariff = findTariff(tariffs, 'rental', category);
     if (!tariff) {
@@ -42,7 +42,7 @@ export function RentalCategoryPicker({
           key={category}
           illustration={ILLUSTRATIONS[category]}
           title={t(`common.vehicleCategories.${category}`)}
-          subtitle={describeCategory(category)}
+          subtitle={formatSeatsAndRate(category)}
           isSelected={category === value}
           onPress={() => onChange(category)}
         />

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { type ScreenProps, useAppNavigation } from '../../../navigation/routes.ts';
 import { Column } from '../../../ui/column.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
-import { Screen } from '../../../ui/screen.tsx';
 import { BookingFormScreen } from '../form/booking-form-screen.tsx';
 import { type CatalogFormProps, CatalogLoader } from '../form/catalog-loader.tsx';
+import { FormLayout } from '../form/form-layout.tsx';
 import { LocationField } from '../form/location-field.tsx';
 import { NoteField } from '../form/note-field.tsx';
 import { useBooking } from '../use-booking.ts';
@@ -80,13 +80,13 @@ function NoServicesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <Screen title={t('common.services.service')} onBack={() => navigation.goBack()}>
+    <FormLayout service="service">
       <EmptyState
         illustration="noResults"
         title={t('services.roadside.emptyTitle')}
         message={t('services.roadside.emptyMessage')}
         action={{ label: t('common.actions.close'), onPress: () => navigation.goBack() }}
       />
-    </Screen>
+    </FormLayout>
   );
 }

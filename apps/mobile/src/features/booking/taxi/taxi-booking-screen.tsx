@@ -17,9 +17,8 @@ import { findTripError } from './find-trip-error.ts';
 import { RideClassList } from './ride-class-list.tsx';
 import { RouteSummary } from './route-summary.tsx';
 import { TaxiFooter } from './taxi-footer.tsx';
-import { TaxiMap } from './taxi-map.tsx';
-import { TaxiTopBar } from './taxi-top-bar.tsx';
 import { TripErrorSheet } from './trip-error-sheet.tsx';
+import { TripOverview } from './trip-overview.tsx';
 import { useCustomerCarForm } from './use-customer-car-form.ts';
 
 /** The height that the sheet leaves below the status bar for the top bar, the route and its callouts. */
@@ -65,8 +64,13 @@ export function TaxiBookingScreen({ navigation, route }: ScreenProps<'TaxiBookin
 
   return (
     <Column flex={1}>
-      <TaxiMap trip={trip} estimate={estimate} timing={timing} sheetHeight={sheetHeight} />
-      <TaxiTopBar {...stops} />
+      <TripOverview
+        stops={stops}
+        trip={trip}
+        estimate={estimate}
+        timing={timing}
+        sheetHeight={sheetHeight}
+      />
       {tripError ? (
         <TripErrorSheet
           tripError={tripError}

@@ -10,7 +10,7 @@ import { formatAddress } from '../../../i18n/format-address.ts';
 import type { BookingDraft } from '../../../state/booking-draft-slice.ts';
 import { type TripTiming, useStopTimes } from './use-stop-times.ts';
 
-interface TaxiMapProps {
+export interface TaxiMapProps {
   trip: BookingDraft;
   estimate: Estimate | undefined;
   timing: TripTiming;

@@ -54,6 +54,12 @@ describe('DateTimeSheet', () => {
     expect(screen.getByRole('radio', { name: 'Minute 20' })).toBeEnabled();
   });
 
+  it('omits a row of hours that ends before min', async () => {
+    await renderComponent(createSheet());
+
+    expect(screen.queryByRole('radio', { name: 'Hour 05' })).not.toBeOnTheScreen();
+  });
+
   it('limits the time to max on the last day', async () => {
     await renderComponent(createSheet({ value: new Date('2027-01-09T18:00+08:00') }));
 

@@ -26,10 +26,14 @@ interface TimeGridProps {
   onSelect: (time: number) => void;
 }
 
+/** Omits a row whose options are all disabled. */
 export function TimeGrid({ unit, options, onSelect }: TimeGridProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { pattern, prefix } = UNIT_FORMATS[unit];
+  const rows = chunk(options, COLUMN_COUNT).filter((row) =>
+    row.some(({ isDisabled }) => !isDisabled),
+  );
 
   function renderCell({ startTime, targetTime, isSelected, isDisabled }: TimeOption): ReactElement {
     const value = lightFormat(toCityTime(startTime), pattern);
@@ -57,9 +61,9 @@ export function TimeGrid({ unit, options, onSelect }: TimeGridProps): ReactEleme
       <Text variant="captionStrong" color="textSecondary">
         {t(`calendar.${unit}`)}
       </Text>
-      {chunk(options, COLUMN_COUNT).map((rowOptions, rowIndex) => (
+      {rows.map((row, rowIndex) => (
         <Row key={rowIndex} gap="xs">
-          {rowOptions.map(renderCell)}
+          {row.map(renderCell)}
         </Row>
       ))}
     </Column>

@@ -11,7 +11,7 @@ import {
 import { captureScreen } from '../support/capture-screen.ts';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { getButton } from '../support/locators.ts';
+import { getButton, getOption } from '../support/locators.ts';
 import { choosePlace } from '../support/steps/home.ts';
 import { HOME_PLACE, OUTSIDE_POSITION, savePlace } from '../support/steps/places.ts';
 
@@ -49,6 +49,9 @@ test('Home of a returning customer', async ({ server, openApp, t }) => {
   await getButton(page, t('home.scheduleRide')).click();
   await expect(getButton(page, t('common.actions.confirm'))).toBeInViewport();
   await captureScreen(page, 'schedule');
+
+  await getOption(page, t('calendar.tomorrow')).click();
+  await captureScreen(page, 'schedule-tomorrow');
 
   await getButton(page, t('common.actions.confirm')).click();
   await expect(page.getByRole('dialog')).toBeHidden();

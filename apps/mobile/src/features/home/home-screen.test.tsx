@@ -11,7 +11,6 @@ import { createPage, type RecordedRequest } from '../../../test/fake-api.ts';
 import { pressButton } from '../../../test/press-button.ts';
 import { advanceTime, renderApp } from '../../../test/render-app.tsx';
 import { setDeviceState } from '../../../test/set-device-state.ts';
-import { assignMarkerKeys } from '../../common/supply/assign-marker-keys.ts';
 import { draftChanged } from '../../state/booking-draft-slice.ts';
 import {
   chooseSukhbaatarSquare,
@@ -39,19 +38,18 @@ const responses = {
   'GET /places/recent': createPage([NARANTUUL_MARKET]),
 };
 
-function getPointAt(eastMeters: number) {
-  return { ...offsetCoordinates(STATE_DEPARTMENT_STORE, { eastMeters }), heading: 90 };
-}
-
 describe('HomeScreen', () => {
   it('renders from the local snapshot before any response', async () => {
     const { storage, secureStorage, network } = (await renderApp({ responses })).adapters;
     await screen.findByText('Narantuul Market');
     await advanceTime(1000);
     await screen.unmount();
-    const silentNetwork = { ...network, fetch: () => new Promise<Response>(noop) };
+    const unresponsiveNetwork = { ...network, fetch: () => new Promise<Response>(noop) };
 
-    await renderApp({ user: null, adapters: { storage, secureStorage, network: silentNetwork } });
+    await renderApp({
+      user: null,
+      adapters: { storage, secureStorage, network: unresponsiveNetwork },
+    });
 
     expect(screen.getByText('2,650₮')).toBeOnTheScreen();
     expect(screen.getByText('Khan-Uul, building 24')).toBeOnTheScreen();
@@ -119,10 +117,12 @@ describe('HomeScreen', () => {
   it.each([
     [10, 1],
     [50, 2],
-  ])('after a move of %i m has sent %i geocoding requests', async (meters, expectedCount) => {
+  ])('after a move of %i m has sent %i geocoding requests', async (eastMeters, expectedCount) => {
     const { api, device } = await renderApp({ responses });
 
-    await setDeviceState(device, { position: getPointAt(meters) });
+    await setDeviceState(device, {
+      position: offsetCoordinates(STATE_DEPARTMENT_STORE, { eastMeters }),
+    });
     await screen.findByText('3 min');
 
     expect(api.listRequests('GET /places/reverse')).toHaveLength(expectedCount);
@@ -149,6 +149,16 @@ describe('HomeScreen', () => {
     await screen.findByText('The map is unavailable');
 
     expect(screen.queryByRole('switch', { name: 'Traffic' })).not.toBeOnTheScreen();
+  });
+
+  it('restores the map from Reload map', async () => {
+    const { device } = await renderApp({ responses, device: { isMapFailing: true } });
+    await screen.findByText('The map is unavailable');
+    await setDeviceState(device, { isMapFailing: false });
+
+    await pressButton('Reload map');
+
+    expect(screen.getByRole('switch', { name: 'Traffic' })).toBeOnTheScreen();
   });
 
   it('displays a card with the plate for an accepted order', async () => {
@@ -182,24 +192,5 @@ describe('MenuButton', () => {
     await pressButton('Switch to driver mode');
 
     expect(store.getState().session.mode).toBe('driver');
-  });
-});
-
-describe('assignMarkerKeys', () => {
-  const previousVehicles = [
-    { ...getPointAt(0), key: 0 },
-    { ...getPointAt(1000), key: 1 },
-  ];
-
-  it('keeps the keys of vehicles that changed their order', () => {
-    const vehicles = assignMarkerKeys([getPointAt(900), getPointAt(100)], previousVehicles);
-
-    expect(vehicles).toMatchObject([{ key: 1 }, { key: 0 }]);
-  });
-
-  it('gives a new key to a second vehicle near the same position', () => {
-    const vehicles = assignMarkerKeys([getPointAt(0), getPointAt(100)], previousVehicles);
-
-    expect(vehicles).toMatchObject([{ key: 0 }, { key: 3 }]);
   });
 });

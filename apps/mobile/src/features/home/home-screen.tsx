@@ -1,23 +1,17 @@
 import { CITY_CENTER } from '@mobility/domain';
-import { partition, sortBy } from 'es-toolkit';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { selectIsTrafficVisible } from '../../common/map/map-slice.ts';
+import { selectIsMapAvailable, selectIsTrafficVisible } from '../../common/map/map-slice.ts';
 import { RecenterButton } from '../../common/map/recenter-button.tsx';
 import { ScreenMap } from '../../common/map/screen-map.tsx';
 import { StopMarkers } from '../../common/map/stop-markers.tsx';
 import { TrafficToggle } from '../../common/map/traffic-toggle.tsx';
 import { useFollowingCamera } from '../../common/map/use-following-camera.ts';
 import { UserLocationMarker } from '../../common/map/user-location-marker.tsx';
-import { OrderCard } from '../../common/orders/order-card.tsx';
 import { NearbyVehicles } from '../../common/supply/nearby-vehicles.tsx';
 import { useSupply } from '../../common/supply/use-supply.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { selectIsOnline } from '../../state/connection-slice.ts';
-import { selectCustomerOrders } from '../../state/orders-slice.ts';
-import { Banner } from '../../ui/banner.tsx';
 import { Column } from '../../ui/column.tsx';
 import { MapSheet } from '../../ui/map-sheet.tsx';
 import { MapTopBar } from '../../ui/map-top-bar.tsx';
@@ -25,8 +19,11 @@ import { SignupBonusBanner } from '../auth/signup-bonus-banner.tsx';
 import { MenuButton } from '../menu/menu-button.tsx';
 import { useCurrentAddress } from '../places/use-current-address.ts';
 import { DestinationShortcuts } from './destination-shortcuts.tsx';
+import { OrderCards } from './order-cards.tsx';
+import { OutageBanner } from './outage-banner.tsx';
 import { PickupNotice } from './pickup-notice.tsx';
 import { ServiceGrid } from './service-grid.tsx';
+import { SkylineBackdrop } from './skyline-backdrop.tsx';
 import { useStartBooking } from './use-start-booking.ts';
 import { WalletChip } from './wallet-chip.tsx';
 import { WhereToBar } from './where-to-bar.tsx';
@@ -37,10 +34,9 @@ const SHEET_HEIGHT_FRACTION = 0.6;
 const REGION_ZOOM = 9.5;
 
 export function HomeScreen({ navigation, route }: ScreenProps<'Home'>): ReactElement {
-  const { t } = useTranslation();
   const isOnline = useSelector(selectIsOnline);
+  const isMapAvailable = useSelector(selectIsMapAvailable);
   const isTrafficVisible = useSelector(selectIsTrafficVisible);
-  const orders = useSelector(selectCustomerOrders);
   const currentAddress = useCurrentAddress();
   const chosenPickup = route.params?.pickup ?? null;
   const pickup = chosenPickup ?? currentAddress;
@@ -54,23 +50,27 @@ export function HomeScreen({ navigation, route }: ScreenProps<'Home'>): ReactEle
   const [sheetHeight, setSheetHeight] = useState(0);
 
   const canBookTrip = isOnline && !isOutsideArea;
-  const [upcomingOrders, currentOrders] = partition(orders, ({ state }) => state === 'scheduled');
 
   return (
     <Column flex={1}>
-      <ScreenMap
-        camera={camera}
-        sheetHeight={sheetHeight}
-        isTrafficVisible={isTrafficVisible}
-        onMoveStart={stopFollowing}
-      >
-        <UserLocationMarker />
-        <NearbyVehicles vehicles={supply?.vehicles} />
-        <StopMarkers pickup={chosenPickup} />
-      </ScreenMap>
+      {isMapAvailable ? (
+        <ScreenMap
+          camera={camera}
+          sheetHeight={sheetHeight}
+          isTrafficVisible={isTrafficVisible}
+          onMoveStart={stopFollowing}
+        >
+          <UserLocationMarker />
+          <NearbyVehicles vehicles={supply?.vehicles} />
+          <StopMarkers pickup={chosenPickup} />
+        </ScreenMap>
+      ) : (
+        <SkylineBackdrop sheetHeight={sheetHeight} />
+      )}
       <MapTopBar leading={<MenuButton />} trailing={<WalletChip />} />
       <MapSheet
         maxHeightFraction={SHEET_HEIGHT_FRACTION}
+        isCollapsible={isMapAvailable}
         onHeightChange={setSheetHeight}
         controls={
           <>
@@ -85,11 +85,9 @@ export function HomeScreen({ navigation, route }: ScreenProps<'Home'>): ReactEle
           />
         }
       >
-        {currentOrders.map((order) => (
-          <OrderCard key={order.id} order={order} />
-        ))}
+        <OrderCards />
         <SignupBonusBanner />
-        {!isOnline && <Banner icon={WifiOff} message={t('home.offlineMessage')} />}
+        <OutageBanner />
         <PickupNotice
           chosenPickup={chosenPickup}
           isOutsideArea={isOutsideArea}
@@ -101,9 +99,6 @@ export function HomeScreen({ navigation, route }: ScreenProps<'Home'>): ReactEle
           isOnline={isOnline}
           onSelect={startBooking}
         />
-        {sortBy(upcomingOrders, ['scheduledAt']).map((order) => (
-          <OrderCard key={order.id} order={order} />
-        ))}
         <DestinationShortcuts
           pickup={pickup}
           isDisabled={!canBookTrip}

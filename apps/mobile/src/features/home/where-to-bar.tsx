@@ -43,7 +43,7 @@ export function WhereToBar({ isDisabled, onStart }: WhereToBarProps): ReactEleme
       <ScheduleSheet
         isOpen={scheduleSheet.isOpen}
         onClose={scheduleSheet.close}
-        title={t('home.pickupTime')}
+        title={t('booking.pickupTime')}
         value={null}
         onChange={onStart}
       />

@@ -3,7 +3,6 @@ import type { Translation } from '../translation.ts';
 const en = {
   whereTo: 'Where to?',
   scheduleRide: 'Now. Schedule for later',
-  pickupTime: 'Pickup time',
   balance: 'Bonus balance {{amount}}',
   recenter: 'My location',
   enableLocation: 'Turn on location',
@@ -14,6 +13,7 @@ const en = {
   locationDeniedTitle: 'Location is off',
   locationDeniedMessage: 'We can’t see where you are, so tell us where to pick you up.',
   offlineMessage: 'You can book once you’re back online.',
+  mapUnavailableMessage: 'You can still book as usual.',
   orders: {
     rate: 'Rate your driver',
     driverConfirmed: 'Driver confirmed',
@@ -40,7 +40,6 @@ const en = {
 const mn: Translation<typeof en> = {
   whereTo: 'Хаашаа явах вэ?',
   scheduleRide: 'Одоо. Өөр цаг товлох',
-  pickupTime: 'Явах цаг',
   balance: 'Бонусын үлдэгдэл {{amount}}',
   recenter: 'Миний байршил',
   enableLocation: 'Байршил нээх',
@@ -51,6 +50,7 @@ const mn: Translation<typeof en> = {
   locationDeniedTitle: 'Байршил хаалттай байна',
   locationDeniedMessage: 'Таны байршил харагдахгүй тул эхлэх хаягаа оруулна уу.',
   offlineMessage: 'Сүлжээнд холбогдмогц захиалга өгөх боломжтой.',
+  mapUnavailableMessage: 'Захиалгаа хэвийн өгөх боломжтой.',
   orders: {
     rate: 'Жолоочоо үнэлэх',
     driverConfirmed: 'Жолооч олдсон',

@@ -1,0 +1,19 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CitySkyline } from '../../ui/city-skyline.tsx';
+
+/** Fills the area behind the sheet's rounded corners. */
+const SHEET_OVERLAP = 14;
+
+/** Replaces Home's map after the provider has failed. */
+export function SkylineBackdrop({ sheetHeight }: { sheetHeight: number }): ReactElement {
+  const isFocused = useIsFocused();
+  return (
+    <View style={[StyleSheet.absoluteFill, { bottom: sheetHeight - SHEET_OVERLAP }]}>
+      {isFocused && <StatusBar style="light" />}
+      <CitySkyline />
+    </View>
+  );
+}

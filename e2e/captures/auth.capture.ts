@@ -57,7 +57,11 @@ test('sign-in failures', async ({ server, openApp, t }) => {
 
   await setDeviceState(page, { isOnline: true });
   const restoreRequests = await failRequests(page, '/auth/code', 'provider_unavailable');
+  const releaseCodeRequests = await holdRequests(page, '/auth/code');
   await submitPhone(page, t, PHONE);
+  await captureScreen(page, 'sign-in-submitting');
+
+  releaseCodeRequests();
   await expect(page.getByText(t('auth.code.failed'))).toBeVisible();
   await captureScreen(page, 'code-not-sent');
 
@@ -68,7 +72,11 @@ test('sign-in failures', async ({ server, openApp, t }) => {
   await captureScreen(page, 'code');
 
   const wrongCode = server.codeSender.findLatestCode(PHONE) === '000000' ? '111111' : '000000';
+  const releaseVerifications = await holdRequests(page, '/auth/verify');
   await getCodeField(page, t).fill(wrongCode);
+  await captureScreen(page, 'code-submitting');
+
+  releaseVerifications();
   await expect(page.getByText(t('errors.code_incorrect'))).toBeVisible();
   await captureScreen(page, 'code-wrong');
 

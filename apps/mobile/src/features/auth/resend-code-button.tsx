@@ -25,8 +25,10 @@ export function ResendCodeButton({
   const { t } = useTranslation();
   const { requestCode, isRequesting } = useCodeRequest();
   const nowMs = useServerTime(millisecondsInSecond).getTime();
-  const [resendAtMs] = useState(nowMs + delaySeconds * millisecondsInSecond);
-  const remainingMs = resendAtMs - nowMs;
+  const delayMs = delaySeconds * millisecondsInSecond;
+  const [resendAtMs] = useState(nowMs + delayMs);
+  // A correction of the clock offset can move `nowMs` backwards.
+  const remainingMs = Math.min(resendAtMs - nowMs, delayMs);
 
   async function resendCode(): Promise<void> {
     const delivery = await requestCode(phone);

@@ -1,8 +1,9 @@
 import { buildUser } from '@mobility/domain/test';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { createErrorResponse, type Responses } from '../../../test/fake-api.ts';
 import { pressButton } from '../../../test/press-button.ts';
 import { advanceTime, renderApp } from '../../../test/render-app.tsx';
+import { serverTimeReceived } from '../../state/clock-slice.ts';
 
 const NEW_USER = { name: '', isProfileComplete: false, signupBonusGranted: false, bonusBalance: 0 };
 
@@ -117,6 +118,16 @@ describe('VerifyCodeScreen', () => {
     await submitPhoneAndCode();
 
     expect(await screen.findByRole('button', { name: 'Where to?' })).toBeOnTheScreen();
+  });
+
+  it('limits the timer to 1:00 when the server time moves backwards', async () => {
+    const { store } = await renderSignIn();
+    await submitPhone();
+    await screen.findByText('Enter the code');
+
+    await act(() => store.dispatch(serverTimeReceived('2027-01-11T03:59:55.000Z')));
+
+    expect(screen.getByRole('button', { name: 'Resend code in 1:00' })).toBeOnTheScreen();
   });
 
   it('restarts the timer after a resend', async () => {

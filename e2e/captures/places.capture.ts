@@ -94,7 +94,11 @@ test('saved places', async ({ server, openApp, context, t }) => {
 
   const restoreRequests = await failRequests(page, /^\/places\/saved\//);
   await page.getByRole('textbox', { name: t('places.saved.name') }).fill('Лангуу');
+  const releaseWrites = await holdRequests(page, /^\/places\/saved\//);
   await getButton(page, t('common.actions.save')).click();
+  await captureScreen(page, 'edit-submitting');
+
+  releaseWrites();
   await expect(page.getByText(t('errors.internal_error'))).toBeVisible();
   await captureScreen(page, 'edit-not-saved');
 
@@ -111,6 +115,6 @@ test('saved places', async ({ server, openApp, context, t }) => {
   await getButton(page, t('common.actions.close')).click();
   await page.getByRole('textbox', { name: t('places.saved.name') }).fill('Зах');
   await getButton(page, t('common.actions.back')).click();
-  await expect(getButton(page, t('places.saved.discard'))).toBeInViewport();
+  await expect(getButton(page, t('booking.discard.confirm'))).toBeInViewport();
   await captureScreen(page, 'edit-discard');
 });

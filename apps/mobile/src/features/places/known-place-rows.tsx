@@ -3,9 +3,9 @@ import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatAddress } from '../../i18n/format-address.ts';
-import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Column } from '../../ui/column.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
+import { formatPlaceDistance } from './format-place-distance.ts';
 import { SAVED_PLACE_ICONS } from './place-icons.ts';
 import { formatSavedPlaceName } from './saved/format-saved-place-name.ts';
 import type { KnownPlace } from './use-known-places.ts';
@@ -25,7 +25,6 @@ export function KnownPlaceRows({
   onSelect,
 }: KnownPlaceRowsProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatters();
   return (
     <Column>
       {places.map(({ address, savedPlace }) => (
@@ -36,9 +35,7 @@ export function KnownPlaceRows({
           titleLineCount={1}
           subtitle={savedPlace ? formatAddress(t, address) : t('places.recent')}
           subtitleLineCount={1}
-          detail={
-            origin ? formatDistance(calculateDistanceMeters(origin, address) / 1000) : undefined
-          }
+          detail={formatPlaceDistance(t, origin && calculateDistanceMeters(origin, address))}
           isDisabled={isDisabled}
           onPress={() => onSelect(address)}
         />

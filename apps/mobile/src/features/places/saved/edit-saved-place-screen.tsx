@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../../adapters/adapters.ts';
 import { useWriteErrorToast } from '../../../api/use-write-error-toast.ts';
 import { formatAddress } from '../../../i18n/format-address.ts';
+import { DiscardSheet } from '../../../navigation/discard-sheet.tsx';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { useDiscardPrompt } from '../../../navigation/use-discard-prompt.ts';
 import { Button } from '../../../ui/button.tsx';
-import { ConfirmSheet } from '../../../ui/confirm-sheet.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { SelectField } from '../../../ui/select-field.tsx';
 import { useToast } from '../../../ui/toast.tsx';
@@ -101,12 +101,7 @@ export function EditSavedPlaceScreen({
         }
       />
       <SavedPlaceFields kind={kind} control={control} />
-      <ConfirmSheet
-        {...discardPrompt}
-        title={t('places.saved.discardTitle')}
-        confirmLabel={t('places.saved.discard')}
-        isDestructive
-      />
+      <DiscardSheet {...discardPrompt} title={t('places.saved.discardTitle')} />
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
 import type { Place } from '@mobility/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { useTheme } from '../../../ui/theme.tsx';
+import { formatPlaceDistance } from '../format-place-distance.ts';
 import { getCategoryIcon } from '../place-icons.ts';
 import { splitByMatch } from './split-by-match.ts';
 
@@ -13,6 +14,7 @@ interface PlaceResultRowProps {
   query: string;
   isResolving: boolean;
   isDisabled: boolean;
+  hasDivider: boolean;
   onPress: () => void;
 }
 
@@ -20,14 +22,14 @@ export function PlaceResultRow({
   place,
   query,
   isResolving,
-  isDisabled,
-  onPress,
+  ...rowProps
 }: PlaceResultRowProps): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatDistance } = useFormatters();
   const { label, description, category, distanceMeters } = place;
   return (
     <ListRow
+      {...rowProps}
       icon={getCategoryIcon(category)}
       title={splitByMatch(label, query).map(({ text, isMatch }, index) => (
         <Text key={index} variant="label" color={isMatch ? 'accent' : 'textPrimary'}>
@@ -36,11 +38,8 @@ export function PlaceResultRow({
       ))}
       subtitle={description}
       subtitleLineCount={1}
-      detail={distanceMeters === null ? undefined : formatDistance(distanceMeters / 1000)}
+      detail={formatPlaceDistance(t, distanceMeters)}
       trailing={isResolving && <ActivityIndicator color={colors.accent} />}
-      hasDivider
-      isDisabled={isDisabled}
-      onPress={onPress}
     />
   );
 }

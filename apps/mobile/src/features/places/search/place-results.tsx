@@ -77,6 +77,7 @@ export function PlaceResults({ query, onSelect }: PlaceResultsProps): ReactEleme
           query={query}
           isResolving={'uri' in place && place.uri === resolvingUri}
           isDisabled={resolution.isFetching}
+          hasDivider={place !== places.at(-1)}
           onPress={() => void selectPlace(place)}
         />
       ))}

@@ -16,7 +16,6 @@ import {
   HOME_PLACE,
   SUKHBAATAR_SQUARE,
 } from '../test/place-fixtures.ts';
-import { splitByMatch } from './split-by-match.ts';
 
 const SUGGESTION = { ...omit(SUKHBAATAR_SQUARE, ['lat', 'lng']), uri: 'provider://square' };
 const SAVE_ROUTE = `PUT /places/saved/${HOME_PLACE.id}`;
@@ -127,6 +126,16 @@ describe('PlaceSearchScreen', () => {
     ).toBeOnTheScreen();
   });
 
+  it('omits the distance of a result at the pickup', async () => {
+    await renderTaxiSearch({
+      'GET /places': createPage([{ ...SUKHBAATAR_SQUARE, distanceMeters: 20 }]),
+    });
+
+    await enterQuery('suh');
+
+    expect(await screen.findByRole('button', { name: /^Sükhbaatar/ })).not.toHaveTextContent(/km/);
+  });
+
   it('displays the empty state without results', async () => {
     await renderTaxiSearch({ 'GET /places': createPage([]) });
 
@@ -196,15 +205,4 @@ describe('EditSavedPlaceScreen', () => {
     await screen.findByText('Place deleted');
     expect(api.listRequests(DELETE_ROUTE)).toHaveLength(1);
   });
-});
-
-describe('splitByMatch', () => {
-  it.each(['Сүхбаатар', 'svhbaatar', 'suxbatar', 'sukh'])(
-    'marks the word that %s spells',
-    (query) => {
-      const matches = splitByMatch('Sükhbaatar Square', query).filter((part) => part.isMatch);
-
-      expect(matches).toEqual([{ text: 'Sükhbaatar', isMatch: true }]);
-    },
-  );
 });

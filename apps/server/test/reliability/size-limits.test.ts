@@ -149,9 +149,9 @@ describe('a position batch', () => {
     const buffer = new PositionBuffer(server.context);
     onTestFinished(() => buffer.close());
 
-    buffer.addFixes(driver.id, createFixes(server, { count: 2000 }));
+    buffer.addBestEffortFixes(driver.id, createFixes(server, { count: 2000 }));
 
-    expect(() => buffer.addFixes(driver.id, createFixes(server, { count: 1 }))).toThrow(
+    expect(() => buffer.storeFixes(driver.id, createFixes(server, { count: 1 }))).toThrow(
       'exceeds 2000 unwritten fixes',
     );
   });

@@ -1,6 +1,7 @@
 import type { LocationFix } from '@mobility/domain';
 import { ApiError } from '../../api-error.ts';
 import type { ServerContext } from '../../server-context.ts';
+import { DeadbandFilter } from './deadband-filter.ts';
 import { type DriverFix, savePositions } from './save-positions.ts';
 
 const FLUSH_INTERVAL_MS = 500;
@@ -12,6 +13,7 @@ const MAX_PENDING_FIXES_PER_DRIVER = 2000;
 export class PositionBuffer {
   readonly #context: ServerContext;
   readonly #flushTimer: NodeJS.Timeout;
+  readonly #deadbandFilter = new DeadbandFilter();
   readonly #pendingFixes: DriverFix[] = [];
   readonly #pendingCountsByDriverId = new Map<string, number>();
   /** Resolves when every scheduled write has ended, successfully or not. */
@@ -26,8 +28,36 @@ export class PositionBuffer {
     this.#flushTimer = setInterval(() => void this.#scheduleWrite(), FLUSH_INTERVAL_MS);
   }
 
-  /** The fixes are written within the flush interval, or lost if that write fails. */
-  addFixes(driverId: string, fixes: LocationFix[]): void {
+  /**
+   * The fixes are written within the flush interval, or lost if that write fails. Those of a
+   * driver without an order must first pass the deadband filter.
+   */
+  addBestEffortFixes(driverId: string, fixes: LocationFix[]): void {
+    const now = this.#context.clock.getTime();
+    if (fixes.some((fix) => this.#deadbandFilter.acceptPosition(driverId, fix, now))) {
+      this.#addFixes(driverId, fixes);
+    }
+  }
+
+  /** Resolves when the fixes are committed. All reports of one flush interval share that commit. */
+  storeFixesAtNextFlush(driverId: string, fixes: LocationFix[]): Promise<void> {
+    this.#addFixes(driverId, fixes);
+    return new Promise((resolve) => this.#writeListeners.push(resolve));
+  }
+
+  /** Resolves when the fixes are committed, without waiting for the flush interval. */
+  storeFixes(driverId: string, fixes: LocationFix[]): Promise<void> {
+    this.#addFixes(driverId, fixes);
+    return this.#scheduleWrite();
+  }
+
+  async close(): Promise<void> {
+    clearInterval(this.#flushTimer);
+    void this.#scheduleWrite();
+    await this.#allWrites;
+  }
+
+  #addFixes(driverId: string, fixes: LocationFix[]): void {
     if (this.#pendingFixes.length >= MAX_PENDING_FIX_COUNT) {
       throw new ApiError('server_unavailable', 'The position buffer is full', {
         retryAfterSeconds: 1,
@@ -39,27 +69,9 @@ export class PositionBuffer {
       throw new ApiError('rate_limited', message, { retryAfterSeconds: 1 });
     }
     this.#pendingCountsByDriverId.set(driverId, pendingCount);
-    for (const fix of fixes) {
-      this.#pendingFixes.push({ driverId, fix });
+    for (const { lat, lng, heading, recordedAt } of fixes) {
+      this.#pendingFixes.push({ driverId, lat, lng, heading, recordedAt });
     }
-  }
-
-  /** Resolves when the fixes are committed. All reports of one flush interval share that commit. */
-  storeFixesAtNextFlush(driverId: string, fixes: LocationFix[]): Promise<void> {
-    this.addFixes(driverId, fixes);
-    return new Promise((resolve) => this.#writeListeners.push(resolve));
-  }
-
-  /** Resolves when the fixes are committed, without waiting for the flush interval. */
-  storeFixes(driverId: string, fixes: LocationFix[]): Promise<void> {
-    this.addFixes(driverId, fixes);
-    return this.#scheduleWrite();
-  }
-
-  async close(): Promise<void> {
-    clearInterval(this.#flushTimer);
-    void this.#scheduleWrite();
-    await this.#allWrites;
   }
 
   #scheduleWrite(): Promise<void> {
@@ -76,9 +88,14 @@ export class PositionBuffer {
     this.#nextWrite = undefined;
     this.#pendingCountsByDriverId.clear();
     if (this.#pendingFixes.length > 0) {
-      const write = savePositions(this.#context, this.#pendingFixes.splice(0));
+      const write = this.#saveFixes(this.#pendingFixes.splice(0));
       this.#writeListeners.splice(0).forEach((listener) => listener(write));
       await write;
     }
+  }
+
+  async #saveFixes(driverFixes: DriverFix[]): Promise<void> {
+    const { busyDriverIds } = await savePositions(this.#context, driverFixes);
+    busyDriverIds.forEach((driverId) => this.#deadbandFilter.resetDriver(driverId));
   }
 }

@@ -10,12 +10,14 @@ import { getGridCell } from './grid-cells.ts';
 /** With one stored fix per second, this bounds a trace by the duration of its order. */
 const MAX_TRACE_LEAD_HOURS = 1;
 
-export interface DriverFix {
+export interface DriverFix extends LocationFix {
   driverId: string;
-  fix: LocationFix;
 }
 
-type MovedOrderRow = PositionRow & Pick<OrderRow, 'id' | 'customerId' | 'state' | 'selection'>;
+interface MovedOrderRow
+  extends PositionRow, Pick<OrderRow, 'id' | 'customerId' | 'state' | 'selection'> {
+  driverId: string;
+}
 
 /** Returns an array parameter of numbers or UUIDs. pg would quote and escape each element. */
 function formatColumn(
@@ -27,7 +29,7 @@ function formatColumn(
 
 /**
  * In one statement, updates each driver's current position and extends the traces of active
- * orders. Then sends each new position to the order's customer.
+ * orders. Then sends each new position to the order's customer, and returns the orders' drivers.
  *
  * Positions are written in id order, so that instances cannot deadlock. Only a newer fix
  * overwrites, and a time in the future counts as now so that it cannot block later fixes.
@@ -35,17 +37,17 @@ function formatColumn(
 export async function savePositions(
   { db, clock, eventBus }: ServerContext,
   driverFixes: DriverFix[],
-): Promise<void> {
+): Promise<{ busyDriverIds: string[] }> {
   const traceEnd = addHours(clock.getTime(), MAX_TRACE_LEAD_HOURS);
   const { rows } = await sql<MovedOrderRow>`
     WITH fixes AS (
       SELECT * FROM unnest(
-        ${formatColumn(driverFixes, ({ driverId }) => driverId)}::uuid[],
-        ${formatColumn(driverFixes, ({ fix }) => getGridCell(fix))}::bigint[],
-        ${formatColumn(driverFixes, ({ fix }) => fix.lat)}::float8[],
-        ${formatColumn(driverFixes, ({ fix }) => fix.lng)}::float8[],
-        ${formatColumn(driverFixes, ({ fix }) => fix.heading ?? 'NULL')}::float8[],
-        ${formatColumn(driverFixes, ({ fix }) => Date.parse(fix.recordedAt) / 1000)}::float8[]
+        ${formatColumn(driverFixes, (fix) => fix.driverId)}::uuid[],
+        ${formatColumn(driverFixes, getGridCell)}::bigint[],
+        ${formatColumn(driverFixes, (fix) => fix.lat)}::float8[],
+        ${formatColumn(driverFixes, (fix) => fix.lng)}::float8[],
+        ${formatColumn(driverFixes, (fix) => fix.heading ?? 'NULL')}::float8[],
+        ${formatColumn(driverFixes, (fix) => Date.parse(fix.recordedAt) / 1000)}::float8[]
       ) AS fix (driver_id, grid_cell, lat, lng, heading, epoch_seconds)
     ), traces AS (
       INSERT INTO trip_fixes (order_id, recorded_at, lat, lng)
@@ -68,7 +70,7 @@ export async function savePositions(
       WHERE excluded.recorded_at >= driver_positions.recorded_at
       RETURNING *
     )
-    SELECT orders.id, customer_id, state, selection, lat, lng, heading, recorded_at
+    SELECT orders.id, customer_id, driver_id, state, selection, lat, lng, heading, recorded_at
     FROM positions JOIN orders USING (driver_id)
     WHERE ${IS_ORDER_ACTIVE}
   `.execute(db);
@@ -81,4 +83,5 @@ export async function savePositions(
       event: { type: 'driverPosition', orderId: row.id, position: presentPosition(row) },
     })),
   );
+  return { busyDriverIds: rows.map((row) => row.driverId) };
 }

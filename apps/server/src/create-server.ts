@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import { Bulkhead } from './bulkhead.ts';
 import { createDatabase, createPool } from './database/database.ts';
 import { createApp } from './http/create-app.ts';
 import { drainHttpServer } from './http/drain-http-server.ts';
@@ -13,6 +14,9 @@ import { RealtimeGateway } from './realtime/realtime-gateway.ts';
 import type { ServerContext, ServerDependencies } from './server-context.ts';
 
 const MAX_WAITING_QUERY_COUNT = 300;
+
+/** Leaves most of the pool's connections to bookings. A full queue takes about a second. */
+const RECONNECTION_LIMITS = { maxRunningCount: 4, maxWaitingCount: 2000 };
 
 export interface Server {
   port: number;
@@ -38,6 +42,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     eventBus,
     backgroundTasks,
     isOverloaded: () => pool.waitingCount > MAX_WAITING_QUERY_COUNT,
+    reconnectionBulkhead: new Bulkhead(RECONNECTION_LIMITS),
   };
 
   const positionBuffer = new PositionBuffer(context);

@@ -7,6 +7,7 @@ import type { ErrorReporter } from './adapters/monitoring/error-reporter.ts';
 import type { NotificationSender } from './adapters/push/notification-sender.ts';
 import type { RoutingProvider } from './adapters/routing/routing-provider.ts';
 import type { CodeSender } from './adapters/sms/code-sender.ts';
+import type { Bulkhead } from './bulkhead.ts';
 import type { Database } from './database/database.ts';
 import type { BackgroundTasks } from './jobs/background-tasks.ts';
 import type { EventBus } from './realtime/event-bus.ts';
@@ -50,4 +51,6 @@ export interface ServerContext extends ServerDependencies {
   backgroundTasks: BackgroundTasks;
   /** Whether so many queries wait for a connection that new work must be refused. */
   isOverloaded: () => boolean;
+  /** For WebSocket upgrades and `GET /sync`, which all clients send at once after an outage. */
+  reconnectionBulkhead: Bulkhead;
 }

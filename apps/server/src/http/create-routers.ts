@@ -44,6 +44,8 @@ export function createRouters(
   registerTripPageRoutes(publicRouter, context);
 
   const userRouter = new Router<UserState>(EXACT_MATCHING);
+  // The bulkhead comes first, so that it also limits the session query.
+  userRouter.use('/sync', (_ctx, next) => context.reconnectionBulkhead.runTask(next));
   userRouter.use(requireSession(context));
   registerCatalogRoutes(userRouter, context);
   registerChatRoutes(userRouter, context);

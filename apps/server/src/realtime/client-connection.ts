@@ -1,9 +1,4 @@
-import {
-  clientMessageSchema,
-  HEARTBEAT_INTERVAL_MS,
-  SESSION_ENDED_CLOSE_CODE,
-  type ServerEvent,
-} from '@mobility/domain';
+import { clientMessageSchema, SESSION_ENDED_CLOSE_CODE, type ServerEvent } from '@mobility/domain';
 import type { WebSocket } from 'ws';
 import { ApiError } from '../api-error.ts';
 import { assertJsonDepth } from '../http/assert-json-depth.ts';
@@ -67,9 +62,6 @@ export class ClientConnection {
     // After a protocol error, such as an oversized frame, ws closes the socket with the cause.
     socket.on('error', () => context.logger.debug('A WebSocket client violated the protocol'));
 
-    // A timer per socket spreads the heartbeats. One loop over all sockets would block requests.
-    const heartbeatTimer = setInterval(() => this.#sendHeartbeat(), HEARTBEAT_INTERVAL_MS);
-    socket.on('close', () => clearInterval(heartbeatTimer));
     this.#sendServerTime();
   }
 
@@ -87,7 +79,7 @@ export class ClientConnection {
   }
 
   /** Pings a client that sent no frame since the last heartbeat, and terminates it without a pong. */
-  #sendHeartbeat(): void {
+  sendHeartbeat(): void {
     if (this.#isAwaitingPong) {
       this.#socket.terminate();
       return;
@@ -122,7 +114,7 @@ export class ClientConnection {
         await this.#authorizePositionReports();
       }
       if (requestId === undefined) {
-        this.#positionBuffer.addFixes(this.session.userId, message.locations);
+        this.#positionBuffer.addBestEffortFixes(this.session.userId, message.locations);
         return;
       }
       await this.#positionBuffer.storeFixesAtNextFlush(this.session.userId, message.locations);

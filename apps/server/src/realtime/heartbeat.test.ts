@@ -27,7 +27,7 @@ async function receiveNextHeartbeat(socket: WebSocket): Promise<unknown> {
 
 describe('WebSocket heartbeat', () => {
   beforeEach(() => {
-    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval', 'performance'] });
   });
   afterEach(() => {
     vi.useRealTimers();

@@ -10,6 +10,7 @@ import type { PositionBuffer } from '../modules/positions/position-buffer.ts';
 import type { ServerContext } from '../server-context.ts';
 import { ClientConnection, type SocketUser } from './client-connection.ts';
 import type { BusMessage } from './event-bus.ts';
+import { HeartbeatScheduler } from './heartbeat-scheduler.ts';
 
 const MAX_FRAME_BYTES = 100 * 1024;
 const MAX_CONNECTIONS_PER_USER = 10;
@@ -34,6 +35,7 @@ export class RealtimeGateway {
   readonly #positionBuffer: PositionBuffer;
   readonly #server = new WebSocketServer({ noServer: true, maxPayload: MAX_FRAME_BYTES });
   readonly #connectionsByUserId = new Map<string, ClientConnection[]>();
+  readonly #heartbeatScheduler = new HeartbeatScheduler();
   readonly #sessionCheckTimer: NodeJS.Timeout;
 
   constructor(context: ServerContext, positionBuffer: PositionBuffer) {
@@ -55,7 +57,9 @@ export class RealtimeGateway {
     } else if (this.#context.isOverloaded()) {
       rejectUpgrade(socket, 503);
     } else {
-      this.#authenticateUpgrade(request, socket, head).catch(() => rejectUpgrade(socket, 503));
+      this.#context.reconnectionBulkhead
+        .runTask(() => this.#authenticateUpgrade(request, socket, head))
+        .catch(() => rejectUpgrade(socket, 503));
     }
   }
 
@@ -78,6 +82,7 @@ export class RealtimeGateway {
 
   close(): void {
     clearInterval(this.#sessionCheckTimer);
+    this.#heartbeatScheduler.stop();
     this.#server.close();
     for (const socket of this.#server.clients) {
       socket.close(GOING_AWAY_CLOSE_CODE);
@@ -96,7 +101,7 @@ export class RealtimeGateway {
       rejectUpgrade(socket, 401);
       return;
     }
-    // Queried here, so that the overload check also bounds the queries of a mass reconnection.
+    // Queried here, so that the bulkhead also bounds the queries of a mass reconnection.
     const user = {
       session,
       canReportPositions: await canReportPositions(this.#context.db, session.userId),
@@ -118,10 +123,12 @@ export class RealtimeGateway {
     const { userId } = user.session;
     const connection = new ClientConnection(socket, user, this.#context, this.#positionBuffer);
     this.#connectionsByUserId.set(userId, [...this.#getConnections(userId), connection]);
+    this.#heartbeatScheduler.addConnection(connection);
     socket.on('close', () => this.#removeConnection(connection));
   }
 
   #removeConnection(closedConnection: ClientConnection): void {
+    this.#heartbeatScheduler.removeConnection(closedConnection);
     const { userId } = closedConnection.session;
     const connections = this.#getConnections(userId).filter(
       (connection) => connection !== closedConnection,

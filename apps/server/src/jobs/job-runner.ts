@@ -1,10 +1,16 @@
-import { Mutex } from 'es-toolkit';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { clamp, Mutex } from 'es-toolkit';
 import type { ServerContext } from '../server-context.ts';
+
+/** Prevents a busy loop on due work that another instance has locked. */
+const MIN_DELAY_MS = 10;
 
 /** Every instance runs every job, so `run` must tolerate concurrent instances. */
 export interface Job {
+  /** The time from the end of one run to the start of the next. */
   intervalMs: number;
-  run: (context: ServerContext) => Promise<void>;
+  /** Can resolve to the time of its next work, to run again before the interval ends. */
+  run: (context: ServerContext) => Promise<Date | null> | Promise<void>;
 }
 
 interface JobRunner {
@@ -12,41 +18,62 @@ interface JobRunner {
   stop: () => Promise<void>;
 }
 
-async function runJob(context: ServerContext, job: Job, mutex: Mutex): Promise<void> {
-  await mutex.acquire();
-  try {
-    await job.run(context);
-  } catch (error) {
-    context.errorReporter.reportError(error, { operation: job.run.name });
-  } finally {
-    mutex.release();
+/** Repeats one job. Its runs never overlap. */
+class JobLoop {
+  readonly #context: ServerContext;
+  readonly #job: Job;
+  readonly #mutex = new Mutex();
+  #timer: NodeJS.Timeout | undefined;
+  #isStopped = false;
+
+  constructor(context: ServerContext, job: Job) {
+    this.#context = context;
+    this.#job = job;
+    this.#scheduleRun(job.intervalMs);
+  }
+
+  async runJob(): Promise<void> {
+    const { clock, errorReporter } = this.#context;
+    const { run, intervalMs } = this.#job;
+    await this.#mutex.acquire();
+    try {
+      const dueAt = await run(this.#context);
+      this.#scheduleRun(dueAt ? differenceInMilliseconds(dueAt, clock.getTime()) : intervalMs);
+    } catch (error) {
+      errorReporter.reportError(error, { operation: run.name });
+      this.#scheduleRun(intervalMs);
+    } finally {
+      this.#mutex.release();
+    }
+  }
+
+  /** Resolves when the run in progress has ended. */
+  async stop(): Promise<void> {
+    this.#isStopped = true;
+    clearTimeout(this.#timer);
+    await this.#mutex.acquire();
+    this.#mutex.release();
+  }
+
+  #scheduleRun(delayMs: number): void {
+    clearTimeout(this.#timer);
+    if (!this.#isStopped) {
+      const boundedDelayMs = clamp(delayMs, MIN_DELAY_MS, this.#job.intervalMs);
+      this.#timer = setTimeout(() => void this.runJob(), boundedDelayMs);
+    }
   }
 }
 
-/** Runs each job at its interval. An interval that ends during the previous run is skipped. */
 export function startJobs(context: ServerContext, jobs: Job[]): JobRunner {
-  const schedules = jobs.map((job) => {
-    const mutex = new Mutex();
-    const timer = setInterval(() => {
-      if (!mutex.isLocked) {
-        void runJob(context, job, mutex);
-      }
-    }, job.intervalMs);
-    return { job, mutex, timer };
-  });
-
+  const loops = jobs.map((job) => new JobLoop(context, job));
   return {
     async runJobs() {
-      for (const { job, mutex } of schedules) {
-        await runJob(context, job, mutex);
+      for (const loop of loops) {
+        await loop.runJob();
       }
     },
     async stop() {
-      for (const { mutex, timer } of schedules) {
-        clearInterval(timer);
-        await mutex.acquire();
-        mutex.release();
-      }
+      await Promise.all(loops.map((loop) => loop.stop()));
     },
   };
 }

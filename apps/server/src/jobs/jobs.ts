@@ -1,5 +1,8 @@
 import { MINUTE_MS } from '@mobility/domain';
-import { dispatchDueOrders } from '../modules/dispatch/dispatch-due-orders.ts';
+import {
+  DISPATCH_POLL_INTERVAL_MS,
+  dispatchDueOrders,
+} from '../modules/dispatch/dispatch-due-orders.ts';
 import { sendDueMail } from '../modules/notifications/mail-outbox.ts';
 import { checkPushReceipts } from '../modules/notifications/push-delivery.ts';
 import { deleteUnusedPhotos } from '../modules/photos/delete-unused-photos.ts';
@@ -10,7 +13,7 @@ import { deleteExpiredRows } from './delete-expired-rows.ts';
 import type { Job } from './job-runner.ts';
 
 export const JOBS: Job[] = [
-  { run: dispatchDueOrders, intervalMs: 50 },
+  { run: dispatchDueOrders, intervalMs: DISPATCH_POLL_INTERVAL_MS },
   { run: sendApproachNotifications, intervalMs: 3000 },
   { run: sendDueMail, intervalMs: 5000 },
   { run: checkPushReceipts, intervalMs: MINUTE_MS },

@@ -12,14 +12,18 @@ import { offerOrder } from './offer-order.ts';
 import { activateScheduledOrder } from './scheduled-jobs.ts';
 import { DISPATCH_LEASE_MS } from './search-fields.ts';
 
+/** Shorter than the delays of a search, so that an instance reads a deadline before it is due. */
+export const DISPATCH_POLL_INTERVAL_MS = 500;
 const BATCH_SIZE = 50;
 
-/** Most polls find nothing, and this check costs a fraction of an empty claim. */
-async function hasDueOrder({ db, clock }: ServerContext): Promise<boolean> {
-  const { rows } = await sql`
-    SELECT FROM orders WHERE next_dispatch_at <= ${clock.getTime()} ORDER BY next_dispatch_at LIMIT 1
-  `.execute(db);
-  return rows.length > 0;
+/** Returns null if no order is due before the next poll. */
+async function findNextDispatchTime({ db, clock }: ServerContext): Promise<Date | null> {
+  const { nextDispatchAt } = await db
+    .selectFrom('orders')
+    .select((eb) => eb.fn.min('nextDispatchAt').as('nextDispatchAt'))
+    .where('nextDispatchAt', '<=', addMilliseconds(clock.getTime(), DISPATCH_POLL_INTERVAL_MS))
+    .executeTakeFirstOrThrow();
+  return nextDispatchAt;
 }
 
 /** Takes a lease on due orders. SKIP LOCKED gives each order to one instance. */
@@ -82,15 +86,19 @@ async function dispatchOrder(context: ServerContext, dueOrder: OrderRow): Promis
   });
 }
 
-/** Runs the next step of every order whose `nextDispatchAt` has passed. */
-export async function dispatchDueOrders(context: ServerContext): Promise<void> {
+/** Runs the next step of every order that is due, and returns the time at which the next one is. */
+export async function dispatchDueOrders(context: ServerContext): Promise<Date | null> {
+  const nextDispatchAt = await findNextDispatchTime(context);
+  if (!nextDispatchAt || nextDispatchAt > context.clock.getTime()) {
+    return nextDispatchAt;
+  }
+
   const reportError = (error: unknown): void =>
     context.errorReporter.reportError(error, { operation: 'dispatchOrder' });
-  while (await hasDueOrder(context)) {
-    const dueOrders = await claimDueOrders(context);
+  let dueOrders: OrderRow[];
+  do {
+    dueOrders = await claimDueOrders(context);
     await Promise.all(dueOrders.map((order) => dispatchOrder(context, order).catch(reportError)));
-    if (dueOrders.length < BATCH_SIZE) {
-      return;
-    }
-  }
+  } while (dueOrders.length === BATCH_SIZE);
+  return findNextDispatchTime(context);
 }

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { OfferRow, OrderRow } from '../../database/tables/order-tables.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
+import { hasActiveOrder } from '../drivers/driver-queries.ts';
 import { notifyOfferedDrivers } from '../notifications/order-notifications.ts';
 import { presentOffer } from './offer-queries.ts';
 import type { Candidate } from './rank-candidates.ts';
@@ -12,8 +13,9 @@ interface OfferTerms extends Pick<OfferRow, 'isSequential' | 'expiresAt'> {
 }
 
 /**
- * Inserts nothing if a transition or another instance's step has changed the order's version. A
- * unique index skips a candidate who received another order's sequential offer since the search.
+ * Inserts nothing if a transition or another instance's step has changed the order's version. Skips
+ * a candidate who, since the search, went offline, accepted an order or (by a unique index) received
+ * another order's sequential offer.
  */
 async function insertOffers(
   db: Database,
@@ -35,6 +37,8 @@ async function insertOffers(
         ${pickupTrips.map(({ distanceKm }) => distanceKm)}::float8[],
         ${pickupTrips.map(({ durationMin }) => Math.max(1, durationMin))}::integer[]
       ) AS candidates (driver_id, distance_km, duration_min)
+      WHERE (SELECT online FROM drivers WHERE user_id = candidates.driver_id)
+        AND NOT ${hasActiveOrder(sql`candidates.driver_id`)}
       ON CONFLICT DO NOTHING
       RETURNING *
     ), next_step AS (

@@ -1,4 +1,5 @@
-import { describe, expect, it } from 'vitest';
+import { sql } from 'kysely';
+import { describe, expect, it, vi } from 'vitest';
 import { createSecondInstance, createTestServer } from '../../test/create-test-server.ts';
 import {
   bookOrder,
@@ -78,5 +79,18 @@ describe('a socket on another instance', () => {
     expect(await realtime.waitForEvent('driverPosition')).toMatchObject({
       position: { lat: 47.92, lng: 106.91 },
     });
+  });
+});
+
+describe('a notification from another application', () => {
+  it.each(['not JSON', '{}'])('with the payload %j is reported', async (payload) => {
+    const reportError = vi.fn();
+    const server = await createTestServer({ errorReporter: { reportError } });
+
+    await sql`SELECT pg_notify('events', ${payload})`.execute(server.context.db);
+
+    await vi.waitFor(() =>
+      expect(reportError).toHaveBeenCalledWith(expect.any(Error), { operation: 'eventBus' }),
+    );
   });
 });

@@ -81,16 +81,28 @@ export class EventBus {
     const client = await connectClient(this.#databaseUrl);
     client.on('error', (error) => this.#reportError(error));
     client.on('end', () => this.#scheduleReconnect());
-    client.on('notification', ({ payload = '' }) => {
+    client.on('notification', ({ payload = '' }) => this.#handlePayload(payload));
+    try {
+      await client.query(`LISTEN ${CHANNEL}`);
+    } catch (error) {
+      await client.end();
+      throw error;
+    }
+    this.#client = client;
+    if (this.#isStopped) {
+      await client.end();
+    }
+  }
+
+  /** Any client of the database can notify the channel, and an uncaught error would end the process. */
+  #handlePayload(payload: string): void {
+    try {
       const { instanceId, message } = JSON.parse(payload) as Envelope;
       if (instanceId !== this.#instanceId) {
         this.#onMessage?.(message);
       }
-    });
-    await client.query(`LISTEN ${CHANNEL}`);
-    this.#client = client;
-    if (this.#isStopped) {
-      await client.end();
+    } catch (error) {
+      this.#reportError(error);
     }
   }
 

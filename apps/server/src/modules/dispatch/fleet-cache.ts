@@ -75,7 +75,12 @@ export class FleetCache {
   getFleet(now: Date): Promise<Fleet> {
     const intervalIndex = Math.floor(now.getTime() / REFRESH_INTERVAL_MS);
     if (this.#snapshot?.intervalIndex !== intervalIndex) {
-      this.#snapshot = { intervalIndex, fleet: loadFleet(this.#db, now) };
+      const fleet = loadFleet(this.#db, now).catch((error: unknown) => {
+        // A cached rejection would fail every request until the next interval.
+        this.#snapshot = undefined;
+        throw error;
+      });
+      this.#snapshot = { intervalIndex, fleet };
     }
     return this.#snapshot.fleet;
   }

@@ -1,6 +1,6 @@
 import type { Coordinates, Supply } from '@mobility/domain';
 import { STATE_DEPARTMENT_STORE } from '@mobility/domain/test';
-import { range } from 'es-toolkit';
+import { noop, range } from 'es-toolkit';
 import { describe, expect, it, vi } from 'vitest';
 import { createTestServer } from '../../../test/create-test-server.ts';
 import {
@@ -98,6 +98,20 @@ describe('GET /supply', () => {
     server.clock.advanceTime({ seconds: 5 });
 
     expect(await getSupply(customer)).toEqual(EMPTY_SUPPLY);
+  });
+
+  it('returns the vehicles directly after a failed query', async () => {
+    const server = await createTestServer({ errorReporter: { reportError: noop } });
+    const customer = await createCustomer(server);
+    await createDriver(server);
+    const positionTable = server.context.db.schema.alterTable('driverPositions');
+    await positionTable.renameColumn('heading', 'renamed').execute();
+    await getSupply(customer).catch(noop);
+    await positionTable.renameColumn('renamed', 'heading').execute();
+
+    const { vehicles } = await getSupply(customer);
+
+    expect(vehicles).toHaveLength(1);
   });
 
   it('makes no provider request', async () => {

@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit';
 import { describe, expect, it, vi } from 'vitest';
 import { createSecondInstance, createTestServer } from '../../../test/create-test-server.ts';
 import { createPendingDriver } from '../../../test/index.ts';
+import { ProviderError } from '../../adapters/provider-error.ts';
 
 /** Queues one mail whose first attempt fails. */
 async function createFailedMail() {
@@ -39,6 +40,18 @@ describe('mail outbox', () => {
       expect(server.mailSender.mails).toHaveLength(expectedCount);
     },
   );
+
+  it('ends a batch at its first timeout', async () => {
+    const { server, sendMail } = await createFailedMail();
+    sendMail.mockRejectedValue(new ProviderError('smtp', { reason: 'timeout' }));
+    await createPendingDriver(server);
+    await server.runJobs();
+    sendMail.mockClear();
+
+    await server.advanceTime({ minutes: 10 });
+
+    expect(sendMail).toHaveBeenCalledOnce();
+  });
 
   it('discards a mail after 288 failed attempts', async () => {
     const { server, sendMail } = await createFailedMail();

@@ -1,5 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import type { Mail } from '../../adapters/mail/mail-sender.ts';
+import { ProviderError } from '../../adapters/provider-error.ts';
+import type { Database } from '../../database/database.ts';
 import type { ServerContext } from '../../server-context.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
 
@@ -27,6 +29,10 @@ export async function enqueueOperatorMail(
   content: Omit<Mail, 'to'>,
 ): Promise<void> {
   await db.insertInto('mailOutbox').values({ userId, content, nextAttemptAt: now }).execute();
+}
+
+async function deleteMail(db: Database, id: string): Promise<void> {
+  await db.deleteFrom('mailOutbox').where('id', '=', id).execute();
 }
 
 /** Delivers each mail at least once. Claiming a mail already schedules its retry. */
@@ -58,12 +64,16 @@ export async function sendDueMail({
   for (const { id, recipient, content, attemptCount } of entries) {
     try {
       await mailSender.sendMail({ to: recipient ?? config.operatorEmail, ...content });
+      await deleteMail(db, id);
     } catch (error) {
       errorReporter.reportError(error, { operation: 'sendMail' });
-      if (attemptCount < MAX_ATTEMPT_COUNT) {
-        continue;
+      if (attemptCount >= MAX_ATTEMPT_COUNT) {
+        await deleteMail(db, id);
+      }
+      // Each remaining mail would also wait for the timeout, and so delay a shutdown.
+      if (error instanceof ProviderError && error.failure.reason === 'timeout') {
+        return;
       }
     }
-    await db.deleteFrom('mailOutbox').where('id', '=', id).execute();
   }
 }

@@ -5,9 +5,9 @@ import {
   isTooEarlyToStart,
   measureTrip,
 } from '@mobility/domain';
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
+import { subMinutes } from 'date-fns/subMinutes';
 import { ApiError } from '../../api-error.ts';
 import type { OrderRow } from '../../database/tables/order-tables.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
@@ -39,7 +39,7 @@ export async function recordArrival(
   const position = await findDriverPosition(unit.db, driverId);
   const isPositionKnown =
     position !== null &&
-    differenceInMinutes(arrivedAt, position.recordedAt) <= MAX_ARRIVAL_FIX_AGE_MINUTES;
+    new Date(position.recordedAt) >= subMinutes(arrivedAt, MAX_ARRIVAL_FIX_AGE_MINUTES);
   const waiting = createWaitingPeriod(order.tariff, {
     notifiedAt: unit.now,
     scheduledAt: order.scheduledAt,

@@ -9,11 +9,20 @@ import {
   type OrderPreview,
   type ServiceSelection,
 } from '@mobility/domain';
-import { omit, pick } from 'es-toolkit';
+import { omit, omitBy } from 'es-toolkit';
 import type { DriverRow } from '../../database/tables/account-tables.ts';
 import type { OrderRow } from '../../database/tables/order-tables.ts';
 import { calculateRating } from '../drivers/driver-queries.ts';
 import { getOpenOrderPickup } from './order-rows.ts';
+
+/** Exhaustive, so that a new detail does not compile until its visibility is decided. */
+const IS_DETAIL_PRIVATE: Record<keyof BookingDetails, boolean> = {
+  plate: true,
+  recipientName: true,
+  recipientPhone: true,
+  transmission: false,
+  cargoDescription: false,
+};
 
 /** The parties are null once their account is deleted. */
 export interface OrderWithParties extends OrderRow {
@@ -38,13 +47,17 @@ export function removeEntranceNote(address: Address | null): Address | null {
   return address && omit(address, ['entranceNote']);
 }
 
+export function removePrivateDetails(details: BookingDetails): BookingDetails {
+  return omitBy(details, (_value, key) => IS_DETAIL_PRIVATE[key]);
+}
+
 /** Removes what only the customer and the driver of an active order may see. */
 function removePrivateFields(order: OrderRow): OrderRow {
   return {
     ...order,
     pickup: removeEntranceNote(order.pickup),
     dropoff: removeEntranceNote(order.dropoff),
-    bookingDetails: pick(order.bookingDetails, ['transmission', 'cargoDescription']),
+    bookingDetails: removePrivateDetails(order.bookingDetails),
     note: '',
   };
 }

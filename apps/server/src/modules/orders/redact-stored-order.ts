@@ -1,8 +1,7 @@
 import { isActiveState, type Order } from '@mobility/domain';
-import { omit } from 'es-toolkit';
 import type { Database } from '../../database/database.ts';
 import { IS_ORDER_ACTIVE } from '../drivers/driver-queries.ts';
-import { removeEntranceNote } from './present-order.ts';
+import { removeEntranceNote, removePrivateDetails } from './present-order.ts';
 
 async function isAssignmentActive(db: Database, { id, driverId }: Order): Promise<boolean> {
   const activeOrder = await db
@@ -36,7 +35,7 @@ export async function redactStoredOrder(
     ...parties,
     pickup: removeEntranceNote(order.pickup),
     dropoff: removeEntranceNote(order.dropoff),
-    details: omit(order.details, ['plate', 'recipientName', 'recipientPhone']),
+    details: removePrivateDetails(order.details),
     note: '',
   };
 }

@@ -1,11 +1,12 @@
 import { Command, Option } from 'commander';
 import { createCliContext } from './cli-context.ts';
 import { addAuditCommands } from './commands/audit-commands.ts';
+import { addBonusCommands } from './commands/bonus-commands.ts';
 import { addCatalogCommands } from './commands/catalog-commands.ts';
-import { addCustomerCommands } from './commands/customer-commands.ts';
 import { addDriverCommands } from './commands/driver-commands.ts';
 import { addImportCommands } from './commands/import-commands.ts';
 import { addOrderCommands } from './commands/order-commands.ts';
+import { addSupportCommands } from './commands/support-commands.ts';
 import { addTariffCommands } from './commands/tariff-commands.ts';
 
 const DEFAULT_PORT = 3000;
@@ -41,7 +42,8 @@ export function createProgram(): Command {
   const context = createCliContext(program);
   addDriverCommands(program, context);
   addOrderCommands(program, context);
-  addCustomerCommands(program, context);
+  addBonusCommands(program, context);
+  addSupportCommands(program, context);
   addTariffCommands(program, context);
   addCatalogCommands(program, context);
   addImportCommands(program, context);

@@ -1,12 +1,14 @@
 import path from 'node:path';
+import { parseUnsignedInteger } from '@mobility/domain';
 import { InvalidArgumentError } from 'commander';
 
-/** Accepts `10000`, `10,000₮` and `10 000`. Rejects `10.000` and `1,5`, which are ambiguous. */
+/** Accepts `10000`, `10 000` and the CLI's own output, such as `−10,000₮`. */
 export function parseInteger(text: string): number {
-  if (!/^[+-]?(?:\d+|\d{1,3}(?:[,\s]\d{3})+)₮?$/.test(text)) {
+  const magnitude = parseUnsignedInteger(text.replace(/^[+−-]/, ''), /₮$/);
+  if (magnitude === null) {
     throw new InvalidArgumentError('Expected a whole number, such as 10000 or 10,000.');
   }
-  return Number(text.replace(/[,\s₮]/g, ''));
+  return /^[−-]/.test(text) ? -magnitude : magnitude;
 }
 
 export function parseDecimal(text: string): number {

@@ -46,6 +46,8 @@ const originSchema = Joi.string().custom((value: string, helpers) => {
 });
 
 const secretSchema = Joi.string().min(MIN_SECRET_LENGTH).required();
+/** HTTP removes the white space around a header value, so an untrimmed token would never match. */
+const tokenSchema = secretSchema.trim();
 const apiKeySchema = Joi.string().trim().required();
 const emailSchema = Joi.string().email({ tlds: false }).required();
 
@@ -61,10 +63,10 @@ export const environmentSchema = Joi.object<Environment, true>({
   CODE_LIMIT_PER_ADDRESS: Joi.number().integer().min(1).default(200),
 
   HASH_SECRET: secretSchema,
-  OPERATOR_TOKEN: secretSchema
+  OPERATOR_TOKEN: tokenSchema
     .invalid(Joi.ref('HASH_SECRET'))
     .messages({ 'any.invalid': '{#label} must differ from HASH_SECRET' }),
-  METRICS_TOKEN: secretSchema
+  METRICS_TOKEN: tokenSchema
     .invalid(Joi.ref('HASH_SECRET'), Joi.ref('OPERATOR_TOKEN'))
     .messages({ 'any.invalid': '{#label} must differ from HASH_SECRET and OPERATOR_TOKEN' }),
   OPERATOR_EMAIL: emailSchema,

@@ -78,6 +78,14 @@ it('removes the trailing slash of an origin', () => {
   expect(environment.PUBLIC_URL).toBe('https://example.com');
 });
 
+it('removes the line ending of a token', () => {
+  const token = 'x'.repeat(32);
+
+  const environment = parseEnvironment({ ...REQUIRED_VARIABLES, OPERATOR_TOKEN: `${token}\r\n` });
+
+  expect(environment.OPERATOR_TOKEN).toBe(token);
+});
+
 it('has the settings that .env.example lists', async () => {
   const exampleNames = Object.keys(await readExampleVariables());
 

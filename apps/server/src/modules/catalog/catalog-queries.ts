@@ -23,6 +23,11 @@ export function listServiceTariffs(db: Database, service: Service): Promise<Tari
   return db.selectFrom('tariffs').selectAll().where('service', '=', service).execute();
 }
 
+export async function listServiceTypeIds(db: Database): Promise<string[]> {
+  const serviceTypes = await db.selectFrom('serviceTypes').select('id').execute();
+  return serviceTypes.map(({ id }) => id);
+}
+
 export async function getCity(db: Database, cityId: string): Promise<City> {
   const city = await db
     .selectFrom('cities')

@@ -8,7 +8,7 @@ function isInBounds({ lat, lng }: Coordinates): boolean {
 }
 
 /** Detects swapped axes, projected coordinates and a lost decimal separator. */
-export function assertInMongolia({ lat, lng }: Coordinates, location: string): void {
+export function assertInMongolia({ lat, lng }: Coordinates, messagePrefix: string): void {
   if (isInBounds({ lat, lng })) {
     return;
   }
@@ -17,6 +17,6 @@ export function assertInMongolia({ lat, lng }: Coordinates, location: string): v
     : `expected WGS 84 degrees with latitude ${BOUNDS.south} to ${BOUNDS.north} and longitude ${BOUNDS.west} to ${BOUNDS.east}`;
   throw new ApiError(
     'validation_failed',
-    `${location}: lat=${lat} lng=${lng} is outside Mongolia; ${cause}`,
+    `${messagePrefix}: lat=${lat} lng=${lng} is outside Mongolia; ${cause}`,
   );
 }

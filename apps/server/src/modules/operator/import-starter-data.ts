@@ -5,7 +5,7 @@ import cities from '../../../data/cities.json' with { type: 'json' };
 import serviceTypes from '../../../data/service-types.json' with { type: 'json' };
 import tariffs from '../../../data/tariffs.json' with { type: 'json' };
 import type { Database } from '../../database/database.ts';
-import { replaceZones } from '../catalog/zones.ts';
+import { replaceZones } from '../catalog/replace-zones.ts';
 import { replacePlaces } from '../places/place-catalog.ts';
 import { parsePlaces } from './imports/parse-places.ts';
 import { parseZones } from './imports/parse-zones.ts';

@@ -11,12 +11,12 @@ function describeFailure({ message, context }: Joi.ValidationErrorItem): string 
 
 /**
  * Returns the schema's output, or throws `validation_failed` with the first invalid field.
- * `location`, such as `Row 12`, starts the message.
+ * `messagePrefix` names the part of a file, such as `Row 12`.
  */
 export function validateInput<Output>(
   input: unknown,
   schema: Joi.Schema<Output>,
-  location?: string,
+  messagePrefix?: string,
 ): Output {
   const result = schema.validate(input, { errors: { wrap: { label: false } } });
   if (!result.error) {
@@ -24,7 +24,7 @@ export function validateInput<Output>(
   }
   const { details } = result.error;
   const cause = details.map(describeFailure).join('; ').slice(0, MAX_MESSAGE_LENGTH);
-  throw new ApiError('validation_failed', location ? `${location}: ${cause}` : cause, {
+  throw new ApiError('validation_failed', messagePrefix ? `${messagePrefix}: ${cause}` : cause, {
     field: details[0]?.path.join('.'),
   });
 }

@@ -51,7 +51,7 @@ describe('GET /places/resolve', () => {
     expect(await customer.get('/places/resolve', { uri: 'place://1' })).toEqual(AVENUE);
   });
 
-  it('answers not_found for an unknown uri', async () => {
+  it('returns not_found for an unknown uri', async () => {
     const customer = await createCatalogCustomer([]);
 
     await expect(customer.get('/places/resolve', { uri: 'place://1' })).rejects.toMatchObject({
@@ -59,7 +59,7 @@ describe('GET /places/resolve', () => {
     });
   });
 
-  it('answers provider_unavailable when the provider fails', async () => {
+  it('returns provider_unavailable when the provider fails', async () => {
     const customer = await createCatalogCustomer([], { resolvePlace: rejectRequest });
 
     await expect(customer.get('/places/resolve', { uri: 'place://1' })).rejects.toMatchObject({

@@ -50,6 +50,8 @@ function createPlaceRecord({ nameMn, nameEn, ...place }: CatalogPlace): object {
 
 /** Replaces the whole catalog. `db` must be a transaction, so that a search never sees a part. */
 export async function replacePlaces(db: Database, places: CatalogPlace[]): Promise<void> {
+  // Serializes concurrent imports, which would otherwise merge. Searches are not blocked.
+  await sql`LOCK TABLE places IN EXCLUSIVE MODE`.execute(db);
   await db.deleteFrom('places').execute();
   await db.deleteFrom('placeWords').execute();
   for (const batch of chunk(places, INSERT_BATCH_SIZE)) {

@@ -109,7 +109,7 @@ describe('GET /places', () => {
     expect(await searchMarket(customer, CITY_CENTER)).toHaveLength(2);
   });
 
-  it('answers from the catalog when the provider fails', async () => {
+  it('falls back to the catalog when the provider fails', async () => {
     const customer = await createCatalogCustomer([MARKET], {
       suggestPlaces: () => Promise.reject(new Error('Provider failure')),
     });
@@ -117,7 +117,7 @@ describe('GET /places', () => {
     expect(await searchMarket(customer)).toMatchObject([{ id: 'market' }]);
   });
 
-  it('answers from the catalog when the provider times out', async () => {
+  it('falls back to the catalog when the provider times out', async () => {
     const customer = await createCatalogCustomer([MARKET], {
       async suggestPlaces(_request, signal) {
         await once(signal, 'abort');
@@ -128,7 +128,7 @@ describe('GET /places', () => {
     expect(await searchMarket(customer)).toMatchObject([{ id: 'market' }]);
   });
 
-  it('refuses the 121st search in a minute', async () => {
+  it('rejects the 121st search in a minute', async () => {
     const customer = await createCatalogCustomer([MARKET]);
     await Promise.all(range(120).map(() => searchMarket(customer)));
 

@@ -35,7 +35,7 @@ describe('bonus grant', () => {
     });
   });
 
-  it('answers 404 for a number without an account', async () => {
+  it('returns 404 for a number without an account', async () => {
     const server = await createTestServer();
 
     await expect(grantBonus(server, '99112233', 5000)).rejects.toMatchObject({ status: 404 });

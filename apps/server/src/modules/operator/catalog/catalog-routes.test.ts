@@ -66,7 +66,7 @@ describe('surge', () => {
     expect(tariffs.filter((tariff) => tariff.surgeFactor === 1.5)).toHaveLength(expectedCount);
   });
 
-  it('answers 404 if no tariff matches', async () => {
+  it('returns 404 if no tariff matches', async () => {
     const server = await createTestServer();
 
     const request = server.operator.put('/operator/surge', {
@@ -112,7 +112,7 @@ describe('cities', () => {
     });
   });
 
-  it('refuses freight to a deleted city', async () => {
+  it('rejects freight to a deleted city', async () => {
     const server = await createTestServer();
     const customer = await createCustomer(server);
 

@@ -13,6 +13,7 @@ import { match } from 'ts-pattern';
 import { ApiError } from '../../../api-error.ts';
 import type { Database } from '../../../database/database.ts';
 import type { UnitOfWork } from '../../../unit-of-work.ts';
+import { listServiceTypeIds } from '../../catalog/catalog-queries.ts';
 import { addAuditEntry } from '../audit/audit-log.ts';
 
 export type TariffKey = Pick<Tariff, 'service' | 'variant'>;
@@ -34,7 +35,6 @@ const SERVICE_RATES: Record<Service, readonly (keyof TariffChanges)[]> = {
 };
 
 async function listVariants(db: Database, service: Service): Promise<readonly string[]> {
-  const serviceTypes = await db.selectFrom('serviceTypes').select('id').execute();
   return match(service)
     .with('taxi', () => RIDE_CLASSES)
     .with('delivery', () => PARCEL_SIZES)
@@ -44,7 +44,7 @@ async function listVariants(db: Database, service: Service): Promise<readonly st
         FREIGHT_VEHICLES.map((vehicle) => getFreightVariant(scope, vehicle)),
       ),
     )
-    .with('service', () => serviceTypes.map(({ id }) => id))
+    .with('service', () => listServiceTypeIds(db))
     .exhaustive();
 }
 

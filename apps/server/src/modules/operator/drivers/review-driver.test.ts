@@ -62,7 +62,7 @@ describe('driver review', () => {
     await expect(request).rejects.toMatchObject({ status: 400, details: { field } });
   });
 
-  it('answers 404 for a user without a registration', async () => {
+  it('returns 404 for a user without a registration', async () => {
     const server = await createTestServer();
 
     await expect(reviewDriver(server, randomUUID())).rejects.toMatchObject({ status: 404 });

@@ -3,6 +3,7 @@ import { difference, pick } from 'es-toolkit';
 import { ApiError } from '../../../api-error.ts';
 import type { Database } from '../../../database/database.ts';
 import type { UnitOfWork } from '../../../unit-of-work.ts';
+import { listServiceTypeIds } from '../../catalog/catalog-queries.ts';
 import { listCapabilities } from '../../dispatch/capabilities.ts';
 import { withdrawDriverOffers } from '../../dispatch/close-offers.ts';
 import { getDriver, lockDriver, presentDriver } from '../../drivers/driver-queries.ts';
@@ -33,11 +34,7 @@ function assertApprovalComplete({ services, classes }: Approval): void {
 }
 
 async function assertServiceTypesExist(db: Database, serviceTypeIds: string[]): Promise<void> {
-  const serviceTypes = await db.selectFrom('serviceTypes').select('id').execute();
-  const unknownIds = difference(
-    serviceTypeIds,
-    serviceTypes.map(({ id }) => id),
-  );
+  const unknownIds = difference(serviceTypeIds, await listServiceTypeIds(db));
   if (unknownIds.length > 0) {
     const message = `serviceTypeIds has ids that are not in the catalog: ${unknownIds.join(', ')}`;
     throw new ApiError('validation_failed', message, { field: 'serviceTypeIds' });

@@ -1,9 +1,8 @@
 import type { Page } from '@mobility/domain';
-import { sql } from 'kysely';
 import { ApiError } from '../../../api-error.ts';
 import { createSinglePage } from '../../../database/pagination.ts';
 import type { UnitOfWork } from '../../../unit-of-work.ts';
-import { replaceZones, type Zone, type ZoneDefinition } from '../../catalog/zones.ts';
+import { replaceZones, type Zone, type ZoneDefinition } from '../../catalog/replace-zones.ts';
 import { type CatalogPlace, replacePlaces } from '../../places/place-catalog.ts';
 import { addAuditEntry } from '../audit/audit-log.ts';
 import {
@@ -27,8 +26,6 @@ export async function importZones(
 }
 
 export async function importPlaces(unit: UnitOfWork, places: CatalogPlace[]): Promise<PlaceImport> {
-  // Serializes concurrent imports, which would otherwise merge. Searches are not blocked.
-  await sql`LOCK TABLE places IN EXCLUSIVE MODE`.execute(unit.db);
   await replacePlaces(unit.db, places);
   const result = { placeCount: places.length };
   await addAuditEntry(unit, 'importPlaces', null, result);

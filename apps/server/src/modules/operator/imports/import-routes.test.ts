@@ -71,7 +71,7 @@ describe('zone import', () => {
     ['in the second polygon', 200, NALAIKH],
     ['in the hole', 422, CITY_CENTER],
     ['in a replaced zone', 422, AIRPORT],
-  ])('answers an estimate %s with %i', async (_name, expectedStatus, pickup) => {
+  ])('responds to an estimate %s with %i', async (_name, expectedStatus, pickup) => {
     const server = await createTestServer();
 
     await server.operator.put('/operator/zones', MULTIPOLYGON_WITH_HOLE);
@@ -149,7 +149,7 @@ describe('starter data', () => {
     expect(await getEstimateStatus(server, AIRPORT)).toBe(200);
   });
 
-  it('is refused if the operator has imported only zones', async () => {
+  it('is rejected if the operator has imported only zones', async () => {
     const server = await createTestServer();
     await clearCatalog(server);
     await server.operator.put('/operator/zones', NALAIKH_POLYGON);

@@ -7,6 +7,9 @@ import { decodeUtf8 } from './decode-utf8.ts';
 
 const CHUNK_BYTES = 32 * 1024;
 
+/** Excel reads a first line such as `sep=;` as the delimiter, and does not display it as a row. */
+const DELIMITER_LINE_PATTERN = /^sep=.\r?\n/i;
+
 export interface CsvRow {
   /** As a spreadsheet numbers it: from 1, including the header and empty rows. */
   rowNumber: number;
@@ -34,6 +37,8 @@ async function parseRecords(text: string): Promise<CsvRecord[]> {
       delimiter: /[,;\t]/.exec(text)?.[0],
       recordDelimiter: ['\r\n', '\n', '\r'],
       relaxColumnCount: true,
+      // Keeps the quotation marks inside an unquoted name, such as `Hotel "Bayangol"`.
+      relaxQuotes: true,
       trim: true,
     });
     const chunks = Readable.from(splitIntoChunks(Buffer.from(text)));
@@ -75,7 +80,8 @@ function assertFieldCount({ rowNumber, fields }: CsvRecord, columnCount: number)
 
 /** Returns the non-empty rows below the header. */
 export async function parseCsv(file: Uint8Array, requiredColumns: string[]): Promise<CsvRow[]> {
-  const [header, ...records] = await parseRecords(decodeUtf8(file));
+  const text = decodeUtf8(file).replace(DELIMITER_LINE_PATTERN, '');
+  const [header, ...records] = await parseRecords(text);
   if (!header) {
     throw new ApiError('validation_failed', 'The file is empty');
   }

@@ -30,6 +30,7 @@ describe('parsePlaces', () => {
     ['CRLF', PLACES_CSV.replaceAll('\n', '\r\n')],
     ['tabs', PLACES_CSV.replaceAll(',', '\t')],
     ['semicolons and decimal commas', PLACES_CSV.replaceAll(',', ';').replaceAll('.', ',')],
+    ["Excel's delimiter line", `sep=;\r\n${PLACES_CSV.replaceAll(',', ';')}`],
     ['a quoted decimal comma', PLACES_CSV.replace('47.884', '"47,884"')],
     ['scientific notation', PLACES_CSV.replace('47.884', '4.7884E+01')],
     ['another header case', PLACES_CSV.replace('id,category,name_mn', 'ID,Category,Name MN')],
@@ -56,6 +57,20 @@ describe('parsePlaces', () => {
     const file = Buffer.from(PLACES_CSV.replace(originalText, replacement));
 
     await expect(parsePlaces(file)).rejects.toThrow(expectedMessage);
+  });
+
+  it('keeps the quotation marks inside an unquoted name', async () => {
+    const [place] = await parsePlaces(
+      Buffer.from(PLACES_CSV.replace('Zaisan Hill', 'Hill "Zaisan"')),
+    );
+
+    expect(place?.nameEn).toBe('Hill "Zaisan"');
+  });
+
+  it('converts a category to snake case', async () => {
+    const [place] = await parsePlaces(Buffer.from(PLACES_CSV.replace('landmark', 'Bus Stop')));
+
+    expect(place?.category).toBe('bus_stop');
   });
 
   it('counts empty rows in a row number', async () => {

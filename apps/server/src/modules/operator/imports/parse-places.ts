@@ -26,7 +26,7 @@ const degreesSchema = Joi.string()
 
 const placeRowSchema = Joi.object<PlaceRow>({
   id: textSchema,
-  category: textSchema.lowercase().allow(''),
+  category: textSchema.lowercase().replace(/[ -]/g, '_').allow(''),
   name_mn: textSchema.allow(''),
   name_en: textSchema.allow(''),
   lat: degreesSchema,
@@ -35,16 +35,16 @@ const placeRowSchema = Joi.object<PlaceRow>({
 }).prefs({ stripUnknown: true });
 
 function parsePlace({ rowNumber, values }: CsvRow): CatalogPlace {
-  const location = `Row ${rowNumber}`;
+  const messagePrefix = `Row ${rowNumber}`;
   const {
     name_mn: nameMn,
     name_en: nameEn,
     ...fields
-  } = validateInput(values, placeRowSchema, location);
+  } = validateInput(values, placeRowSchema, messagePrefix);
   if (nameMn === '' && nameEn === '') {
-    throw new ApiError('validation_failed', `${location}: name_mn or name_en is required`);
+    throw new ApiError('validation_failed', `${messagePrefix}: name_mn or name_en is required`);
   }
-  assertInMongolia(fields, location);
+  assertInMongolia(fields, messagePrefix);
   return { ...fields, nameMn, nameEn };
 }
 

@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit';
 import Joi from 'joi';
 import { match, P } from 'ts-pattern';
 import { ApiError } from '../../../api-error.ts';
-import type { ZoneDefinition, ZonePolygon } from '../../catalog/zones.ts';
+import type { ZoneDefinition, ZonePolygon } from '../../catalog/replace-zones.ts';
 import { assertInMongolia } from '../assert-in-mongolia.ts';
 import { lineSchema } from '../field-schemas.ts';
 import { validateInput } from '../validate-input.ts';
@@ -65,35 +65,35 @@ function listFeatures(geoJson: unknown): unknown[] {
     });
 }
 
-function parseRing(ring: Ring, location: string): Coordinates[] {
+function parseRing(ring: Ring, messagePrefix: string): Coordinates[] {
   const points = ring.map(([lng, lat]) => ({ lat, lng }));
-  points.forEach((point) => assertInMongolia(point, location));
+  points.forEach((point) => assertInMongolia(point, messagePrefix));
   if (!isEqual(points[0], points.at(-1))) {
     throw new ApiError(
       'validation_failed',
-      `${location}: a ring must end with its first position ${JSON.stringify(ring[0])}`,
+      `${messagePrefix}: a ring must end with its first position ${JSON.stringify(ring[0])}`,
     );
   }
   return points;
 }
 
-function parsePolygon([boundary, ...holes]: Rings, location: string): ZonePolygon {
+function parsePolygon([boundary, ...holes]: Rings, messagePrefix: string): ZonePolygon {
   return {
-    boundary: parseRing(boundary, location),
-    holes: holes.map((hole) => parseRing(hole, location)),
+    boundary: parseRing(boundary, messagePrefix),
+    holes: holes.map((hole) => parseRing(hole, messagePrefix)),
   };
 }
 
 function parseFeature(feature: unknown, featureNumber: number): ZoneDefinition {
-  const location = `Feature ${featureNumber}`;
-  const { properties, geometry } = validateInput(feature, featureSchema, location);
+  const messagePrefix = `Feature ${featureNumber}`;
+  const { properties, geometry } = validateInput(feature, featureSchema, messagePrefix);
   const name = NAME_PROPERTIES.map((key) => properties?.[key]).find(
     (value) => typeof value === 'string' && value.trim() !== '',
   );
   const polygons = geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
   return {
-    name: validateInput(name ?? `Zone ${featureNumber}`, zoneNameSchema, location),
-    polygons: polygons.map((rings) => parsePolygon(rings, location)),
+    name: validateInput(name ?? `Zone ${featureNumber}`, zoneNameSchema, messagePrefix),
+    polygons: polygons.map((rings) => parsePolygon(rings, messagePrefix)),
   };
 }
 

@@ -1,6 +1,5 @@
-import { formatMoney, formatSignedMoney, type Page } from '@mobility/domain';
+import type { Page } from '@mobility/domain';
 import { type Command, Option } from 'commander';
-import type { BonusGrant } from '../../modules/operator/bonuses/grant-bonus.ts';
 import type {
   ClosedSupportRequest,
   SupportRequestDetails,
@@ -14,7 +13,7 @@ import {
   formatRecords,
   formatTime,
 } from '../format-output.ts';
-import { parseIdentifier, parseInteger } from '../parse-arguments.ts';
+import { parseIdentifier } from '../parse-arguments.ts';
 
 const SUPPORT_FIELDS: Columns<SupportRequestDetails> = {
   Id: (request) => request.id,
@@ -26,25 +25,10 @@ const SUPPORT_FIELDS: Columns<SupportRequestDetails> = {
   Message: (request) => request.message,
 };
 
-function addBonusCommands(program: Command, { createClient, printResult }: CliContext): void {
-  program
-    .command('bonuses')
-    .description('grant a bonus')
-    .command('grant')
-    .description("add to a customer's bonus balance")
-    .argument('<phone>', 'such as 9911-2233 or "+976 9911 2233"')
-    .argument('<amount>', 'negative, such as -5000, to correct an earlier grant', parseInteger)
-    .option('--reason <text>', 'for the audit log')
-    .action(async (phone: string, amount: number, { reason }: { reason?: string }) => {
-      const grant = await createClient().post<BonusGrant>('bonuses', { phone, amount, reason });
-      printResult(
-        grant,
-        `Granted ${formatSignedMoney(amount)}. Balance: ${formatMoney(grant.bonusBalance)}.`,
-      );
-    });
-}
-
-function addSupportCommands(program: Command, { createClient, printResult }: CliContext): void {
+export function addSupportCommands(
+  program: Command,
+  { createClient, printResult }: CliContext,
+): void {
   const support = program.command('support').description('list and close support requests');
 
   addListCommand(support)
@@ -72,9 +56,4 @@ function addSupportCommands(program: Command, { createClient, printResult }: Cli
       );
       printResult(request, `Closed support request ${requestId}.`);
     });
-}
-
-export function addCustomerCommands(program: Command, context: CliContext): void {
-  addBonusCommands(program, context);
-  addSupportCommands(program, context);
 }

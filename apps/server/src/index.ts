@@ -12,6 +12,7 @@ export { migrateDatabase } from './database/migrate-database.ts';
 export { parseBody, parseQuery, parseValue } from './http/validation.ts';
 export { hashToken } from './modules/auth/hashing.ts';
 export { importStarterDataIfEmpty } from './modules/operator/import-starter-data.ts';
+export { parsePlaces } from './modules/operator/imports/parse-places.ts';
 export { checkInvariants } from './modules/operator/invariants/check-invariants.ts';
 export { type CatalogPlace, replacePlaces } from './modules/places/place-catalog.ts';
 export type { ServerConfig, ServerDependencies } from './server-context.ts';

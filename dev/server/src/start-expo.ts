@@ -6,14 +6,9 @@ const APP_DIRECTORY = new URL('../../mobile/', import.meta.url);
 
 /** Serves the development app. It is reachable from the network only if the server is. */
 export function startExpo({ HOST, PORT, PREVIEW_PORT }: Settings): ChildProcess {
-  const isOpenToPhones = HOST === '0.0.0.0';
+  const isLanMode = HOST === '0.0.0.0';
   const expoCli = createRequire(APP_DIRECTORY).resolve('expo/bin/cli');
-  const options = [
-    '--port',
-    String(PREVIEW_PORT),
-    isOpenToPhones ? '--lan' : '--localhost',
-    '--go',
-  ];
+  const options = ['--port', String(PREVIEW_PORT), isLanMode ? '--lan' : '--localhost', '--go'];
   return spawn(process.execPath, [expoCli, 'start', ...options], {
     cwd: APP_DIRECTORY,
     stdio: 'inherit',

@@ -10,7 +10,16 @@ describe('loadCity with a data directory', () => {
     expect(city.placesFile).toMatch(/test-city-\w+.places\.csv$/);
   });
 
-  it('joins consecutive ways of one street, and shares their English name', async () => {
+  it('joins consecutive ways of one street', async () => {
+    const city = await loadTestCity([
+      createRoad([100, 0], [200, 0], { name: 'Нарны зам' }),
+      createRoad([0, 0], [100, 0], { name: 'Нарны зам' }),
+    ]);
+
+    expect(city.namedRoads).toHaveLength(1);
+  });
+
+  it('gives a street the English name that one of its ways has', async () => {
     const city = await loadTestCity([
       createRoad([0, 0], [100, 0], { name: 'Нарны зам' }),
       createRoad([200, 0], [300, 0], { name: 'Нарны зам', name_en: 'Sun Road' }),

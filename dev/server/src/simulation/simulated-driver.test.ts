@@ -27,7 +27,7 @@ describe('SimulatedDriver', () => {
     const customer = await createCustomer(server);
     const order = await bookOrder(customer, booking);
 
-    for (let tick = 0; tick < TICKS_IN_TWO_MINUTES; tick++) {
+    for (let tickCount = 0; tickCount < TICKS_IN_TWO_MINUTES; tickCount++) {
       server.clock.advanceTime({ seconds: 2 });
       await driver.runTick();
     }

@@ -4,7 +4,7 @@ import { closeRing, getBounds, listSegments } from '../geometry/planar.ts';
 import { roundCorners } from '../geometry/round-corners.ts';
 import type { CitySource, Landmark, Shape } from '../sources/city-source.ts';
 import { readLandmarks, STARTER_PLACES_FILE } from '../sources/read-landmarks.ts';
-import { readSchematic, readTerrain } from '../sources/read-schematic.ts';
+import { readSchematic, readTerrain, SCHEMATIC_DIRECTORY } from '../sources/read-schematic.ts';
 import { addSideStreets } from './add-side-streets.ts';
 import { DISTRICT_KINDS } from './district.ts';
 import { createBuildingFinder, createLawns } from './fill-blocks.ts';
@@ -36,8 +36,8 @@ function addDriveway(plan: StreetPlan, { category, point }: Landmark): void {
 /** Builds the schematic Ulaanbaatar. The result is the same on every call. */
 export async function createSampleCity(surroundings: Shape[]): Promise<CitySource> {
   const [avenues, outlines, terrain, landmarks] = await Promise.all([
-    readSchematic('avenues.csv', ['arterial', 'collector']),
-    readSchematic('districts.csv', DISTRICT_KINDS),
+    readSchematic(new URL('avenues.csv', SCHEMATIC_DIRECTORY), ['arterial', 'collector']),
+    readSchematic(new URL('districts.csv', import.meta.url), DISTRICT_KINDS),
     readTerrain('terrain.csv'),
     readLandmarks(STARTER_PLACES_FILE),
   ]);

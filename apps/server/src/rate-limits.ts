@@ -25,7 +25,7 @@ export const RATE_LIMITS = {
  * injected clock. Rejects with `rate_limited` above `limit.maxCount`.
  */
 export async function consumeRateLimit(
-  { db, clock }: ServerContext,
+  { db, clock }: Pick<ServerContext, 'db' | 'clock'>,
   limit: RateLimit,
   subject: string,
 ): Promise<void> {

@@ -51,7 +51,7 @@ async function checkBalances(server: TestServer, app: SimulatedApp): Promise<str
   ];
 }
 
-/** Returns every violation. The apps get no help: they converge by their own events and polls. */
+/** Returns every violation. The apps must converge through their own events and polls. */
 export async function checkFinalState(
   context: RunContext,
   server: TestServer,
@@ -65,8 +65,8 @@ export async function checkFinalState(
   }
 
   const listDisagreements = (): string[] => apps.flatMap((app) => checkConvergence(app, orders));
-  const timeout = AbortSignal.timeout(CONVERGENCE_TIMEOUT_MS);
-  await waitUntil(context, () => timeout.aborted || listDisagreements().length === 0);
+  const timeoutSignal = AbortSignal.timeout(CONVERGENCE_TIMEOUT_MS);
+  await waitUntil(context, () => timeoutSignal.aborted || listDisagreements().length === 0);
 
   const storedFixes = await db.selectFrom('tripFixes').select(['orderId', 'recordedAt']).execute();
   const invariantViolations = await checkInvariants(db, clock.getTime());

@@ -12,7 +12,7 @@ export interface AcknowledgedWrite {
 export class History {
   readonly writes: AcknowledgedWrite[] = [];
   readonly tripFixes: { orderId: string; recordedAt: Date }[] = [];
-  /** Responses that were wrong in themselves. */
+  /** Violations that a single response shows, such as status 500. */
   readonly violations: string[] = [];
   readonly eventCounts: Record<string, number> = {};
 

@@ -11,7 +11,7 @@ const UNAPPROVED_CALLERS = ['otherCustomer', 'pendingDriver', 'suspendedDriver']
 const SIGNED_IN_CALLERS = [...UNAPPROVED_CALLERS, 'unassignedDriver', 'cancelledDriver'] as const;
 const CALLERS = [...SIGNED_OUT_CALLERS, ...SIGNED_IN_CALLERS];
 
-/** The status that refuses each of `CALLERS`, in that sequence. Null means that access is allowed. */
+/** The status that rejects each of `CALLERS`, in that sequence. Null means that access is allowed. */
 const REFUSAL_STATUSES: Record<AccessLevel, (number | null)[]> = {
   public: [null, null, null, null, null, null, null],
   signedIn: [401, 401, null, null, null, null, null],
@@ -30,7 +30,7 @@ beforeAll(async () => {
 });
 
 describe('HTTP authorization', () => {
-  it.each(CALLERS)('refuses %s on every route above their access level', async (caller) => {
+  it.each(CALLERS)('rejects %s on every route above their access level', async (caller) => {
     for (const routeCase of listRouteCases(scenario)) {
       const expectedStatus = REFUSAL_STATUSES[routeCase.access][CALLERS.indexOf(caller)];
       if (expectedStatus) {
@@ -70,7 +70,7 @@ describe('HTTP authorization', () => {
   );
 
   it.each(SIGNED_IN_CALLERS)(
-    'refuses %s every action on the order of other users',
+    'denies %s every action on the order of other users',
     async (caller) => {
       const outcomes = await countOutcomes(
         ORDER_ACTIONS.map((action) =>
@@ -86,14 +86,14 @@ describe('HTTP authorization', () => {
     { caller: 'operator', path: '/metrics' },
     { caller: 'operator', path: '/profile' },
     { caller: 'monitor', path: '/operator/orders' },
-  ] as const)('refuses the token of the $caller on $path', async ({ caller, path }) => {
+  ] as const)('rejects the token of the $caller on $path', async ({ caller, path }) => {
     await expect(scenario.callers[caller].get(path)).rejects.toMatchObject({ status: 401 });
   });
 });
 
 describe('WebSocket authorization', () => {
   it.each([...SIGNED_OUT_CALLERS, 'operator'] as const)(
-    'refuses the connection of %s',
+    'rejects the connection of %s',
     async (caller) => {
       const { serverUrl, token } = scenario.callers[caller];
 
@@ -101,7 +101,7 @@ describe('WebSocket authorization', () => {
     },
   );
 
-  it.each(UNAPPROVED_CALLERS)('refuses the locations message of %s', async (caller) => {
+  it.each(UNAPPROVED_CALLERS)('rejects the locations message of %s', async (caller) => {
     const connection = await scenario.callers[caller].connectRealtime();
     const fix = { ...TAXI_REQUEST.pickup, recordedAt: scenario.server.clock.getTime() };
 

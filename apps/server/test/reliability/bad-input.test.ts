@@ -177,7 +177,7 @@ describe('the WebSocket', () => {
       frame: '{"type":"locations","locations":[{"lat":91}]}',
       expectedMessage: 'lat must be at most 90',
     },
-  ])('answers $kind with an error that names the cause', async ({ frame, expectedMessage }) => {
+  ])('rejects $kind with an error that names the cause', async ({ frame, expectedMessage }) => {
     const connection = await scenario.callers.driver.connectRealtime();
 
     connection.socket.send(frame);

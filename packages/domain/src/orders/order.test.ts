@@ -33,7 +33,7 @@ describe('canChangeDestination', () => {
     expect(services).toEqual(['taxi', 'delivery']);
   });
 
-  it('refuses a change after completion', () => {
+  it('rejects a change after completion', () => {
     expect(canChangeDestination({ service: 'taxi', state: 'completed' })).toBe(false);
   });
 });

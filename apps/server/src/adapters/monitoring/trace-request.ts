@@ -1,7 +1,9 @@
+import type { RouterContext } from '@koa/router';
 import * as Sentry from '@sentry/node';
 import type { Next, ParameterizedContext } from 'koa';
+import { getRoutePattern } from '../../http/get-route-pattern.ts';
 
-type RoutedContext = ParameterizedContext<unknown, { routerPath?: string }>;
+type RoutedContext = ParameterizedContext<unknown, Pick<RouterContext, 'matched'>>;
 
 /** Records a Sentry span with the route pattern. The URL can hold a share token or a search text. */
 export async function traceRequest(ctx: RoutedContext, next: Next): Promise<void> {
@@ -10,7 +12,7 @@ export async function traceRequest(ctx: RoutedContext, next: Next): Promise<void
   );
   // The status is final only after the error handler has run.
   ctx.res.once('close', () => {
-    span.updateName(`${ctx.method} ${ctx.routerPath ?? 'unmatched'}`);
+    span.updateName(`${ctx.method} ${getRoutePattern(ctx)}`);
     Sentry.setHttpStatus(span, ctx.status);
     span.end();
   });

@@ -46,7 +46,7 @@ describe('POST /auth/code', () => {
     expect(await findStoredText(server, [code, '99112233', '127.0.0.1'])).toEqual([]);
   });
 
-  it('refuses a second code within 60 seconds and states the remaining time', async () => {
+  it('rejects a second code within 60 seconds and states the remaining time', async () => {
     const server = await createTestServer();
     await requestCode(server);
 
@@ -66,7 +66,7 @@ describe('POST /auth/code', () => {
     expect(server.codeSender.messages).toHaveLength(1);
   });
 
-  it('refuses the seventh code for a number in an hour', async () => {
+  it('rejects the seventh code for a number in an hour', async () => {
     const server = await createTestServer();
     for (let codeCount = 0; codeCount < 6; codeCount++) {
       await requestCode(server);
@@ -86,7 +86,7 @@ describe('POST /auth/code', () => {
     await expect(requestCode(server, '99110002')).rejects.toMatchObject({ code: 'rate_limited' });
   });
 
-  it('answers provider_unavailable when the SMS fails', async () => {
+  it('returns provider_unavailable when the SMS fails', async () => {
     const server = await createTestServer({ errorReporter: { reportError: noop } });
     vi.spyOn(server.codeSender, 'sendCode').mockRejectedValue(new Error('Provider failure'));
 

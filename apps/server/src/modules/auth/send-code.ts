@@ -69,7 +69,11 @@ export async function sendCode(
   // One transaction, so that a refused request neither replaces the code nor counts as sent.
   await runInTransaction(context, async (unit) => {
     await storeCode(unit, phoneHash, hashSignInCode(hashSecret, phone, code));
-    await consumeRateLimit({ ...context, db: unit.db }, RATE_LIMITS.codesPerPhone, phoneHash);
+    await consumeRateLimit(
+      { db: unit.db, clock: context.clock },
+      RATE_LIMITS.codesPerPhone,
+      phoneHash,
+    );
   });
 
   try {

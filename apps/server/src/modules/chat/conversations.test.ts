@@ -42,7 +42,7 @@ describe('GET /orders/:id/messages', () => {
     expect(await listMessages(customer, order.id)).toEqual([]);
   });
 
-  it('answers not_found to a user who is not a party', async () => {
+  it('returns not_found to a user who is not a party', async () => {
     const server = await createTestServer();
     const { order } = await createAcceptedOrder(server);
 
@@ -57,7 +57,7 @@ describe('GET /orders/:id/messages', () => {
     expect(await listMessages(nextDriver, order.id)).toEqual([]);
   });
 
-  it('answers not_found to a driver who cancelled', async () => {
+  it('returns not_found to a driver who cancelled', async () => {
     const { previousDriver, order } = await createReassignedOrder();
 
     await expect(listMessages(previousDriver, order.id)).rejects.toMatchObject({

@@ -83,7 +83,7 @@ describe('POST /orders/:id/messages', () => {
     ['searching', createOfferedOrder],
     ['scheduled', createClaimedOrder],
     ['completed', createCompletedOrder],
-  ])('refuses a message in the %s state', async (_state, createOrder) => {
+  ])('rejects a message in the %s state', async (_state, createOrder) => {
     const { customer, order } = await createOrder(await createTestServer());
 
     await expect(sendMessage(customer, order.id)).rejects.toMatchObject({
@@ -91,7 +91,7 @@ describe('POST /orders/:id/messages', () => {
     });
   });
 
-  it('answers not_found to a user who is not a party', async () => {
+  it('returns not_found to a user who is not a party', async () => {
     const server = await createTestServer();
     const { order } = await createAcceptedOrder(server);
 
@@ -100,7 +100,7 @@ describe('POST /orders/:id/messages', () => {
     });
   });
 
-  it('refuses the 31st message in a minute', async () => {
+  it('rejects the 31st message in a minute', async () => {
     const { customer, order } = await createAcceptedOrder(await createTestServer());
     await Promise.all(range(30).map(() => sendMessage(customer, order.id)));
 

@@ -50,7 +50,7 @@ describe('photo retention', () => {
     { hours: 23, expectedStatus: 200 },
     { hours: 24, expectedStatus: 404 },
   ])(
-    'answers $expectedStatus for an unused photo after $hours hours',
+    'returns $expectedStatus for an unused photo after $hours hours',
     async ({ hours, expectedStatus }) => {
       const server = await createTestServer();
       const user = await createCustomer(server);

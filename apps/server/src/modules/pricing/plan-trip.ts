@@ -23,8 +23,8 @@ interface TripPlan {
 }
 
 function assertPointsApart(origin: Coordinates, dropoff: Coordinates): void {
-  const distanceMeters = Math.round(calculateDistanceMeters(origin, dropoff));
   if (arePointsTooClose(origin, dropoff)) {
+    const distanceMeters = Math.round(calculateDistanceMeters(origin, dropoff));
     const message = `dropoff must be more than ${MIN_TRIP_DISTANCE_METERS} m from the origin (was ${distanceMeters} m)`;
     throw new ApiError('points_too_close', message, { field: 'dropoff' });
   }

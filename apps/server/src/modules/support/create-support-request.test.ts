@@ -43,7 +43,7 @@ describe('POST /orders/:id/support', () => {
     });
   });
 
-  it('refuses an order that has not ended', async () => {
+  it('rejects an order that has not ended', async () => {
     const { customer, order } = await createStartedOrder(await createTestServer());
 
     await expect(requestSupport(customer, order.id)).rejects.toMatchObject({
@@ -51,7 +51,7 @@ describe('POST /orders/:id/support', () => {
     });
   });
 
-  it('answers not_found to a user who is not a party', async () => {
+  it('returns not_found to a user who is not a party', async () => {
     const server = await createTestServer();
     const { order } = await createCompletedOrder(server);
 
@@ -60,7 +60,7 @@ describe('POST /orders/:id/support', () => {
     });
   });
 
-  it('refuses the 11th request in an hour', async () => {
+  it('rejects the 11th request in an hour', async () => {
     const { customer, order } = await createCompletedOrder(await createTestServer());
     await Promise.all(range(10).map(() => requestSupport(customer, order.id)));
 

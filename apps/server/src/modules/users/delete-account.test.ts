@@ -44,7 +44,7 @@ describe('DELETE /profile', () => {
     ['customer', 'a scheduled', createClaimedOrder],
     ['driver', 'an accepted', createAcceptedOrder],
     ['driver', 'a claimed', createClaimedOrder],
-  ] as const)('is refused to the %s of %s order', async (role, _state, createOrder) => {
+  ] as const)('is rejected for the %s of %s order', async (role, _state, createOrder) => {
     const parties = await createOrder(await createTestServer());
 
     await expect(parties[role].delete('/profile')).rejects.toMatchObject({
@@ -52,7 +52,7 @@ describe('DELETE /profile', () => {
     });
   });
 
-  it('keeps the session when it is refused', async () => {
+  it('keeps the session when it is rejected', async () => {
     const { customer } = await createOfferedOrder(await createTestServer());
 
     await customer.sendRequest('/profile', { method: 'DELETE' });

@@ -20,12 +20,19 @@ describe('GET /profile', () => {
 });
 
 describe('POST /profile/complete', () => {
-  it('saves the profile and grants 10,000₮', async () => {
+  it('saves the profile', async () => {
     const user = await signIn(await createTestServer());
 
     expect(await user.post('/profile/complete', PROFILE)).toMatchObject({
       ...PROFILE,
       isProfileComplete: true,
+    });
+  });
+
+  it('grants 10,000₮', async () => {
+    const user = await signIn(await createTestServer());
+
+    expect(await user.post('/profile/complete', PROFILE)).toMatchObject({
       signupBonusGranted: true,
       bonusBalance: 10_000,
     });

@@ -9,6 +9,8 @@ import {
   createEarlyArrival,
   createLateCancellation,
   createFreightBooking,
+  createRentalBooking,
+  createStartedOrder,
   getPointAt,
   reportPosition,
   TAXI_REQUEST,
@@ -68,8 +70,12 @@ test('taxi ride', async ({ server, openApp, t }) => {
   await captureScreen(page, 'navigation-app');
   await closeSheet(page, t('common.actions.close'));
 
-  await setDeviceState(page, { position: { ...getPointAt(-40), heading: 85 } });
+  await setDeviceState(page, { position: { ...getPointAt(-40), heading: 85 }, isOnline: false });
   await getButton(page, t('driver.order.arrive')).click();
+  await expect(getVisibleText(page, t('driver.waiting.notifying'))).toBeVisible();
+  await captureScreen(page, 'arrived-no-connection');
+  await setDeviceState(page, { isOnline: true });
+  await expect(page.getByRole('timer')).toBeVisible();
   await expect(getButton(page, t('driver.steps.taxi.start'))).toBeEnabled();
   await captureScreen(page, 'arrived');
 
@@ -133,12 +139,14 @@ test('freight with long texts', async ({ server, openApp, t }) => {
   await captureScreen(page, 'offer-freight');
 
   await acceptOffer(page, t);
+  await expect(getButton(page, t('driver.order.arrive'))).toBeEnabled();
+  await captureScreen(page, 'accepted-freight');
   await getButton(page, t('driver.order.arrive')).click();
   await expect(getButton(page, t('driver.steps.freight.start'))).toBeEnabled();
   await captureScreen(page, 'freight-deposit');
   await getButton(page, t('driver.steps.freight.start')).click();
   await captureScreen(page, 'confirm-deposit');
-  await closeSheet(page, t('driver.steps.freight.start'));
+  await closeSheet(page, t('driver.confirm.depositReceived'));
 
   await setDeviceState(page, { locationPermission: 'denied' });
   await expect(getButton(page, t('driver.steps.freight.complete'))).toBeEnabled();
@@ -147,6 +155,24 @@ test('freight with long texts', async ({ server, openApp, t }) => {
   await getButton(page, t('driver.steps.freight.complete')).click();
   await expect(getButton(page, t('common.actions.done'))).toBeEnabled();
   await captureScreen(page, 'fare-freight');
+});
+
+test('self-drive rental', async ({ server, openApp, t }) => {
+  const driver = await createDriver(server, { services: ['rental'] });
+  await createStartedOrder(server, {
+    driver,
+    ...createRentalBooking(server, { hours: 8, withDriver: false }),
+  });
+  const page = await openApp(driver, { mode: 'driver' });
+  await getButton(page, t('driver.home.currentOrder')).click();
+  await expect(getButton(page, t('driver.steps.rental.complete'))).toBeEnabled();
+  await captureScreen(page, 'rental-in-progress');
+
+  await getButton(page, t('driver.steps.rental.complete')).click();
+  await captureScreen(page, 'confirm-rental-return');
+  await closeSheet(page, t('driver.steps.rental.complete'));
+  await expect(getVisibleText(page, t('driver.fare.paysCash'))).toBeVisible();
+  await captureScreen(page, 'fare-cash');
 });
 
 test('waiting and cancellations', async ({ server, openApp, t }) => {

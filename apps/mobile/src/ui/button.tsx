@@ -37,6 +37,8 @@ interface ButtonProps {
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
   isDisabled?: boolean;
+  /** Ignores presses without a change of appearance, for a period too short to display. */
+  isInert?: boolean;
   flex?: number;
 }
 
@@ -48,6 +50,7 @@ export function Button({
   icon,
   isLoading = false,
   isDisabled = false,
+  isInert = false,
   flex,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
@@ -60,7 +63,7 @@ export function Button({
       aria-label={label}
       aria-busy={isLoading}
       onPress={onPress}
-      isDisabled={isDisabled || isLoading}
+      isDisabled={isDisabled || isLoading || isInert}
       disabledOpacity={1}
       style={[styles.button, { minHeight, backgroundColor, flex }]}
     >

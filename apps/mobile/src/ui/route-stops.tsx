@@ -6,6 +6,8 @@ import { Touchable } from './touchable.tsx';
 
 interface Stop {
   title: string;
+  /** Default: 2. */
+  titleLineCount?: number;
   subtitle?: string;
   /** Displays `title` as the prompt of a stop that has not been chosen. */
   isPlaceholder?: boolean;
@@ -42,7 +44,7 @@ function StopLabel({ stop }: { stop: Stop }): ReactElement {
       <Text
         variant="label"
         color={stop.isPlaceholder ? 'textSecondary' : 'textPrimary'}
-        numberOfLines={2}
+        numberOfLines={stop.titleLineCount ?? 2}
       >
         {stop.title}
       </Text>

@@ -1,27 +1,22 @@
-import { type Driver, MINUTE_MS } from '@mobility/domain';
-import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
-import Check from 'lucide-react-native/icons/check';
-import Clock from 'lucide-react-native/icons/clock';
+import type { Driver } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useAppNavigation } from '../../../navigation/routes.ts';
 import { modeChosen } from '../../../state/session-slice.ts';
-import { useServerTime } from '../../../state/use-server-time.ts';
 import { Banner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { Card } from '../../../ui/card.tsx';
-import { Column } from '../../../ui/column.tsx';
 import { Heading } from '../../../ui/heading.tsx';
 import { Illustration } from '../../../ui/illustration.tsx';
-import { ListRow } from '../../../ui/list-row.tsx';
 import { Row } from '../../../ui/row.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { useIsShortScreen } from '../../../ui/use-is-short-screen.ts';
 import { usePullToRefresh } from '../../../ui/use-pull-to-refresh.ts';
 import { MenuButton } from '../../menu/menu-button.tsx';
 import { useGetDriverQuery } from '../driver-endpoints.ts';
+import { PastWorkRows } from './past-work-rows.tsx';
+import { ReviewSteps } from './review-steps.tsx';
 
 const STATUS_ILLUSTRATIONS = {
   pending: 'driverHire',
@@ -85,35 +80,7 @@ export function RegistrationStatus({ driver }: { driver: Driver }): ReactElement
       {!isPending && Boolean(reason) && (
         <Banner tone="danger" title={t('driverAccount.status.reason')} message={reason} />
       )}
+      {status === 'suspended' && <PastWorkRows />}
     </Screen>
-  );
-}
-
-function ReviewSteps({ driver }: { driver: Driver }): ReactElement {
-  const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
-  const now = useServerTime(MINUTE_MS);
-
-  return (
-    <Column>
-      <ListRow
-        icon={Check}
-        iconTone="successSolid"
-        title={t('driverAccount.status.steps.sent')}
-        subtitle={formatDateTime(driver.submittedAt, now)}
-      />
-      <ListRow
-        icon={Clock}
-        iconTone="bonusSolid"
-        title={t('driverAccount.status.steps.review')}
-        subtitle={t('driverAccount.status.steps.reviewHint', { plate: driver.vehicle.plate })}
-      />
-      <ListRow
-        icon={CarTaxiFront}
-        iconTone="muted"
-        title={t('driverAccount.status.steps.drive')}
-        titleColor="textSecondary"
-      />
-    </Column>
   );
 }

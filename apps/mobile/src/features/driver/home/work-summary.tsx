@@ -1,9 +1,8 @@
-import { getCityDate, MINUTE_MS } from '@mobility/domain';
+import { MINUTE_MS } from '@mobility/domain';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../navigation/routes.ts';
-import { useServerTime } from '../../../state/use-server-time.ts';
 import { Banner } from '../../../ui/banner.tsx';
 import { Column } from '../../../ui/column.tsx';
 import { Divider } from '../../../ui/divider.tsx';
@@ -11,6 +10,7 @@ import { ListRow } from '../../../ui/list-row.tsx';
 import { ListSkeleton } from '../../../ui/list-skeleton.tsx';
 import { useGetEarningsQuery, useListJobsInfiniteQuery } from '../driver-endpoints.ts';
 import { LedgerBalanceRow } from '../earnings/ledger-balance-row.tsx';
+import { useCurrentCityDate } from '../earnings/use-current-city-date.ts';
 import { TodaySummary, TodaySummarySkeleton } from './today-summary.tsx';
 
 /** No event announces a new job. */
@@ -37,7 +37,7 @@ function JobsRow(): ReactElement {
 
 export function WorkSummary(): ReactElement {
   const { t } = useTranslation();
-  const today = getCityDate(useServerTime(MINUTE_MS));
+  const today = useCurrentCityDate();
   const { data: earnings, isError, isFetching, refetch } = useGetEarningsQuery(today);
   const placeholder = isError ? (
     <Banner

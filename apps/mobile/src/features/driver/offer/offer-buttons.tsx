@@ -11,7 +11,7 @@ import { offerClosed } from '../../../state/offers-slice.ts';
 import { Button } from '../../../ui/button.tsx';
 import { Row } from '../../../ui/row.tsx';
 import { useIsShortScreen } from '../../../ui/use-is-short-screen.ts';
-import { removeSupersededOrders } from '../outbox/driver-orders.ts';
+import { removeSupersededOrders } from '../outbox/local-orders.ts';
 
 /** Accept bypasses the outbox, because only the server can tell whether the offer is still open. */
 export function OfferButtons({ orderId }: { orderId: string }): ReactElement {

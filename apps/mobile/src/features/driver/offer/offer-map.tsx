@@ -1,5 +1,6 @@
 import type { Offer } from '@mobility/domain';
 import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import type { MapCamera } from '../../../adapters/map/map-adapter.ts';
@@ -7,8 +8,10 @@ import { selectStablePosition } from '../../../common/location/location-slice.ts
 import { createFitCamera } from '../../../common/map/create-fit-camera.ts';
 import { RouteLine } from '../../../common/map/route-line.tsx';
 import { ScreenMap } from '../../../common/map/screen-map.tsx';
+import { StopCallout } from '../../../common/map/stop-callout.tsx';
 import { StopMarkers } from '../../../common/map/stop-markers.tsx';
 import { useGetOrderRoutesQuery } from '../../../common/orders/order-endpoints.ts';
+import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { OwnVehicleMarker } from '../own-vehicle-marker.tsx';
 
 const MIN_ROUTE_MAP_HEIGHT = 190;
@@ -21,6 +24,8 @@ export function OfferMap({
   offer: Offer;
   sheetHeight: number;
 }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
   const { orderId, pickup, dropoff } = offer;
   const position = useSelector(selectStablePosition);
   const route = useGetOrderRoutesQuery(orderId).currentData?.tripRoute;
@@ -36,6 +41,15 @@ export function OfferMap({
       {route && canFitRoute && <RouteLine route={route} />}
       <OwnVehicleMarker />
       <StopMarkers pickup={pickup} dropoff={dropoff} />
+      {offer.pickupDistanceKm > 0 && (
+        <StopCallout
+          position={pickup}
+          otherPosition={dropoff ?? position}
+          route={route}
+          value={formatDuration(offer.pickupDurationMin)}
+          label={t('common.pickup')}
+        />
+      )}
     </ScreenMap>
   );
 }

@@ -23,6 +23,13 @@ async function renderOffer(options?: Parameters<typeof renderDriverApp>[0]) {
   return app;
 }
 
+async function acceptUnavailableOffer() {
+  await renderOffer({
+    responses: { [TRANSITION_ROUTE]: createErrorResponse('offer_unavailable') },
+  });
+  await pressGuardedButton('Accept');
+}
+
 describe('availability', () => {
   it('goes online with the switch', async () => {
     const { api } = await renderDriverApp({ driver: { online: false } });
@@ -105,6 +112,15 @@ describe('OfferOverlay', () => {
     },
   );
 
+  it('does not apply Arrived for a double tap on Accept', async () => {
+    const { api } = await renderOffer();
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Accept' }));
+    await pressGuardedButton('I’ve arrived');
+
+    expect(listSentActions(api)).toEqual(['accept']);
+  });
+
   it('does not queue an acceptance without a connection', async () => {
     const { api, device } = await renderOffer();
     await setDeviceState(device, { isOnline: false });
@@ -117,14 +133,15 @@ describe('OfferOverlay', () => {
   });
 
   it('closes an offer that the server no longer holds', async () => {
-    await renderOffer({
-      responses: { [TRANSITION_ROUTE]: createErrorResponse('offer_unavailable') },
-    });
+    await acceptUnavailableOffer();
 
-    await pressGuardedButton('Accept');
+    expect(screen.queryByRole('button', { name: 'Accept' })).not.toBeOnTheScreen();
+  });
+
+  it('says that the server no longer holds the offer', async () => {
+    await acceptUnavailableOffer();
 
     expect(await screen.findByText('This offer is no longer available.')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Accept' })).not.toBeOnTheScreen();
   });
 
   it('says that another driver took the offer', async () => {

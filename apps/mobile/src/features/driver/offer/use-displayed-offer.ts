@@ -9,7 +9,7 @@ import {
   selectReceivedOffers,
 } from '../../../state/offers-slice.ts';
 import { useHasPassed } from '../../../state/use-has-passed.ts';
-import { selectActiveLocalOrder } from '../outbox/driver-orders.ts';
+import { selectActiveLocalOrder } from '../outbox/local-orders.ts';
 
 const TAKEN_NOTICE_DURATION_MS = 3000;
 

@@ -11,12 +11,15 @@ import { OrderHeader } from './order-header.tsx';
 import { OrderInstructions } from './order-instructions.tsx';
 import { OrderOptions } from './order-options.tsx';
 import { StepButton } from './step-button.tsx';
+import { WaitingCard } from './waiting-card.tsx';
 
-const MAX_SHEET_FRACTION = 0.6;
+/** A waiting driver needs the order's details more than the map. */
+const MAX_SHEET_FRACTIONS = { driving: 0.6, waiting: 0.72 };
 
 export function ActiveOrderView({ order }: { order: Order }): ReactElement {
   const [sheetHeight, setSheetHeight] = useState(0);
   const [isFollowing, setIsFollowing] = useState(true);
+  const isWaiting = order.state === 'arrived';
   return (
     <Column flex={1}>
       <DriverOrderMap
@@ -26,7 +29,7 @@ export function ActiveOrderView({ order }: { order: Order }): ReactElement {
         onMoveStart={() => setIsFollowing(false)}
       />
       <MapTopBar>
-        <NextStopCard order={order} />
+        {isWaiting ? <WaitingCard waiting={order.waiting} /> : <NextStopCard order={order} />}
       </MapTopBar>
       <MapSheet
         header={<OrderHeader order={order} />}
@@ -42,7 +45,7 @@ export function ActiveOrderView({ order }: { order: Order }): ReactElement {
         }
         controls={!isFollowing && <RecenterButton onPress={() => setIsFollowing(true)} />}
         gap="sm"
-        maxHeightFraction={MAX_SHEET_FRACTION}
+        maxHeightFraction={isWaiting ? MAX_SHEET_FRACTIONS.waiting : MAX_SHEET_FRACTIONS.driving}
         onHeightChange={setSheetHeight}
       >
         <OrderInstructions order={order} />

@@ -68,6 +68,12 @@ describe('DriverOrderScreen', () => {
     expect(listSentActions(api)).toEqual([]);
   });
 
+  it('displays the destination of a taxi while the driver waits', async () => {
+    await renderDriverApp({ orders: [buildArrivedOrder()], serverTime: ARRIVAL_TIME });
+
+    expect(screen.getByText('Narantuul Market')).toBeOnTheScreen();
+  });
+
   it('asks for the deposit before the cargo is loaded', async () => {
     const details = {
       scope: 'intercity',

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { match, P } from 'ts-pattern';
 import type { StoreState } from '../../../api/app-thunk.ts';
 import type { ScreenProps } from '../../../navigation/routes.ts';
-import { selectLocalOrder } from '../outbox/driver-orders.ts';
+import { selectLocalOrder } from '../outbox/local-orders.ts';
 import { CancelledView } from '../outcome/cancelled-view.tsx';
 import { FareView } from '../outcome/fare-view.tsx';
 import { ActiveOrderView } from './active-order-view.tsx';

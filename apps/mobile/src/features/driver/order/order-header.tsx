@@ -1,9 +1,7 @@
 import { ACTIVE_STATES, type Order } from '@mobility/domain';
-import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPayment } from '../../../common/orders/order-labels.ts';
-import { useLanguage } from '../../../i18n/use-language.ts';
 import { Avatar } from '../../../ui/avatar.tsx';
 import { Column } from '../../../ui/column.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
@@ -12,10 +10,7 @@ import { ContactButtons } from '../../chat/contact-buttons.tsx';
 
 export function OrderHeader({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
   const customerName = order.customer?.name ?? t('driver.order.customer');
-  // Unlike the other services, a service type has no detail row that names the work.
-  const serviceTypeName = order.service === 'service' && order.details.serviceTypeName[language];
   const stepLabels = [
     t('driver.order.arrived'),
     t(`driver.steps.${order.service}.started`),
@@ -32,7 +27,7 @@ export function OrderHeader({ order }: { order: Order }): ReactElement {
         leading={<Avatar name={customerName} size={40} />}
         title={customerName}
         titleLineCount={1}
-        subtitle={compact([serviceTypeName, formatPayment(t, order.payment)]).join('\n')}
+        subtitle={formatPayment(t, order.payment)}
         trailing={<ContactButtons order={order} />}
       />
     </Column>

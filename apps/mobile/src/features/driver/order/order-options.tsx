@@ -7,6 +7,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useAppNavigation } from '../../../navigation/routes.ts';
+import { Card } from '../../../ui/card.tsx';
 import { Column } from '../../../ui/column.tsx';
 import { IconButton } from '../../../ui/icon-button.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
@@ -14,8 +15,8 @@ import { ModalSheet } from '../../../ui/modal-sheet.tsx';
 import { NavigationAppSheet } from '../navigation-app/navigation-app-sheet.tsx';
 import { selectNavigationAppId } from '../navigation-app/navigation-app-slice.ts';
 import { NAVIGATION_APPS } from '../navigation-app/navigation-apps.ts';
+import { OrderStops } from '../order-stops.tsx';
 import { DriverCancelSheet } from './driver-cancel-sheet.tsx';
-import { OrderStopsCard } from './order-stops-card.tsx';
 
 /** The button and the sheets of the actions that a driver rarely needs. */
 export function OrderOptions({ order }: { order: Order }): ReactElement {
@@ -46,7 +47,9 @@ export function OrderOptions({ order }: { order: Order }): ReactElement {
         onClose={closeSheet}
         title={t('driver.order.options')}
       >
-        <OrderStopsCard order={order} />
+        <Card paddingY="xs">
+          <OrderStops order={order} />
+        </Card>
         <Column>
           <ListRow
             icon={MapIcon}

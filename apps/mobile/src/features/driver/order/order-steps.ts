@@ -8,12 +8,9 @@ import {
 import type { StopKind } from '../../../ui/stop-symbol.tsx';
 import type { StepAction } from '../outbox/driver-outbox-slice.ts';
 
-/** The screen advances at once, so the second tap of a double tap would press the next button. */
-export const DOUBLE_TAP_GUARD_MS = 700;
-
 export type StepConfirmation =
   | { reason: 'farFromPickup' | 'farFromDropoff'; distanceKm: number }
-  | { reason: 'deposit' }
+  | { reason: 'deposit'; amount: number }
   | { reason: 'rentalReturn' };
 
 /** `order` must be in an active state. */
@@ -41,7 +38,7 @@ export function findStepConfirmation(
 ): StepConfirmation | null {
   const action = getNextAction(order);
   if (action === 'start' && order.deposit > 0) {
-    return { reason: 'deposit' };
+    return { reason: 'deposit', amount: order.deposit };
   }
   if (action === 'complete' && !order.dropoff) {
     return order.service === 'rental' ? { reason: 'rentalReturn' } : null;

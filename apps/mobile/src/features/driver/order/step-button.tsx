@@ -1,31 +1,25 @@
-import { formatMoney, MAX_EARLY_START_MS, type Order } from '@mobility/domain';
+import { MAX_EARLY_START_MS, type Order } from '@mobility/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
-import { match } from 'ts-pattern';
 import { useAdapters } from '../../../adapters/adapters.ts';
 import { type StoreState, useAppDispatch } from '../../../api/app-thunk.ts';
 import { selectDevicePosition } from '../../../common/location/location-slice.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
-import { useDebouncedValue } from '../../../state/use-debounced-value.ts';
 import { useHasPassed } from '../../../state/use-has-passed.ts';
 import { Button } from '../../../ui/button.tsx';
-import { ConfirmSheet } from '../../../ui/confirm-sheet.tsx';
 import { Text } from '../../../ui/text.tsx';
+import { useSheet } from '../../../ui/use-sheet.ts';
 import type { StepAction } from '../outbox/driver-outbox-slice.ts';
 import { queueStep } from '../outbox/queue-step.ts';
-import {
-  DOUBLE_TAP_GUARD_MS,
-  findStepConfirmation,
-  getNextAction,
-  type StepConfirmation,
-} from './order-steps.ts';
+import { useDoubleTapGuard } from '../use-double-tap-guard.ts';
+import { findStepConfirmation, getNextAction, type StepConfirmation } from './order-steps.ts';
+import { StepConfirmationSheet } from './step-confirmation-sheet.tsx';
 
 interface Prompt {
   action: StepAction;
-  title: string;
-  message: string;
-  confirmLabel: string;
+  label: string;
+  confirmation: StepConfirmation;
 }
 
 function findEarliestStart({ state, scheduledAt }: Order): Date | undefined {
@@ -36,34 +30,23 @@ function findEarliestStart({ state, scheduledAt }: Order): Date | undefined {
 
 export function StepButton({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance, formatTime } = useFormatters();
+  const { formatTime } = useFormatters();
   const { feedback } = useAdapters();
   const dispatch = useAppDispatch();
   const store = useStore<StoreState>();
-  // The prompt outlives `isPromptOpen`, so that the sheet keeps its text while it closes.
+  // The prompt outlives `sheet.isOpen`, so that the sheet keeps its text while it closes.
   const [prompt, setPrompt] = useState<Prompt | null>(null);
-  const [isPromptOpen, setIsPromptOpen] = useState(false);
+  const sheet = useSheet();
   const action = getNextAction(order);
-  const isGuarded = useDebouncedValue(action, DOUBLE_TAP_GUARD_MS) !== action;
+  const isGuarded = useDoubleTapGuard(action);
   const earliestStart = findEarliestStart(order);
   const isTooEarly = !useHasPassed(earliestStart) && earliestStart !== undefined;
   const label =
     action === 'arrive' ? t('driver.order.arrive') : t(`driver.steps.${order.service}.${action}`);
 
-  function formatTitle(confirmation: StepConfirmation): string {
-    return match(confirmation)
-      .with({ reason: 'deposit' }, () =>
-        t('driver.confirm.deposit', { amount: formatMoney(order.deposit) }),
-      )
-      .with({ reason: 'rentalReturn' }, () => t('driver.confirm.rentalReturn'))
-      .otherwise(({ reason, distanceKm }) =>
-        t(`driver.confirm.${reason}`, { distance: formatDistance(distanceKm) }),
-      );
-  }
-
   function applyStep(stepAction: StepAction): void {
     feedback.playHaptic('success');
-    setIsPromptOpen(false);
+    sheet.close();
     dispatch(queueStep(order.id, stepAction));
   }
 
@@ -73,9 +56,8 @@ export function StepButton({ order }: { order: Order }): ReactElement {
       applyStep(action);
       return;
     }
-    const message = t(`driver.confirm.${confirmation.reason}Hint`);
-    setPrompt({ action, title: formatTitle(confirmation), message, confirmLabel: label });
-    setIsPromptOpen(true);
+    setPrompt({ action, label, confirmation });
+    sheet.open();
   }
 
   return (
@@ -88,19 +70,17 @@ export function StepButton({ order }: { order: Order }): ReactElement {
       <Button
         label={label}
         size="large"
-        isLoading={isGuarded}
+        isInert={isGuarded}
         isDisabled={isTooEarly}
         onPress={requestStep}
       />
       {prompt && (
-        <ConfirmSheet
-          isOpen={isPromptOpen}
-          title={prompt.title}
-          message={prompt.message}
-          confirmLabel={prompt.confirmLabel}
-          cancelLabel={t('driver.confirm.notYet')}
+        <StepConfirmationSheet
+          confirmation={prompt.confirmation}
+          stepLabel={prompt.label}
+          isOpen={sheet.isOpen}
           onConfirm={() => applyStep(prompt.action)}
-          onClose={() => setIsPromptOpen(false)}
+          onClose={sheet.close}
         />
       )}
     </>

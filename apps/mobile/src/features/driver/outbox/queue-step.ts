@@ -2,7 +2,7 @@ import { getNextState } from '@mobility/domain';
 import type { AppThunk } from '../../../api/app-thunk.ts';
 import { selectClockOffsetMs } from '../../../state/clock-slice.ts';
 import { calculateProvisionalFare } from './calculate-provisional-fare.ts';
-import { selectLocalOrder } from './driver-orders.ts';
+import { selectLocalOrder } from './local-orders.ts';
 import { type QueuedStep, type StepAction, stepQueued } from './driver-outbox-slice.ts';
 import { findOwnTrace } from './find-own-trace.ts';
 

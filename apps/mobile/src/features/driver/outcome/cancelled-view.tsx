@@ -11,7 +11,7 @@ import { Column } from '../../../ui/column.tsx';
 import { Heading } from '../../../ui/heading.tsx';
 import { IconBadge } from '../../../ui/icon-badge.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
-import { OrderStopsCard } from '../order/order-stops-card.tsx';
+import { OrderStops } from '../order-stops.tsx';
 import { selectConflictOrderId } from '../outbox/driver-outbox-slice.ts';
 import { OutcomeScreen } from './outcome-screen.tsx';
 
@@ -45,7 +45,9 @@ export function CancelledView({ order }: { order: Order }): ReactElement {
           />
         </Card>
       )}
-      <OrderStopsCard order={order} />
+      <Card paddingY="xs">
+        <OrderStops order={order} />
+      </Card>
     </OutcomeScreen>
   );
 }

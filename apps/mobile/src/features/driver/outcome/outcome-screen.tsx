@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppDispatch } from '../../../api/app-thunk.ts';
@@ -6,8 +6,8 @@ import { useAppNavigation } from '../../../navigation/routes.ts';
 import { Button } from '../../../ui/button.tsx';
 import { Column } from '../../../ui/column.tsx';
 import { Screen } from '../../../ui/screen.tsx';
-import { DOUBLE_TAP_GUARD_MS } from '../order/order-steps.ts';
-import { dismissOrder } from '../outbox/driver-orders.ts';
+import { dismissOrder } from '../outbox/local-orders.ts';
+import { useDoubleTapGuard } from '../use-double-tap-guard.ts';
 
 /** The layout of an ended order. Leaving it, by Done or by the back gesture, dismisses the order. */
 export function OutcomeScreen({
@@ -20,12 +20,7 @@ export function OutcomeScreen({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const [isGuarded, setIsGuarded] = useState(true);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsGuarded(false), DOUBLE_TAP_GUARD_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isGuarded = useDoubleTapGuard(orderId);
 
   useEffect(
     () => navigation.addListener('beforeRemove', () => dispatch(dismissOrder(orderId))),
@@ -38,7 +33,7 @@ export function OutcomeScreen({
         <Button
           label={t('common.actions.done')}
           size="large"
-          isLoading={isGuarded}
+          isInert={isGuarded}
           onPress={() => navigation.popTo('DriverHome')}
         />
       }

@@ -31,6 +31,18 @@ async function completeTripOffline() {
   return app;
 }
 
+/** Drives 1.2 km offline, for the minimum fare of 4,000 MNT, with 1,000 MNT of bonus. */
+async function completeShortBonusTrip() {
+  const { device } = await renderDriverApp({
+    orders: [buildInProgressOrder({ payment: 'bonus', availableBonus: 1000 })],
+    serverTime: '2027-01-11T04:06:00.000Z',
+    device: { isOnline: false },
+  });
+  await driveEast(device, 40);
+  await pressGuardedButton('Complete trip');
+  await pressGuardedButton('Complete trip');
+}
+
 async function reconnectDevice({ device }: Awaited<ReturnType<typeof renderDriverApp>>) {
   await setDeviceState(device, { isOnline: true });
   await advanceTime(30_000);
@@ -213,18 +225,15 @@ describe('step delivery', () => {
 });
 
 describe('provisional fare', () => {
-  it('measures the stored trace and applies the available bonus', async () => {
-    const { device } = await renderDriverApp({
-      orders: [buildInProgressOrder({ payment: 'bonus', availableBonus: 1000 })],
-      serverTime: '2027-01-11T04:06:00.000Z',
-      device: { isOnline: false },
-    });
-    await driveEast(device, 40);
-
-    await pressGuardedButton('Complete trip');
-    await pressGuardedButton('Complete trip');
+  it('measures the stored trace', async () => {
+    await completeShortBonusTrip();
 
     expect(screen.getByText('Fare · 1.2 km, 2 min')).toBeOnTheScreen();
+  });
+
+  it('applies the available bonus', async () => {
+    await completeShortBonusTrip();
+
     expect(screen.getByLabelText('Collect in cash, 3,000₮')).toBeOnTheScreen();
   });
 

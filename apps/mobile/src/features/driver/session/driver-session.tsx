@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { useAdapters } from '../../../adapters/adapters.ts';
 import { OfferOverlay } from '../offer/offer-overlay.tsx';
-import { selectActiveLocalOrder } from '../outbox/driver-orders.ts';
+import { selectActiveLocalOrder } from '../outbox/local-orders.ts';
 import { useOpenCurrentOrder } from './use-open-current-order.ts';
 import { useOutboxDelivery } from './use-outbox-delivery.ts';
 import { usePositionTracking } from './use-position-tracking.ts';

@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAppNavigation } from '../../../navigation/routes.ts';
 import { modeChosen, selectMode } from '../../../state/session-slice.ts';
-import { selectCurrentOrder } from '../outbox/driver-orders.ts';
+import { selectCurrentOrder } from '../outbox/local-orders.ts';
 
 /** Changes when an order begins and when it ends. Null while a self-drive rental is running. */
 function getPhaseKey(order: Order): string | null {

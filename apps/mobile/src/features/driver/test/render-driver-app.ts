@@ -20,7 +20,7 @@ import type { FakeApi, RecordedRequest } from '../../../../test/fake-api.ts';
 import type { FakeDevice } from '../../../../test/fakes/fake-device.ts';
 import { advanceTime, renderApp, type RenderOptions } from '../../../../test/render-app.tsx';
 import { setDeviceState } from '../../../../test/set-device-state.ts';
-import { DOUBLE_TAP_GUARD_MS } from '../order/order-steps.ts';
+import { DOUBLE_TAP_GUARD_MS } from '../use-double-tap-guard.ts';
 
 export const ORDER_ROUTE = `GET /orders/${buildOrder().id}`;
 export const TRANSITION_ROUTE = `POST /orders/${buildOrder().id}/transition`;

@@ -10,6 +10,8 @@ import {
   reportPosition,
   reviewDriver,
 } from '@mobility/server/test';
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 import { captureScreen } from '../support/capture-screen.ts';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
@@ -19,6 +21,49 @@ import { addPhoto, fillRegistration, waitForUploads } from '../support/steps/dri
 import { openPastOrder } from '../support/steps/history.ts';
 import { openMenuItem } from '../support/steps/home.ts';
 import { goBack, pressSheetButton } from '../support/steps/navigation.ts';
+
+const PHOTO_PADDING_BYTES = 400_000;
+const UPLOAD_BYTES_PER_SECOND = 60_000;
+
+/** Pads the sample photo to a camera photo's size, and slows uploads until the returned function is called. */
+async function throttleLicenceUpload(page: Page) {
+  await page.route(/licence.*\.jpg/, async (route) => {
+    const jpeg = await (await route.fetch()).body();
+    const body = Buffer.concat([jpeg, Buffer.alloc(PHOTO_PADDING_BYTES)]);
+    await route.fulfill({ contentType: 'image/jpeg', body });
+  });
+  const session = await page.context().newCDPSession(page);
+  await session.send('Network.enable');
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: UPLOAD_BYTES_PER_SECOND,
+  });
+  return () => session.detach();
+}
+
+/** Captures the skeleton, error and offline states of the list that `openList` loads from `path`. */
+async function captureListStates(
+  page: Page,
+  t: TFunction,
+  { name, path, openList }: { name: string; path: string; openList: () => Promise<void> },
+) {
+  const retryButton = getButton(page, t('common.actions.retry'));
+  const restoreRequests = await failRequests(page, path);
+  const releaseRequests = await holdRequests(page, path);
+  await openList();
+  await captureScreen(page, `${name}-loading`);
+  releaseRequests();
+  await expect(retryButton).toBeVisible();
+  await captureScreen(page, `${name}-error`);
+  await restoreRequests();
+  await setDeviceState(page, { isOnline: false });
+  await retryButton.click();
+  await expect(page.getByText(t('errors.network'))).toBeVisible();
+  await captureScreen(page, `${name}-offline`);
+  await setDeviceState(page, { isOnline: true });
+}
 
 test('registration and its statuses', async ({ server, openApp, t }) => {
   test.slow();
@@ -35,12 +80,15 @@ test('registration and its statuses', async ({ server, openApp, t }) => {
   await captureScreen(page, 'camera-denied');
   await setDeviceState(page, { cameraPermission: 'granted' });
 
-  const restoreUploads = await failRequests(page, '/photos');
-  const releaseUploads = await holdRequests(page, '/photos');
+  const restoreBandwidth = await throttleLicenceUpload(page);
   await addPhoto(page, t, 'licence');
-  await expect(page.getByText(t('driverAccount.photos.uploading'))).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', /^[3-9]\d$/);
   await captureScreen(page, 'uploading');
-  releaseUploads();
+  await restoreBandwidth();
+  await waitForUploads(page, t, 1);
+
+  const restoreUploads = await failRequests(page, '/photos');
+  await addPhoto(page, t, 'licence');
   await expect(page.getByText(t('driverAccount.photos.uploadFailed'))).toBeVisible();
   await expect(page.getByText(t('device.retryingWrite'))).toBeHidden();
   await captureScreen(page, 'upload-failed');
@@ -140,6 +188,7 @@ test('earnings, ledger and trips', async ({ server, openApp, t }) => {
 });
 
 test('scheduled jobs and empty lists', async ({ server, openApp, t }) => {
+  test.slow();
   const driver = await createDriver(server, { services: ['taxi', 'rental'] });
   const scheduledAt = getTimeAfter(server, { hours: 16, minutes: 18 });
   await createScheduledOrder(server, {
@@ -148,30 +197,34 @@ test('scheduled jobs and empty lists', async ({ server, openApp, t }) => {
   });
   await createScheduledOrder(server, { driver, startsIn: { hours: 18, minutes: 48 } });
   const page = await openApp(driver, { mode: 'driver' });
-  await openMenuItem(page, t, 'DriverTrips');
+  await captureListStates(page, t, {
+    name: 'trips',
+    path: '/orders',
+    openList: () => openMenuItem(page, t, 'DriverTrips'),
+  });
   await expect(page.getByText(t('driverAccount.trips.emptyMessage'))).toBeVisible();
   await captureScreen(page, 'trips-empty');
   await goBack(page, t);
-  await openMenuItem(page, t, 'Earnings');
-  await page.getByRole('button', { name: t('driverAccount.ledger.owedToDriver') }).click();
+  await captureListStates(page, t, {
+    name: 'ledger',
+    path: '/driver/ledger',
+    openList: () =>
+      page.getByRole('button', { name: t('driverAccount.ledger.owedToDriver') }).click(),
+  });
   await expect(page.getByText(t('driverAccount.ledger.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'ledger-empty');
-  await getButton(page, t('driverAccount.trips.emptyAction')).click();
+  await getButton(page, t('driverAccount.backToMap')).click();
 
   await openMenuItem(page, t, 'ScheduledJobs');
   const rentalCard = page.getByRole('button', { name: '10:00' });
   const claimedTab = page.getByRole('radio', { name: t('driverAccount.jobs.claimed.tab') });
   await expect(rentalCard).toBeVisible();
   await captureScreen(page, 'jobs');
-  const restoreJobs = await failRequests(page, '/driver/jobs');
-  const releaseJobs = await holdRequests(page, '/driver/jobs');
-  await claimedTab.click();
-  await captureScreen(page, 'jobs-loading');
-  releaseJobs();
-  await expect(getButton(page, t('common.actions.retry'))).toBeVisible();
-  await captureScreen(page, 'jobs-error');
-  await restoreJobs();
-  await getButton(page, t('common.actions.retry')).click();
+  await captureListStates(page, t, {
+    name: 'jobs',
+    path: '/driver/jobs',
+    openList: () => claimedTab.click(),
+  });
   await expect(page.getByText(t('driverAccount.jobs.claimed.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'jobs-empty');
   await getButton(page, t('driverAccount.jobs.claimed.emptyAction')).click();

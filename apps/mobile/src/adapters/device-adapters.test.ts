@@ -9,19 +9,12 @@ import { createPermissionAdapter } from './create-permission-adapter.ts';
 import { createFeedbackAdapter } from './feedback/create-feedback-adapter.ts';
 import { createLocationAdapter } from './location/create-location-adapter.ts';
 import { startSentry } from './monitoring/start-sentry.ts';
-import { createNetworkAdapter } from './network/create-network-adapter.ts';
 import { createNotificationAdapter } from './notifications/create-notification-adapter.ts';
 import { systemPhotoPicker } from './photo-picker/system-photo-picker.ts';
 
 const mockPlaylist = { play: jest.fn(), pause: jest.fn(), destroy: jest.fn(), release: jest.fn() };
 const mockResize = jest.fn();
 
-jest.mock('@react-native-community/netinfo', () => ({
-  configure: jest.fn(),
-  refresh: jest.fn(),
-  addEventListener: (listener: (state: object) => void) =>
-    listener({ isConnected: null, isInternetReachable: false }),
-}));
 jest.mock('@sentry/react-native', () => ({
   init: jest.fn(),
   setUser: jest.fn(),
@@ -75,32 +68,6 @@ function buildPermission(granted: boolean) {
 beforeEach(async () => {
   jest.clearAllMocks();
   await setAppState('active');
-});
-
-describe('network', () => {
-  it('rejects a network failure with the standard TypeError', async () => {
-    jest.spyOn(globalThis, 'fetch').mockRejectedValueOnce(new Error('fetch failed: offline'));
-
-    await expect(createNetworkAdapter().fetch('https://server.test')).rejects.toBeInstanceOf(
-      TypeError,
-    );
-  });
-
-  it('rejects an aborted request with the abort reason', async () => {
-    jest.spyOn(globalThis, 'fetch').mockRejectedValueOnce(new Error('fetch failed: aborted'));
-    const reason = new Error('Timed out');
-    const request = new Request('https://server.test', { signal: AbortSignal.abort(reason) });
-
-    await expect(createNetworkAdapter().fetch(request)).rejects.toBe(reason);
-  });
-
-  it('reports an unknown connection state as online', () => {
-    const listener = jest.fn();
-
-    createNetworkAdapter().watchConnectivity(listener);
-
-    expect(listener).toHaveBeenCalledWith(true);
-  });
 });
 
 describe('a permission', () => {

@@ -2,9 +2,12 @@ import { IDEMPOTENCY_KEY_HEADER, SERVER_TIME_HEADER } from '@mobility/domain';
 import { isEqual } from 'es-toolkit';
 import ky, { type KyInstance } from 'ky';
 import type { Adapters } from '../adapters/adapters.ts';
+import type { NetworkAdapter, Upload } from '../adapters/network/network-adapter.ts';
 import { createRequestError, isRetryableError, type RequestError } from './request-error.ts';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+/** Enough for a 500 KB photo at 70 kbit/s. */
+const UPLOAD_TIMEOUT_MS = 60_000;
 const RETRY_LIMIT = 2;
 
 export interface ApiRequest {
@@ -12,7 +15,7 @@ export interface ApiRequest {
   method?: 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   searchParams?: Record<string, string | number | undefined>;
   json?: object;
-  body?: Uint8Array<ArrayBuffer>;
+  upload?: Upload;
   /** For a write that is stored and repeated after a restart. Other writes get a key by default. */
   idempotencyKey?: string;
 }
@@ -27,17 +30,16 @@ export type RequestResult = { data: unknown; error?: undefined } | { error: Requ
 
 export class HttpClient {
   readonly #ky: KyInstance;
-  readonly #fetch: typeof fetch;
+  readonly #network: NetworkAdapter;
   readonly #createUuid: () => string;
   /** By path: the latest write whose outcome is unknown. */
   readonly #unresolvedWrites = new Map<string, { request: ApiRequest; idempotencyKey: string }>();
 
   constructor({ serverUrl, network, createUuid }: Adapters) {
-    this.#fetch = network.fetch;
+    this.#network = network;
     this.#createUuid = createUuid;
     this.#ky = ky.create({
       prefix: serverUrl,
-      timeout: REQUEST_TIMEOUT_MS,
       retry: {
         limit: RETRY_LIMIT,
         methods: ['get', 'post', 'put', 'patch', 'delete'],
@@ -64,12 +66,14 @@ export class HttpClient {
   }
 
   async sendRequest(
-    { path, idempotencyKey, ...options }: ApiRequest,
+    { path, idempotencyKey, upload, ...options }: ApiRequest,
     { token, onServerTime, onRetry }: RequestContext,
   ): Promise<RequestResult> {
     // An `afterResponse` hook would clone the response, which makes Expo stream it through JavaScript.
     const fetchWithServerTime: typeof fetch = async (input, init) => {
-      const response = await this.#fetch(input, init);
+      const response = await (upload
+        ? this.#network.sendUpload(input as Request, upload)
+        : this.#network.fetch(input, init));
       const serverTime = response.headers.get(SERVER_TIME_HEADER);
       if (serverTime) {
         onServerTime(serverTime);
@@ -85,6 +89,7 @@ export class HttpClient {
     try {
       const responseText = await this.#ky(path, {
         ...options,
+        timeout: upload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
         headers: {
           Authorization: token ? `Bearer ${token}` : undefined,
           [IDEMPOTENCY_KEY_HEADER]: idempotencyKey,

@@ -3,12 +3,14 @@ import { watchForeground } from '../watch-foreground.ts';
 import { fetchWithStandardErrors } from './fetch-with-standard-errors.ts';
 import type { NetworkAdapter } from './network-adapter.ts';
 import { openWebSocket } from './open-web-socket.ts';
+import { uploadWithProgress } from './upload-with-progress.ts';
 
 export function createNetworkAdapter(): NetworkAdapter {
   // The reachability probe polls a third party, and times out on a weak signal that is still usable.
   configure({ reachabilityShouldRun: () => false });
   return {
     fetch: fetchWithStandardErrors,
+    sendUpload: uploadWithProgress,
     openSocket: openWebSocket,
     watchConnectivity(listener) {
       // `isConnected` is null while the state is unknown.

@@ -1,5 +1,6 @@
 import type { Driver, DriverRegistrationRequest, LedgerEntry, Page } from '@mobility/domain';
 import { noop } from 'es-toolkit';
+import type { Upload } from '../../adapters/network/network-adapter.ts';
 import { api, CURSOR_PAGINATION, getCursorParams } from '../../api/api.ts';
 import { driverApi } from '../driver/driver-endpoints.ts';
 
@@ -9,8 +10,8 @@ export const {
   useListLedgerEntriesInfiniteQuery,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    uploadPhoto: build.mutation<{ id: string }, Uint8Array<ArrayBuffer>>({
-      query: (photo) => ({ method: 'POST', path: '/photos', body: photo }),
+    uploadPhoto: build.mutation<{ id: string }, Upload>({
+      query: (upload) => ({ method: 'POST', path: '/photos', upload }),
     }),
     registerDriver: build.mutation<Driver, DriverRegistrationRequest>({
       query: (registration) => ({

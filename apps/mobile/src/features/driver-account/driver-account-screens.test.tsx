@@ -1,10 +1,11 @@
 import type { ScheduledJob } from '@mobility/domain';
 import { buildDriver, buildOffer } from '@mobility/domain/test';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { delay, noop } from 'es-toolkit';
 import { createErrorResponse, createPage, type Responses } from '../../../test/fake-api.ts';
 import { layOutList } from '../../../test/lay-out-list.ts';
 import { pressButton } from '../../../test/press-button.ts';
-import { renderApp } from '../../../test/render-app.tsx';
+import { advanceTime, renderApp } from '../../../test/render-app.tsx';
 import type { RouteParams } from '../../navigation/routes.ts';
 
 const REJECTED_DRIVER = buildDriver({ status: 'rejected', reason: 'The photo is blurred' });
@@ -35,6 +36,11 @@ async function openResubmission(responses: Responses = {}) {
   return app;
 }
 
+async function takeLicencePhoto() {
+  await pressButton(/Licence photo/);
+  await pressButton('Take a photo');
+}
+
 describe('DriverRegistrationScreen', () => {
   it('resubmits the values of the rejected registration', async () => {
     const { api } = await openResubmission();
@@ -48,10 +54,28 @@ describe('DriverRegistrationScreen', () => {
     );
   });
 
+  it('displays the progress of an upload', async () => {
+    await openResubmission({ 'POST /photos': () => new Promise(noop) });
+
+    await takeLicencePhoto();
+
+    expect(await screen.findByText('Uploading… 50%')).toBeOnTheScreen();
+  });
+
+  it('completes an upload that takes 30 seconds', async () => {
+    await openResubmission({
+      'POST /photos': () => delay(30_000).then(() => ({ id: NEW_PHOTO_ID })),
+    });
+    await takeLicencePhoto();
+
+    await advanceTime(31_000);
+
+    expect(screen.getAllByText(/^Uploaded/)).toHaveLength(3);
+  });
+
   it('submits a photo whose upload succeeded on a retry', async () => {
     const { api } = await openResubmission({ 'POST /photos': createErrorResponse('rate_limited') });
-    await pressButton(/Licence photo/);
-    await pressButton('Take a photo');
+    await takeLicencePhoto();
     await screen.findByText('Could not upload the photo');
     api.responses['POST /photos'] = { id: NEW_PHOTO_ID };
 
@@ -93,6 +117,17 @@ describe('DriverRegistrationScreen', () => {
     await pressButton('Back');
 
     expect(screen.getByRole('heading', { name: 'Discard this application?' })).toBeOnTheScreen();
+  });
+});
+
+describe('RegistrationStatus', () => {
+  it('displays the balance of a suspended driver', async () => {
+    await renderDriverScreen('DriverHome', {
+      'GET /driver': buildDriver({ status: 'suspended' }),
+      'GET /driver/earnings': { days: [], owedAmount: 7500 },
+    });
+
+    expect(await screen.findByRole('button', { name: /^Owed to you/ })).toHaveTextContent(/7,500₮/);
   });
 });
 

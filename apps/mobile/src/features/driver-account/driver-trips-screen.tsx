@@ -18,7 +18,7 @@ export function DriverTripsScreen({ navigation }: ScreenProps<'DriverTrips'>): R
             title={t('history.emptyTitle')}
             message={t('driverAccount.trips.emptyMessage')}
             action={{
-              label: t('driverAccount.trips.emptyAction'),
+              label: t('driverAccount.backToMap'),
               onPress: () => navigation.popToTop(),
             }}
           />

@@ -1,6 +1,7 @@
 import type { Translation } from '../translation.ts';
 
 const en = {
+  backToMap: 'Back to the map',
   status: {
     bookMeanwhile: 'Book a ride meanwhile',
     reason: 'Reason',
@@ -15,7 +16,7 @@ const en = {
     },
     suspended: {
       title: 'Your driver account is suspended',
-      message: 'You can’t take new orders for now. Your earnings and past trips are in the menu.',
+      message: 'Contact our office to take orders again.',
     },
     steps: {
       sent: 'Application sent',
@@ -35,9 +36,9 @@ const en = {
     vehicle: 'Your vehicle',
     category: 'Vehicle type',
     model: 'Make and model',
-    modelPlaceholder: 'For example, Toyota Prius',
+    modelPlaceholder: 'e.g. Toyota Prius',
     modelError: 'Enter the make and model.',
-    plateConfirmation: 'Check that this matches your plate',
+    plateConfirmation: 'Is this your plate?',
     colour: 'Colour',
     chooseColour: 'Choose a colour',
     colourError: 'Choose your vehicle’s colour.',
@@ -56,7 +57,8 @@ const en = {
     vehicle: { title: 'Vehicle photo', hint: 'From the front, with the plate visible' },
     camera: 'Take a photo',
     gallery: 'Choose from gallery',
-    uploading: 'Uploading…',
+    progress: 'Upload progress',
+    uploading: 'Uploading… {{percent}}%',
     uploaded: 'Uploaded. Tap to replace.',
     failed: 'Not uploaded. Tap to replace.',
     uploadFailed: 'Could not upload the photo',
@@ -72,7 +74,7 @@ const en = {
     previousWeek: 'Previous week',
     nextWeek: 'Next week',
     emptyTitle: 'No earnings for this week',
-    emptyMessage: 'Completed trips appear here, day by day.',
+    emptyMessage: 'Completed trips appear here.',
     tripsHint: 'Fares and receipts',
   },
   ledger: {
@@ -94,7 +96,6 @@ const en = {
   trips: {
     title: 'Trips',
     emptyMessage: 'Go online and accept an offer. Your trips will appear here.',
-    emptyAction: 'Back to the map',
   },
   jobs: {
     title: 'Scheduled jobs',
@@ -117,6 +118,7 @@ const en = {
 } as const;
 
 const mn: Translation<typeof en> = {
+  backToMap: 'Нүүр лүү буцах',
   status: {
     bookMeanwhile: 'Энэ хооронд унаа дуудах',
     reason: 'Шалтгаан',
@@ -131,7 +133,7 @@ const mn: Translation<typeof en> = {
     },
     suspended: {
       title: 'Жолоочийн эрхийг тань түдгэлзүүллээ',
-      message: 'Одоогоор шинэ дуудлага авах боломжгүй. Орлого, аяллаа цэснээс харж болно.',
+      message: 'Эрхээ сэргээх бол оффист хандана уу.',
     },
     steps: {
       sent: 'Хүсэлт илгээсэн',
@@ -147,7 +149,7 @@ const mn: Translation<typeof en> = {
     aboutYou: 'Таны мэдээлэл',
     licenceNumber: 'Жолооны үнэмлэхний дугаар',
     licenceNumberPlaceholder: 'Жишээ нь: 1234567',
-    licenceNumberError: 'Үнэмлэхний 5–12 тэмдэгттэй дугаарыг оруулна уу.',
+    licenceNumberError: '5–12 тэмдэгттэй дугаараа оруулна уу.',
     vehicle: 'Таны машин',
     category: 'Машины төрөл',
     model: 'Марк, загвар',
@@ -172,7 +174,8 @@ const mn: Translation<typeof en> = {
     vehicle: { title: 'Машины зураг', hint: 'Урдаас, дугаар нь харагдахаар' },
     camera: 'Зураг авах',
     gallery: 'Зургийн сангаас сонгох',
-    uploading: 'Оруулж байна…',
+    progress: 'Зураг оруулах явц',
+    uploading: 'Оруулж байна… {{percent}}%',
     uploaded: 'Орсон. Солих бол дарна уу.',
     failed: 'Ороогүй. Солих бол дарна уу.',
     uploadFailed: 'Зургийг оруулж чадсангүй',
@@ -188,7 +191,7 @@ const mn: Translation<typeof en> = {
     previousWeek: 'Өмнөх долоо хоног',
     nextWeek: 'Дараагийн долоо хоног',
     emptyTitle: 'Орлого бүртгэгдээгүй',
-    emptyMessage: 'Дууссан аяллууд энд өдрөөрөө харагдана.',
+    emptyMessage: 'Дууссан аялал энд харагдана.',
     tripsHint: 'Төлбөр, баримт',
   },
   ledger: {
@@ -210,7 +213,6 @@ const mn: Translation<typeof en> = {
   trips: {
     title: 'Аяллууд',
     emptyMessage: 'Онлайн болж дуудлага аваарай. Аяллууд тань энд харагдана.',
-    emptyAction: 'Нүүр лүү буцах',
   },
   jobs: {
     title: 'Товлосон захиалга',

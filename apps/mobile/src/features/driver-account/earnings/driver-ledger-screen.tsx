@@ -11,13 +11,14 @@ import { EmptyState } from '../../../ui/empty-state.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { useGetEarningsQuery } from '../../driver/driver-endpoints.ts';
 import { formatLedgerBalance } from '../../driver/earnings/format-ledger-balance.ts';
+import { useCurrentCityDate } from '../../driver/earnings/use-current-city-date.ts';
 import { useListLedgerEntriesInfiniteQuery } from '../driver-account-endpoints.ts';
 import { LedgerEntryRow } from './ledger-entry-row.tsx';
 
 export function DriverLedgerScreen({ navigation }: ScreenProps<'DriverLedger'>): ReactElement {
   const { t } = useTranslation();
   const now = useServerTime(MINUTE_MS);
-  const earningsQuery = useGetEarningsQuery();
+  const earningsQuery = useGetEarningsQuery(useCurrentCityDate());
   const entriesQuery = useListLedgerEntriesInfiniteQuery();
 
   const header = (
@@ -49,7 +50,7 @@ export function DriverLedgerScreen({ navigation }: ScreenProps<'DriverLedger'>):
             title={t('driverAccount.ledger.emptyTitle')}
             message={t('driverAccount.ledger.emptyMessage')}
             action={{
-              label: t('driverAccount.trips.emptyAction'),
+              label: t('driverAccount.backToMap'),
               onPress: () => navigation.popToTop(),
             }}
           />

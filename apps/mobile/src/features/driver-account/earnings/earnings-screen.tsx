@@ -1,7 +1,6 @@
 import { fromCityTime, getCityDate, MINUTE_MS, toCityTime } from '@mobility/domain';
 import { addWeeks } from 'date-fns/addWeeks';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,12 +9,12 @@ import type { ScreenProps } from '../../../navigation/routes.ts';
 import { useServerTime } from '../../../state/use-server-time.ts';
 import { Column } from '../../../ui/column.tsx';
 import { Divider } from '../../../ui/divider.tsx';
-import { ListRow } from '../../../ui/list-row.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { useIsShortScreen } from '../../../ui/use-is-short-screen.ts';
 import { usePullToRefresh } from '../../../ui/use-pull-to-refresh.ts';
 import { useGetEarningsQuery } from '../../driver/driver-endpoints.ts';
 import { LedgerBalanceRow } from '../../driver/earnings/ledger-balance-row.tsx';
+import { TripsRow } from '../../driver/earnings/trips-row.tsx';
 import { WeekSelector } from './week-selector.tsx';
 import { WeekSummary, WeekSummarySkeleton } from './week-summary.tsx';
 
@@ -53,13 +52,7 @@ export function EarningsScreen({ navigation }: ScreenProps<'Earnings'>): ReactEl
       <Column>
         <Divider marginY="xs" />
         {query.data && <LedgerBalanceRow owedAmount={query.data.owedAmount} />}
-        <ListRow
-          icon={ReceiptTextIcon}
-          title={t('driverAccount.trips.title')}
-          subtitle={t('driverAccount.earnings.tripsHint')}
-          hasChevron
-          onPress={() => navigation.navigate('DriverTrips')}
-        />
+        <TripsRow />
       </Column>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { maxBy, sumBy } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
+import { useAppNavigation } from '../../../navigation/routes.ts';
 import { Card } from '../../../ui/card.tsx';
 import { Column } from '../../../ui/column.tsx';
 import { DisplayAmount } from '../../../ui/display-amount.tsx';
@@ -23,6 +24,7 @@ function useMaxBarHeight(): number {
 
 export function WeekSummary({ days, now }: { days: DailyEarnings[]; now: Date }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { formatDayHeading } = useFormatters();
   const isShortScreen = useIsShortScreen();
   const maxBarHeight = useMaxBarHeight();
@@ -38,6 +40,7 @@ export function WeekSummary({ days, now }: { days: DailyEarnings[]; now: Date })
         illustration="emptyWallet"
         title={t('driverAccount.earnings.emptyTitle')}
         message={t('driverAccount.earnings.emptyMessage')}
+        action={{ label: t('driverAccount.backToMap'), onPress: () => navigation.popToTop() }}
       />
     );
   }

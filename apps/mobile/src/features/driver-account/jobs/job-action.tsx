@@ -2,6 +2,7 @@ import type { ScheduledJob } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
+import { useAdapters } from '../../../adapters/adapters.ts';
 import { api } from '../../../api/api.ts';
 import { useErrorMessage } from '../../../api/use-error-message.ts';
 import { useTransitionOrderMutation } from '../../../common/orders/order-endpoints.ts';
@@ -19,6 +20,7 @@ export function JobAction({
 }): ReactElement {
   const { t } = useTranslation();
   const { showToast } = useToast();
+  const { feedback } = useAdapters();
   const dispatch = useDispatch();
   const getErrorMessage = useErrorMessage();
   const [transitionOrder, transition] = useTransitionOrderMutation();
@@ -29,6 +31,7 @@ export function JobAction({
     // A refusal can mean that another driver claimed the job, so the lists reload in both cases.
     dispatch(api.util.invalidateTags(['Jobs']));
     if (!error) {
+      feedback.playHaptic('success');
       onDone();
       showToast(t(`driverAccount.jobs.${action}.done`), 'success');
     }

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getOrderIllustration } from '../../../common/orders/order-illustrations.ts';
 import { formatOrderTitle } from '../../../common/orders/order-labels.ts';
-import { formatAddress } from '../../../i18n/format-address.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useLanguage } from '../../../i18n/use-language.ts';
 import { Card } from '../../../ui/card.tsx';
@@ -12,11 +11,9 @@ import { Column } from '../../../ui/column.tsx';
 import { Divider } from '../../../ui/divider.tsx';
 import { Icon } from '../../../ui/icon.tsx';
 import { Illustration } from '../../../ui/illustration.tsx';
-import { RouteStops } from '../../../ui/route-stops.tsx';
 import { Row } from '../../../ui/row.tsx';
-import { SkeletonGroup } from '../../../ui/skeleton-group.tsx';
-import { Skeleton } from '../../../ui/skeleton.tsx';
 import { Text } from '../../../ui/text.tsx';
+import { OrderStops } from '../../driver/order-stops.tsx';
 
 export function JobCard({
   job,
@@ -28,7 +25,6 @@ export function JobCard({
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const language = useLanguage();
-  const { pickup, dropoff } = job;
 
   return (
     <Column paddingY="xs">
@@ -42,10 +38,7 @@ export function JobCard({
           </Column>
           <Illustration name={getOrderIllustration(job)} width={96} />
         </Row>
-        <RouteStops
-          pickup={{ title: formatAddress(t, pickup) }}
-          dropoff={dropoff && { title: formatAddress(t, dropoff) }}
-        />
+        <OrderStops order={job} />
         <Column gap="md">
           <Divider />
           <Row justify="space-between">
@@ -56,18 +49,6 @@ export function JobCard({
           </Row>
         </Column>
       </Card>
-    </Column>
-  );
-}
-
-export function JobListSkeleton(): ReactElement {
-  return (
-    <Column paddingY="lg">
-      <SkeletonGroup gap="sm">
-        <Skeleton width={104} height={24} />
-        <Skeleton height={160} radius="control" />
-        <Skeleton height={160} radius="control" />
-      </SkeletonGroup>
     </Column>
   );
 }

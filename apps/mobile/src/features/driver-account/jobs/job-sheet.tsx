@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { RoutePreview } from '../../../common/map/route-preview.tsx';
 import { formatOrderTitle, formatPayment } from '../../../common/orders/order-labels.ts';
 import { ServiceDetails } from '../../../common/orders/service-details.tsx';
-import { formatAddress } from '../../../i18n/format-address.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useLanguage } from '../../../i18n/use-language.ts';
 import { Column } from '../../../ui/column.tsx';
 import { DisplayAmount } from '../../../ui/display-amount.tsx';
 import { ModalSheet } from '../../../ui/modal-sheet.tsx';
-import { RouteStops } from '../../../ui/route-stops.tsx';
 import { Text } from '../../../ui/text.tsx';
+import { OrderStops } from '../../driver/order-stops.tsx';
 import { JobAction } from './job-action.tsx';
 
 interface JobSheetProps {
@@ -25,8 +24,7 @@ export function JobSheet({ job, now, isOpen, onClose }: JobSheetProps): ReactEle
   const { t } = useTranslation();
   const { formatDateTime, formatDistance, formatDuration } = useFormatters();
   const language = useLanguage();
-  const { pickup, dropoff } = job;
-  const tripLength = `${formatDistance(job.distanceKm)} · ${formatDuration(job.durationMin)}`;
+  const tripLength = `${formatDuration(job.durationMin)} · ${formatDistance(job.distanceKm)}`;
 
   return (
     <ModalSheet
@@ -37,12 +35,9 @@ export function JobSheet({ job, now, isOpen, onClose }: JobSheetProps): ReactEle
       footer={<JobAction job={job} onDone={onClose} />}
     >
       <DisplayAmount size="medium">{formatFareRange(job)}</DisplayAmount>
-      <RoutePreview pickup={pickup} dropoff={dropoff} />
+      <RoutePreview pickup={job.pickup} dropoff={job.dropoff} />
       <Column>
-        <RouteStops
-          pickup={{ title: formatAddress(t, pickup) }}
-          dropoff={dropoff && { title: formatAddress(t, dropoff), subtitle: tripLength }}
-        />
+        <OrderStops order={job} dropoffSubtitle={tripLength} />
         <ServiceDetails order={job} />
       </Column>
       <Text variant="bodySmall" color="textSecondary">

@@ -11,7 +11,8 @@ import { Screen } from '../../../ui/screen.tsx';
 import { SegmentedControl } from '../../../ui/segmented-control.tsx';
 import { useSheet } from '../../../ui/use-sheet.ts';
 import { useListJobsInfiniteQuery } from '../../driver/driver-endpoints.ts';
-import { JobCard, JobListSkeleton } from './job-card.tsx';
+import { JobCard } from './job-card.tsx';
+import { JobListSkeleton } from './job-list-skeleton.tsx';
 import { JobSheet } from './job-sheet.tsx';
 
 const JOB_STATUSES = ['available', 'claimed'] as const;

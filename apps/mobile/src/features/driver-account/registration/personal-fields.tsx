@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../ui/form-text-field.tsx';
+import { SectionTitle } from '../../../ui/section-title.tsx';
 import { SwitchRow } from '../../../ui/switch-row.tsx';
-import { Text } from '../../../ui/text.tsx';
 import { PhotoField } from './photo-field.tsx';
 import type { RegistrationControl } from './use-registration-form.ts';
 
@@ -13,9 +13,7 @@ export function PersonalFields({ control }: { control: RegistrationControl }): R
 
   return (
     <>
-      <Text role="heading" variant="section">
-        {t('driverAccount.registration.aboutYou')}
-      </Text>
+      <SectionTitle>{t('driverAccount.registration.aboutYou')}</SectionTitle>
       <FormTextField
         control={control}
         name="licenceNo"

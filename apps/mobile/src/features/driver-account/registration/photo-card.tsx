@@ -7,11 +7,12 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { PhotoSubject } from '../../../adapters/photo-picker/photo-picker-adapter.ts';
 import { IconBadge } from '../../../ui/icon-badge.tsx';
 import { Icon } from '../../../ui/icon.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
+import { ProgressRing } from '../../../ui/progress-ring.tsx';
 import { useTheme } from '../../../ui/theme.tsx';
 import { RADII, SPACING } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/touchable.tsx';
@@ -19,6 +20,7 @@ import { useFrameStyle } from '../../../ui/use-frame-style.ts';
 
 type PhotoStatus = 'empty' | 'uploading' | 'uploaded' | 'failed';
 
+const STATUS_MARK_SIZE = 28;
 const SUBJECT_ICONS = { licence: IdCard, portrait: UserRound, vehicle: CarFront };
 const STATUS_BADGES = {
   empty: { icon: Plus, tone: 'primary' },
@@ -29,6 +31,8 @@ const STATUS_BADGES = {
 interface PhotoCardProps {
   subject: PhotoSubject;
   status: PhotoStatus;
+  /** Displayed while `status` is `uploading`. */
+  sentFraction: number;
   source: ImageSource | null;
   isInvalid: boolean;
   onPress: () => void;
@@ -37,6 +41,7 @@ interface PhotoCardProps {
 export function PhotoCard({
   subject,
   status,
+  sentFraction,
   source,
   isInvalid,
   onPress,
@@ -44,6 +49,7 @@ export function PhotoCard({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const frameStyle = useFrameStyle('idle', isInvalid);
+  const percent = Math.round(sentFraction * 100);
 
   const preview = (
     <View style={[styles.preview, { backgroundColor: colors.raised }]}>
@@ -55,9 +61,19 @@ export function PhotoCard({
   );
   const statusMark =
     status === 'uploading' ? (
-      <ActivityIndicator aria-label={t('driverAccount.photos.uploading')} color={colors.accent} />
+      <ProgressRing
+        role="progressbar"
+        aria-label={t('driverAccount.photos.progress')}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        fraction={sentFraction}
+        size={STATUS_MARK_SIZE}
+        strokeWidth={4}
+        color="accent"
+      />
     ) : (
-      <IconBadge {...STATUS_BADGES[status]} size={28} />
+      <IconBadge {...STATUS_BADGES[status]} size={STATUS_MARK_SIZE} />
     );
 
   return (
@@ -74,7 +90,7 @@ export function PhotoCard({
         subtitle={
           status === 'empty'
             ? t(`driverAccount.photos.${subject}.hint`)
-            : t(`driverAccount.photos.${status}`)
+            : t(`driverAccount.photos.${status}`, { percent })
         }
         trailing={statusMark}
       />

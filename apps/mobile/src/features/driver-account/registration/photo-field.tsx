@@ -1,24 +1,21 @@
 import Camera from 'lucide-react-native/icons/camera';
-import CameraOff from 'lucide-react-native/icons/camera-off';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAdapters } from '../../../adapters/adapters.ts';
 import type {
   PhotoSource,
   PhotoSubject,
 } from '../../../adapters/photo-picker/photo-picker-adapter.ts';
-import { toRequestError } from '../../../api/request-error.ts';
-import { useErrorMessage } from '../../../api/use-error-message.ts';
 import { usePhotoSource } from '../../../api/use-photo-source.ts';
-import { Banner } from '../../../ui/banner.tsx';
 import { Column } from '../../../ui/column.tsx';
 import { FieldError } from '../../../ui/field-error.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { ModalSheet } from '../../../ui/modal-sheet.tsx';
 import { useSheet } from '../../../ui/use-sheet.ts';
+import { CameraDeniedBanner } from './camera-denied-banner.tsx';
 import { PhotoCard } from './photo-card.tsx';
+import { UploadErrorBanner } from './upload-error-banner.tsx';
 import { usePhotoUpload } from './use-photo-upload.ts';
 import { PHOTO_FIELD_NAMES, type RegistrationControl } from './use-registration-form.ts';
 
@@ -32,7 +29,10 @@ export function PhotoField({ control, subject }: PhotoFieldProps): ReactElement 
   const { t } = useTranslation();
   const sheet = useSheet();
   const { field, fieldState } = useController({ control, name: PHOTO_FIELD_NAMES[subject] });
-  const { upload, isCameraDenied, pickPhoto, sendPhoto } = usePhotoUpload(subject, field.onChange);
+  const { upload, sentFraction, isCameraDenied, pickPhoto, sendPhoto } = usePhotoUpload(
+    subject,
+    field.onChange,
+  );
   const storedSource = usePhotoSource(field.value);
   const status = upload?.status ?? (storedSource ? 'uploaded' : 'empty');
 
@@ -46,6 +46,7 @@ export function PhotoField({ control, subject }: PhotoFieldProps): ReactElement 
       <PhotoCard
         subject={subject}
         status={status}
+        sentFraction={sentFraction}
         source={upload ? { uri: upload.uri } : storedSource}
         isInvalid={fieldState.invalid}
         onPress={sheet.open}
@@ -79,45 +80,5 @@ export function PhotoField({ control, subject }: PhotoFieldProps): ReactElement 
         />
       </ModalSheet>
     </Column>
-  );
-}
-
-function UploadErrorBanner({
-  error,
-  onRetry,
-}: {
-  error: unknown;
-  onRetry: () => void;
-}): ReactElement {
-  const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const { code } = toRequestError(error);
-  const isPhotoRejected = code === 'invalid_photo' || code === 'payload_too_large';
-
-  return (
-    <Banner
-      tone="danger"
-      title={t('driverAccount.photos.uploadFailed')}
-      message={getErrorMessage(error)}
-      action={isPhotoRejected ? undefined : { label: t('common.actions.retry'), onPress: onRetry }}
-    />
-  );
-}
-
-function CameraDeniedBanner(): ReactElement {
-  const { t } = useTranslation();
-  const { linking, monitoring } = useAdapters();
-
-  return (
-    <Banner
-      tone="warning"
-      icon={CameraOff}
-      title={t('driverAccount.photos.deniedTitle')}
-      message={t('driverAccount.photos.deniedMessage')}
-      action={{
-        label: t('common.actions.openSettings'),
-        onPress: () => void linking.openSettings().catch(monitoring.reportError),
-      }}
-    />
   );
 }

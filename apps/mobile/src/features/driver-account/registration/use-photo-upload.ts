@@ -8,16 +8,16 @@ import type {
 import { useToast } from '../../../ui/toast.tsx';
 import { useUploadPhotoMutation } from '../driver-account-endpoints.ts';
 
-interface Upload {
+interface UploadState {
   uri: string;
-  /** Undefined after the upload has succeeded. */
-  status?: 'uploading' | 'failed';
+  status: 'uploading' | 'uploaded' | 'failed';
   error?: unknown;
 }
 
 interface PhotoUpload {
   /** Null until the user has picked a photo. */
-  upload: Upload | null;
+  upload: UploadState | null;
+  sentFraction: number;
   isCameraDenied: boolean;
   pickPhoto: (source: PhotoSource) => Promise<void>;
   sendPhoto: (uri: string) => Promise<void>;
@@ -32,16 +32,23 @@ export function usePhotoUpload(
   const { showToast } = useToast();
   const { photoPicker, monitoring } = useAdapters();
   const [uploadPhoto] = useUploadPhotoMutation();
-  const [upload, setUpload] = useState<Upload | null>(null);
+  const [upload, setUpload] = useState<UploadState | null>(null);
+  const [sentFraction, setSentFraction] = useState(0);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
 
   async function sendPhoto(uri: string): Promise<void> {
     setUpload({ uri, status: 'uploading' });
+    setSentFraction(0);
     onPhotoIdChange('');
     try {
-      const { id } = await uploadPhoto(await photoPicker.readPhoto(uri)).unwrap();
+      const bytes = await photoPicker.readPhoto(uri);
+      const { id } = await uploadPhoto({
+        bytes,
+        contentType: 'image/jpeg',
+        onProgress: setSentFraction,
+      }).unwrap();
       onPhotoIdChange(id);
-      setUpload({ uri });
+      setUpload({ uri, status: 'uploaded' });
     } catch (error) {
       setUpload({ uri, status: 'failed', error });
     }
@@ -60,5 +67,5 @@ export function usePhotoUpload(
     }
   }
 
-  return { upload, isCameraDenied, pickPhoto, sendPhoto };
+  return { upload, sentFraction, isCameraDenied, pickPhoto, sendPhoto };
 }

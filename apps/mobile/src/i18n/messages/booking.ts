@@ -100,7 +100,7 @@ const mn: Translation<typeof en> = {
     approximate: 'Ойролцоо үнэ: түгжрэлийн мэдээлэл алга',
     surge: 'Эрэлт их тул үнэ ×{{factor}} байна',
     outstandingFee: 'Өмнөх цуцлалтын хураамж: +{{amount}} бэлнээр',
-    deposit: 'Үүнээс урьдчилгаа: {{amount}}, ачих үед бэлнээр',
+    deposit: 'Үүнээс ачихад {{amount}} бэлнээр төлнө',
   },
   discard: {
     title: 'Захиалалгүй гарах уу?',
@@ -129,7 +129,7 @@ const mn: Translation<typeof en> = {
   driverHire: {
     addCar: 'Машинаа нэмэх',
     title: 'Таны машин',
-    subtitle: 'Жолооч ирж, таныг машинтай тань хүргэнэ.',
+    subtitle: 'Таныг машинтай тань хүргэж өгнө.',
     plate: 'Улсын дугаар',
     platePlaceholder: 'Жишээ нь: 1234 УБА',
     plateError: '4 тоо, 3 үсэг оруулна уу. Жишээ нь: 1234 УБА.',

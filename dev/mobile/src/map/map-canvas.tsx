@@ -79,6 +79,7 @@ export function MapCanvas({ client, size, children, ...props }: MapCanvasProps):
             {isTrafficVisible && traffic.data && (
               <TrafficLayer traffic={traffic.data} palette={palette} />
             )}
+            <PolylineLayer polylines={polylines} frame={frame} />
             {scene.data && (
               <LabelLayer
                 scene={scene.data}
@@ -88,7 +89,6 @@ export function MapCanvas({ client, size, children, ...props }: MapCanvasProps):
                 palette={palette}
               />
             )}
-            <PolylineLayer polylines={polylines} frame={frame} />
           </View>
           <View style={styles.layers}>{children}</View>
         </MapContext>

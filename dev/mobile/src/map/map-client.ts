@@ -9,6 +9,8 @@ const TRAFFIC_MAX_AGE_MS = 30_000;
 /** An endpoint with a cache that all maps of the adapter share. */
 export interface MapResource<Data> {
   getCachedData: (query: string) => Data | undefined;
+  /** Returns the last data that any map loaded. */
+  getLatestData: () => Data | undefined;
   loadData: (query: string, signal: AbortSignal) => Promise<Data>;
 }
 
@@ -19,8 +21,10 @@ export interface MapClient {
 
 function createResource<Data>(url: string, maxAgeMs = Infinity): MapResource<Data> {
   const cache = new QuickLRU<string, Data>({ maxSize: CACHE_SIZE, maxAge: maxAgeMs });
+  let latestData: Data | undefined;
   return {
     getCachedData: (query) => cache.peek(query),
+    getLatestData: () => latestData,
     async loadData(query, signal) {
       const cachedData = cache.get(query);
       if (cachedData) {
@@ -30,6 +34,7 @@ function createResource<Data>(url: string, maxAgeMs = Infinity): MapResource<Dat
         .get(`${url}?${query}`, { signal, timeout: LOAD_TIMEOUT_MS })
         .json<Data>();
       cache.set(query, data);
+      latestData = data;
       return data;
     },
   };

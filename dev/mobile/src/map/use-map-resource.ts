@@ -33,8 +33,10 @@ export function useMapResource<Data>(
   query: string | null,
 ): ResourceResult<Data> {
   const [state, setState] = useState<ResourceState<Data>>(() => {
-    const data = query === null ? undefined : resource.getCachedData(query);
-    return { settledQuery: data ? query : null, data, previousData: undefined };
+    const cachedData = query === null ? undefined : resource.getCachedData(query);
+    // Another map's data keeps a new map from being blank until its first response.
+    const data = cachedData ?? resource.getLatestData();
+    return { settledQuery: cachedData ? query : null, data, previousData: undefined };
   });
 
   useEffect(() => {

@@ -19,6 +19,19 @@
       0 24px 60px rgb(16 20 28 / 35%);
   }
 
+  /* The home indicator. */
+  html body::before {
+    content: '';
+    position: fixed;
+    z-index: 10000;
+    bottom: 8px;
+    left: calc(50% - 67px);
+    width: 134px;
+    height: 5px;
+    border-radius: 3px;
+    background: CanvasText;
+  }
+
   /* The camera cutout. */
   html body::after {
     content: '';

@@ -55,44 +55,60 @@ export function DevicePanel({
       <section>
         <h2>Location</h2>
         {LOCATIONS.map(({ label, lat, lng }) => (
-          <label key={label}>
-            <input
-              type="radio"
-              checked={state.position.lat === lat}
-              onChange={() => device.setState({ position: { lat, lng } })}
-            />
-            {label}
-          </label>
+          <PanelOption
+            key={label}
+            type="radio"
+            label={label}
+            isChecked={state.position.lat === lat}
+            onChange={() => device.setState({ position: { lat, lng } })}
+          />
         ))}
       </section>
       <section>
         <h2>Permissions</h2>
         {PERMISSIONS.map(({ key, label }) => (
-          <label key={key}>
-            <input
-              type="checkbox"
-              checked={state[key] === 'granted'}
-              onChange={({ target }) =>
-                device.setState({ [key]: target.checked ? 'granted' : 'denied' })
-              }
-            />
-            {label}
-          </label>
+          <PanelOption
+            key={key}
+            type="checkbox"
+            label={label}
+            isChecked={state[key] === 'granted'}
+            onChange={(isGranted) => device.setState({ [key]: isGranted ? 'granted' : 'denied' })}
+          />
         ))}
       </section>
       <section>
         <h2>Network</h2>
         {FLAGS.map(({ key, label }) => (
-          <label key={key}>
-            <input
-              type="checkbox"
-              checked={state[key]}
-              onChange={({ target }) => device.setState({ [key]: target.checked })}
-            />
-            {label}
-          </label>
+          <PanelOption
+            key={key}
+            type="checkbox"
+            label={label}
+            isChecked={state[key]}
+            onChange={(isChecked) => device.setState({ [key]: isChecked })}
+          />
         ))}
       </section>
     </aside>
+  );
+}
+
+interface PanelOptionProps {
+  type: 'checkbox' | 'radio';
+  label: string;
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+}
+
+function PanelOption({ type, label, isChecked, onChange }: PanelOptionProps): ReactElement {
+  return (
+    <label>
+      <input
+        type={type}
+        aria-label={label}
+        checked={isChecked}
+        onChange={({ target }) => onChange(target.checked)}
+      />
+      {label}
+    </label>
   );
 }

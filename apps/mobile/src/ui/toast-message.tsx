@@ -65,6 +65,6 @@ export function ToastMessage({ message, tone, detail, onPress }: Toast): ReactEl
 }
 
 const styles = StyleSheet.create({
-  toast: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, zIndex: 1 },
+  toast: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, zIndex: 1 },
   content: { minHeight: SIZES.control },
 });

@@ -24,7 +24,7 @@ export function CancelFeeBreakdown({
   return (
     <Column>
       <Divider marginY="sm" />
-      <AmountRow isTotal label={t('orders.cancel.fee')} value={formatMoney(cancelFee)} />
+      <AmountRow label={t('orders.cancel.fee')} value={formatMoney(cancelFee)} />
       {payments
         .filter(({ amount }) => amount > 0)
         .map(({ label, amount }) => (

@@ -5,8 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { DiscardSheet } from '../../../navigation/discard-sheet.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { Card } from '../../../ui/card.tsx';
-import { Column } from '../../../ui/column.tsx';
-import { Divider } from '../../../ui/divider.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { ModalSheet } from '../../../ui/modal-sheet.tsx';
 import { StarRating } from '../../../ui/star-rating.tsx';
@@ -43,13 +41,12 @@ export function OrderRating({ order }: { order: Order }): ReactElement {
           />
         </Card>
       ) : (
-        <Column gap="xs">
-          <Divider marginY="sm" />
+        <Card gap="xs" paddingX="none">
           <Text variant="label" align="center">
             {question}
           </Text>
           <StarRating value={0} onChange={startRating} />
-        </Column>
+        </Card>
       )}
       <ModalSheet
         isOpen={sheet.isOpen}

@@ -37,12 +37,13 @@ export function OutcomeBanner({
   }
 
   const hasFee = order.cancelFee > 0;
+  const state = t(`common.orderStates.${order.state}`);
   const cause = formatCause(t, order, role);
   return (
     <Banner
       tone={hasFee ? 'warning' : 'info'}
       icon={CircleX}
-      title={t(`common.orderStates.${order.state}`)}
+      title={hasFee ? `${state} · ${t('history.withFee')}` : state}
       message={hasFee ? cause : `${cause} ${t('history.detail.noFee')}`}
     />
   );

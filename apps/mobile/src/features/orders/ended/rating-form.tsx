@@ -75,7 +75,7 @@ export function RatingForm({ order }: { order: Order }): ReactElement {
       ) : (
         <>
           <Column gap="md">
-            {order.driver && !isShortScreen && <DriverPortrait driver={order.driver} />}
+            {order.driver && <DriverPortrait driver={order.driver} />}
             <RatingQuestion order={order} />
             <StarRating value={stars} onChange={setStars} />
           </Column>
@@ -89,9 +89,10 @@ export function RatingForm({ order }: { order: Order }): ReactElement {
 
 function DriverPortrait({ driver }: { driver: OrderDriver }): ReactElement {
   const portrait = usePhotoSource(driver.portraitPhotoId);
+  const isShortScreen = useIsShortScreen();
   return (
     <Column align="center">
-      <Avatar name={driver.name} source={portrait} size={88} />
+      <Avatar name={driver.name} source={portrait} size={isShortScreen ? 48 : 88} />
     </Column>
   );
 }

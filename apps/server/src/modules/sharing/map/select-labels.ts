@@ -5,6 +5,7 @@ import { MAP_SIZE, type Pixel } from './map-viewport.ts';
 const MAX_NAME_LENGTH = 26;
 const CHARACTER_WIDTH_PIXELS = 6;
 const HEADER_HEIGHT_PIXELS = 80;
+const BADGE_CLEARANCE_PIXELS = 64;
 const HORIZONTAL_CLEARANCE_PIXELS = 14;
 
 /** A landmark and a town have a dot above the name. */
@@ -24,7 +25,7 @@ function isInsideMap({ name, x, y }: MapLabel): boolean {
   const margin = estimateLabelWidth(name) / 2 + CHARACTER_WIDTH_PIXELS;
   return (
     inRange(x, margin, MAP_SIZE.width - margin) &&
-    inRange(y, HEADER_HEIGHT_PIXELS, MAP_SIZE.height - VERTICAL_CLEARANCE_PIXELS.landmark)
+    inRange(y, HEADER_HEIGHT_PIXELS, MAP_SIZE.height - BADGE_CLEARANCE_PIXELS)
   );
 }
 

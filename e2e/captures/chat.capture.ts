@@ -4,13 +4,14 @@ import {
   createDriver,
   sendMessage,
 } from '@mobility/server/test';
-import { captureScreen } from '../support/capture-screen.ts';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { failRequests, holdRequests } from '../support/intercept-requests.ts';
 import { getButton, getHeading, getVisibleText } from '../support/locators.ts';
 import { PORTRAIT } from '../support/portrait.ts';
+import { captureWhenVisible } from '../support/steps/capture-when-visible.ts';
 import { openOrder, sendChatMessage } from '../support/steps/orders.ts';
+import { LONG_NAME } from '../support/steps/sample-trips.ts';
 
 test('customer chat', async ({ server, openApp, t }) => {
   const driver = await createDriver(server, { portrait: PORTRAIT });
@@ -19,18 +20,15 @@ test('customer chat', async ({ server, openApp, t }) => {
   const restoreMessages = await failRequests(page, /\/messages$/);
   await openOrder(page);
   await getButton(page, t('common.actions.message')).click();
-  await expect(getButton(page, t('common.actions.retry'))).toBeVisible();
-  await captureScreen(page, 'error');
+  await captureWhenVisible(getButton(page, t('common.actions.retry')), 'error');
 
   await restoreMessages();
   const releaseMessages = await holdRequests(page, /\/messages$/);
   await getButton(page, t('common.actions.retry')).click();
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await captureScreen(page, 'skeleton');
+  await captureWhenVisible(page.getByRole('progressbar'), 'skeleton');
 
   releaseMessages();
-  await expect(getHeading(page, t('chat.emptyTitle'))).toBeVisible();
-  await captureScreen(page, 'empty');
+  await captureWhenVisible(getHeading(page, t('chat.emptyTitle')), 'empty');
 
   await setDeviceState(page, { isOnline: false });
   await sendMessage(driver, order.id, t('chat.quickReplies.onMyWay'));
@@ -45,24 +43,20 @@ test('customer chat', async ({ server, openApp, t }) => {
   await expect(getVisibleText(page, t('chat.quickReplies.arrived'))).toBeVisible();
   await setDeviceState(page, { isOnline: false });
   await sendChatMessage(page, t, t('chat.quickReplies.comingOut'));
-  await expect(getButton(page, t('chat.status.failed'))).toBeVisible();
-  await captureScreen(page, 'unsent-message');
+  await captureWhenVisible(getButton(page, t('chat.status.failed')), 'unsent-message');
 
   await setDeviceState(page, { isOnline: true });
   await expect(getVisibleText(page, `· ${t('chat.status.sent')}`)).toBeVisible();
   await customer.cancelOrder(order.id);
-  await expect(getVisibleText(page, t('chat.closedTitle'))).toBeVisible();
-  await captureScreen(page, 'closed');
+  await captureWhenVisible(getVisibleText(page, t('chat.closedTitle')), 'closed');
 });
 
 test('driver chat', async ({ server, openApp, t }) => {
-  const name = 'Цэрэндоржийн Мөнх-Эрдэнэбаяржавхлан Лхагвасүрэнгийн Отгонбат';
   const { driver } = await createAcceptedOrder(server, {
-    customer: await createCustomer(server, { name }),
+    customer: await createCustomer(server, { name: LONG_NAME }),
   });
   const page = await openApp(driver, { mode: 'driver' });
   await getButton(page, t('common.actions.message')).click();
   await getButton(page, t('chat.quickReplies.onMyWay')).click();
-  await expect(getVisibleText(page, `· ${t('chat.status.sent')}`)).toBeVisible();
-  await captureScreen(page, 'driver');
+  await captureWhenVisible(getVisibleText(page, `· ${t('chat.status.sent')}`), 'driver');
 });

@@ -1,4 +1,4 @@
-import { NARANTUUL_MARKET } from '@mobility/domain/test';
+import { STATE_DEPARTMENT_STORE } from '@mobility/domain/test';
 import {
   type BookingOptions,
   bookOrder,
@@ -6,11 +6,9 @@ import {
   createCompletedOrder,
   createCustomer,
   createDriver,
-  createFreightBooking,
   createLateCancellation,
   createRentalBooking,
   createStartedOrder,
-  DELIVERY_BOOKING,
   DELIVERY_DRIVER,
   DRIVER_HIRE_BOOKING,
   DRIVER_HIRE_DRIVER,
@@ -23,62 +21,71 @@ import { captureScreen } from '../support/capture-screen.ts';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { failRequests, holdRequests } from '../support/intercept-requests.ts';
-import { getButton } from '../support/locators.ts';
-import { getSupportMessageField, openPastOrder } from '../support/steps/history.ts';
+import { getButton, getOption } from '../support/locators.ts';
+import { captureWhenVisible } from '../support/steps/capture-when-visible.ts';
+import { drivePath, getTripPoints } from '../support/steps/drive-path.ts';
+import { openPastOrder } from '../support/steps/history.ts';
 import { openMenuItem } from '../support/steps/home.ts';
 import { goBack, pressSheetButton } from '../support/steps/navigation.ts';
+import {
+  createTaxiRequest,
+  INTERCITY_FREIGHT,
+  localizePickup,
+  LONG_ADDRESS_DELIVERY,
+  LONG_NAME,
+} from '../support/steps/sample-trips.ts';
 
-const LONG_NAME = 'Лувсаншаравын Эрдэнэбилэгтнэмэхмөнхзоригт Цэрэндоржпагмадула';
-const LONG_ADDRESS = {
-  ...NARANTUUL_MARKET,
-  label: 'Баянзүрх дүүрэг, 26-р хороо, Олимп хотхоны 45-р байр, 2-р орцны урд талын зогсоол',
-};
+/** Points on the highway from Ulaanbaatar to Darkhan. */
+const HIGHWAY_POINTS = [
+  STATE_DEPARTMENT_STORE,
+  { lat: 47.899, lng: 106.69 },
+  { lat: 47.95, lng: 106.5 },
+  { lat: 48.3, lng: 106.2 },
+  { lat: 48.9, lng: 106.08 },
+  { lat: 49.487, lng: 105.923 },
+];
 
-test('history and the receipt of each service', async ({ server, openApp, t }) => {
+test('history and the receipt of each service', async ({ server, openApp, t, language }) => {
   test.slow();
-  const customer = await createCustomer(server);
+  const customer = await createCustomer(server, { language });
+  const request = createTaxiRequest(language);
   async function completeOrder(
     booking: BookingOptions,
     driverOptions: DriverOptions,
-    durationMin?: number,
+    minutes: number,
   ) {
     const driver = await createDriver(server, driverOptions);
-    const { order } = await createStartedOrder(server, { customer, driver, ...booking });
-    // Without a trace, the receipt shows the planned route.
-    server.clock.advanceTime({ minutes: durationMin ?? order.durationMin });
+    const { order } = await createStartedOrder(server, {
+      customer,
+      driver,
+      ...localizePickup(booking, language),
+    });
+    const path =
+      order.service === 'freight' ? HIGHWAY_POINTS : await getTripPoints(customer, order.id);
+    await drivePath(server, driver, { path, minutes });
     await driver.transitionOrder(order.id, 'complete');
   }
-  const freight = createFreightBooking({
-    scope: 'intercity',
-    cityId: 'darkhan',
-    vehicleSize: 'truck5',
-    weightKg: 9000,
-    withLoaders: true,
-  });
-  await completeOrder(freight, {
-    name: LONG_NAME,
-    services: ['freight'],
-    vehicle: { category: 'truck5' },
-  });
+  await completeOrder(
+    INTERCITY_FREIGHT,
+    { name: LONG_NAME, services: ['freight'], vehicle: { category: 'truck5' } },
+    4 * 60,
+  );
+  await server.advanceTime({ hours: 12 });
   await completeOrder(
     createRentalBooking(server, { hours: 27, withDriver: true }),
     RENTAL_DRIVER,
     29 * 60,
   );
-  await completeOrder(DRIVER_HIRE_BOOKING, DRIVER_HIRE_DRIVER);
+  await completeOrder({ ...DRIVER_HIRE_BOOKING, request }, DRIVER_HIRE_DRIVER, 22);
   await completeOrder(JUMP_START_BOOKING, JUMP_START_DRIVER, 12);
-  await createLateCancellation(server, { customer });
+  await createLateCancellation(server, { customer, request });
   await server.advanceTime({ days: 2 });
-  await completeOrder(
-    { ...DELIVERY_BOOKING, request: { ...DELIVERY_BOOKING.request, dropoff: LONG_ADDRESS } },
-    DELIVERY_DRIVER,
-  );
-  await completeOrder({ payment: 'bonus' }, {});
-  await createClaimedOrder(server, { customer, startsIn: { hours: 15 } });
+  await completeOrder(LONG_ADDRESS_DELIVERY, DELIVERY_DRIVER, 18);
+  await completeOrder({ payment: 'bonus' }, {}, 24);
+  await createClaimedOrder(server, { customer, request, startsIn: { hours: 16, minutes: 28 } });
   const page = await openApp(customer);
   await openMenuItem(page, t, 'History');
-  await expect(page.getByRole('heading', { name: t('calendar.today') })).toBeVisible();
-  await captureScreen(page, 'history');
+  await captureWhenVisible(page.getByRole('heading', { name: t('calendar.today') }), 'history');
 
   for (const service of ['service', 'freight', 'rental', 'delivery', 'taxi'] as const) {
     await page.getByRole('radio', { name: t(`common.services.${service}`) }).click();
@@ -95,19 +102,22 @@ test('history and the receipt of each service', async ({ server, openApp, t }) =
   await page.getByRole('radio', { name: t('common.units.stars', { count: 4 }) }).click();
   await captureScreen(page, 'rating');
   await pressSheetButton(page, t('orders.rating.send'));
-  await expect(page.getByText(t('history.detail.yourRating'), { exact: true })).toBeVisible();
-  await captureScreen(page, 'rated');
+  await captureWhenVisible(
+    page.getByText(t('history.detail.yourRating'), { exact: true }),
+    'rated',
+  );
 });
 
-test('orders without a fare, and support', async ({ server, openApp, t }) => {
-  const { customer, driver, order } = await createStartedOrder(server);
+test('orders without a fare', async ({ server, openApp, t, language }) => {
+  const request = createTaxiRequest(language);
+  const { customer, driver, order } = await createStartedOrder(server, { request });
   server.clock.advanceTime({ minutes: order.durationMin });
   await driver.transitionOrder(order.id, 'complete');
   await server.operator.post(`/operator/orders/${order.id}/void`);
   await driver.delete('/profile');
-  await bookOrder(customer);
+  await bookOrder(customer, { request });
   await server.advanceTime({ minutes: 2 });
-  await createLateCancellation(server, { customer });
+  await createLateCancellation(server, { customer, request });
   const page = await openApp(customer);
   await openMenuItem(page, t, 'History');
   const outcomes = {
@@ -120,54 +130,35 @@ test('orders without a fare, and support', async ({ server, openApp, t }) => {
     await captureScreen(page, name);
     await goBack(page, t);
   }
-
-  await openPastOrder(page, t, outcomes.cancelled);
-  await getButton(page, t('history.detail.getHelp')).click();
-  const sendButton = getButton(page, t('common.actions.send'));
-  await captureScreen(page, 'support');
-  await sendButton.click();
-  await page.getByText(t('history.support.messageError')).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'support-field-error');
-
-  await getSupportMessageField(page, t).fill('Хар бээлийгээ арын суудал дээр мартчихлаа.');
-  const restoreRequests = await failRequests(page, /support$/);
-  await sendButton.click();
-  await expect(page.getByText(t('errors.internal_error'))).toBeVisible();
-  await captureScreen(page, 'support-not-saved');
-  await restoreRequests();
-  const releaseRequests = await holdRequests(page, /support$/);
-  await sendButton.click();
-  await expect(page.getByText(t('errors.internal_error'))).toBeHidden();
-  await captureScreen(page, 'support-sending');
-  releaseRequests();
-  await expect(page.getByText(t('history.support.sentTitle'))).toBeVisible();
-  await captureScreen(page, 'support-sent');
 });
 
 test('empty, loading and failed history', async ({ server, openApp, t }) => {
   const customer = await createCustomer(server);
   const page = await openApp(customer);
   await openMenuItem(page, t, 'History');
-  await expect(page.getByText(t('history.emptyTitle'))).toBeVisible();
-  await captureScreen(page, 'empty');
+  await captureWhenVisible(page.getByText(t('history.emptyTitle')), 'empty');
 
   const { order } = await createCompletedOrder(server, { customer });
   await failRequests(page, `/orders/${order.id}`);
   const releaseOrder = await holdRequests(page, `/orders/${order.id}`);
   await page.getByRole('button', { name: '7,500₮' }).click();
-  // The toast that announces the completed order covers the header.
+  // Waits for the toast that announces the completed order.
   await expect(page.getByRole('alert')).toBeHidden();
   await captureScreen(page, 'detail-loading');
   releaseOrder();
-  await expect(getButton(page, t('common.actions.retry'))).toBeVisible();
-  await captureScreen(page, 'detail-error');
+  await captureWhenVisible(getButton(page, t('common.actions.retry')), 'detail-error');
   await goBack(page, t);
+
+  await getOption(page, t('common.services.rental')).click();
+  await captureWhenVisible(getButton(page, t('history.emptyServiceAction')), 'empty-service');
+  await failRequests(page, '/orders');
+  await getOption(page, t('common.services.freight')).click();
+  await captureWhenVisible(getButton(page, t('common.actions.retry')), 'error');
 
   await holdRequests(page, '/orders');
   await page.getByRole('radio', { name: t('common.services.taxi') }).click();
   await captureScreen(page, 'loading');
   await setDeviceState(page, { isOnline: false });
   await page.getByRole('radio', { name: t('common.services.delivery') }).click();
-  await expect(getButton(page, t('common.actions.retry'))).toBeVisible();
-  await captureScreen(page, 'offline');
+  await captureWhenVisible(getButton(page, t('common.actions.retry')), 'offline');
 });

@@ -3,27 +3,27 @@ import { captureScreen } from '../support/capture-screen.ts';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { failRequests, holdRequests } from '../support/intercept-requests.ts';
+import { captureWhenVisible } from '../support/steps/capture-when-visible.ts';
 import { openMenuItem } from '../support/steps/home.ts';
 import { pressSheetButton } from '../support/steps/navigation.ts';
+import { LONG_NAME } from '../support/steps/sample-trips.ts';
 
 test('settings', async ({ server, openApp, t }) => {
   const customer = await createCustomer(server);
   const page = await openApp(customer);
   const openRow = (name: string) => page.getByRole('button', { name }).click();
-  const closeSheet = () => pressSheetButton(page, t('common.actions.close'));
+  const pressClose = () => pressSheetButton(page, t('common.actions.close'));
   await openMenuItem(page, t, 'Settings');
   await captureScreen(page, 'settings');
 
   await openRow(t('auth.language'));
   await captureScreen(page, 'language');
-  await closeSheet();
+  await pressClose();
   await openRow(t('settings.deletion.action'));
-  await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen(page, 'deletion');
+  await captureWhenVisible(page.getByRole('alert'), 'deletion');
   await bookOrder(customer);
-  await expect(page.getByText(t('settings.deletion.openOrder'))).toBeVisible();
-  await captureScreen(page, 'deletion-refused');
-  await closeSheet();
+  await captureWhenVisible(page.getByText(t('settings.deletion.openOrder')), 'deletion-refused');
+  await pressClose();
 
   await openRow(t('settings.signOut.action'));
   await captureScreen(page, 'sign-out');
@@ -32,17 +32,14 @@ test('settings', async ({ server, openApp, t }) => {
   await expect(page.getByText(t('settings.signOut.failed'))).toBeVisible();
   await expect(page.getByText(t('device.retryingWrite'))).toBeHidden();
   await captureScreen(page, 'sign-out-failed');
-  await closeSheet();
+  await pressClose();
 
   await openRow(t('settings.name.label'));
-  await page
-    .getByRole('textbox')
-    .fill('Лувсаншаравын Эрдэнэбилэгтнэмэхмөнхзоригт Цэрэндоржпагмадула');
+  await page.getByRole('textbox').fill(LONG_NAME);
   await captureScreen(page, 'name');
   const releaseRequests = await holdRequests(page, '/profile');
   await pressSheetButton(page, t('common.actions.save'));
-  await expect(page.getByText(t('device.retryingAfterTimeout'))).toBeVisible();
-  await captureScreen(page, 'name-timeout');
+  await captureWhenVisible(page.getByText(t('device.retryingAfterTimeout')), 'name-timeout');
   releaseRequests();
 
   await setDeviceState(page, { notificationPermission: 'denied' });
@@ -54,11 +51,9 @@ test('settings', async ({ server, openApp, t }) => {
   await openRow(t('settings.email.label'));
   await page.getByRole('textbox').fill('saraa@');
   await pressSheetButton(page, t('common.actions.save'));
-  await expect(page.getByText(t('settings.email.error'))).toBeVisible();
-  await captureScreen(page, 'email-error');
+  await captureWhenVisible(page.getByText(t('settings.email.error')), 'email-error');
   await failRequests(page, '/profile');
   await page.getByRole('textbox').fill('saraa@example.com');
   await pressSheetButton(page, t('common.actions.save'));
-  await expect(page.getByText(t('errors.internal_error'))).toBeVisible();
-  await captureScreen(page, 'not-saved');
+  await captureWhenVisible(page.getByText(t('errors.internal_error')), 'not-saved');
 });

@@ -1,33 +1,36 @@
-import { createArrivedOrder, createCompletedOrder, createCustomer } from '@mobility/server/test';
+import {
+  createCompletedOrder,
+  createCustomer,
+  createLateCancellation,
+} from '@mobility/server/test';
 import { captureScreen } from '../support/capture-screen.ts';
 import { setDeviceState } from '../support/device.ts';
-import { expect, test } from '../support/fixtures.ts';
+import { test } from '../support/fixtures.ts';
 import { failRequests, holdRequests } from '../support/intercept-requests.ts';
 import { getButton } from '../support/locators.ts';
+import { captureWhenVisible } from '../support/steps/capture-when-visible.ts';
 import { openMenuItem } from '../support/steps/home.ts';
+import { createTaxiRequest } from '../support/steps/sample-trips.ts';
 
-test('wallet after a ride', async ({ server, openApp, t }) => {
-  const { customer } = await createCompletedOrder(server, { payment: 'bonus' });
+test('wallet after a ride', async ({ server, openApp, t, language }) => {
+  const { customer } = await createCompletedOrder(server, {
+    payment: 'bonus',
+    request: createTaxiRequest(language),
+  });
   const page = await openApp(customer);
   await openMenuItem(page, t, 'Wallet');
-  await expect(page.getByText(t('wallet.reasons.ride_reward'))).toBeVisible();
-  await captureScreen(page, 'wallet');
+  await captureWhenVisible(page.getByText(t('wallet.reasons.ride_reward')), 'wallet');
 
   await setDeviceState(page, { isOnline: false });
-  await expect(page.getByText(t('common.noConnection'))).toBeVisible();
-  await captureScreen(page, 'offline');
+  await captureWhenVisible(page.getByText(t('common.noConnection')), 'offline');
 
-  const { order } = await createArrivedOrder(server, { customer });
-  await server.advanceTime({ minutes: 4 });
-  await customer.cancelOrder(order.id, { expectedCancelFee: 1200 });
+  await createLateCancellation(server, { customer });
   await setDeviceState(page, { isOnline: true });
-  await expect(page.getByText(t('wallet.outstandingFeeHint'))).toBeVisible();
-  await captureScreen(page, 'outstanding-fee');
+  await captureWhenVisible(page.getByText(t('wallet.outstandingFeeHint')), 'outstanding-fee');
 
   await failRequests(page, '/profile');
   await page.getByRole('radio', { checked: false }).click();
-  await expect(page.getByText(t('errors.internal_error'))).toBeVisible();
-  await captureScreen(page, 'not-saved');
+  await captureWhenVisible(page.getByText(t('errors.internal_error')), 'not-saved');
 });
 
 test('wallet of a number that had the bonus before', async ({ server, openApp, t }) => {
@@ -37,8 +40,7 @@ test('wallet of a number that had the bonus before', async ({ server, openApp, t
   const restoreRequests = await failRequests(page, '/wallet/transactions');
   const releaseRequests = await holdRequests(page, '/wallet/transactions');
   await openMenuItem(page, t, 'Wallet');
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await captureScreen(page, 'loading');
+  await captureWhenVisible(page.getByRole('progressbar'), 'loading');
 
   releaseRequests();
   await getButton(page, t('common.actions.retry')).scrollIntoViewIfNeeded();

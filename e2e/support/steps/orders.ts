@@ -4,6 +4,9 @@ import type { TFunction } from 'i18next';
 import { setDeviceState } from '../device.ts';
 import { getButton } from '../locators.ts';
 
+/** Without the socket, no toast about an order that was set up on Home covers a capture. */
+export const WITHOUT_SOCKET = { device: { isWebSocketBlocked: true } };
+
 /** Opens the order whose card is on Home. */
 export async function openOrder(page: Page) {
   await page.getByTestId('order-card').click();

@@ -1,0 +1,52 @@
+import { type Language, offsetCoordinates } from '@mobility/domain';
+import { STATE_DEPARTMENT_STORE } from '@mobility/domain/test';
+import {
+  type BookingOptions,
+  createFreightBooking,
+  DELIVERY_BOOKING,
+  TAXI_REQUEST,
+} from '@mobility/server/test';
+
+const MARKET_ENTRANCE = { lat: 47.9082, lng: 106.947 };
+const PICKUP_LABELS = { en: 'State Department Store', mn: 'Улсын их дэлгүүр' };
+const DROPOFF_LABELS = { en: 'Narantuul Market', mn: 'Нарантуул зах' };
+const LONG_LABEL = 'БЗД, 26-р хороо, Их Монгол Улсын гудамж, Олимп хотхон, 445-р байр, 2-р орц';
+
+export const LONG_NAME = 'Цэрэндоржийн Мөнх-Эрдэнэбаяржавхлан Лхагвасүрэнгийн Отгонбат';
+
+/** On Sambuu Street. */
+export const APPROACH_POSITION = offsetCoordinates(STATE_DEPARTMENT_STORE, {
+  eastMeters: 420,
+  northMeters: 552,
+});
+
+export const LONG_ADDRESS_DELIVERY = {
+  ...DELIVERY_BOOKING,
+  request: { ...DELIVERY_BOOKING.request, dropoff: { ...MARKET_ENTRANCE, label: LONG_LABEL } },
+};
+
+/** Its fare has seven digits. */
+export const INTERCITY_FREIGHT = createFreightBooking({
+  scope: 'intercity',
+  cityId: 'darkhan',
+  vehicleSize: 'truck5',
+  weightKg: 9000,
+  withLoaders: true,
+});
+
+/** An order keeps the labels of the language in which it was booked. */
+export function createTaxiRequest(language: Language) {
+  return {
+    ...TAXI_REQUEST,
+    pickup: { ...STATE_DEPARTMENT_STORE, label: PICKUP_LABELS[language] },
+    dropoff: { ...MARKET_ENTRANCE, label: DROPOFF_LABELS[language] },
+  };
+}
+
+export function localizePickup(booking: BookingOptions, language: Language): BookingOptions {
+  const taxiRequest = createTaxiRequest(language);
+  return {
+    ...booking,
+    request: { ...(booking.request ?? taxiRequest), pickup: taxiRequest.pickup },
+  };
+}

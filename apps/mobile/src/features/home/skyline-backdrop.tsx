@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CitySkyline } from '../../ui/city-skyline.tsx';
 
 /** Fills the area behind the sheet's rounded corners. */
-const SHEET_OVERLAP = 14;
+const SHEET_OVERLAP = 16;
 
 /** Replaces Home's map after the provider has failed. */
 export function SkylineBackdrop({ sheetHeight }: { sheetHeight: number }): ReactElement {

@@ -2,7 +2,7 @@ import { RADIANS_PER_DEGREE } from '@mobility/domain';
 import { range } from 'es-toolkit';
 import type { Pixel } from './map-viewport.ts';
 
-export interface LineSample extends Pixel {
+interface LineSample extends Pixel {
   /** The line's slope, clockwise in [-90, 90]. */
   angleDegrees: number;
 }

@@ -11,6 +11,7 @@ import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { dropResponse } from '../support/intercept-requests.ts';
 import { getButton, getHeading, getVisibleText } from '../support/locators.ts';
+import { signIn } from '../support/steps/auth.ts';
 import { getBookTaxiButton } from '../support/steps/booking.ts';
 import {
   acceptOffer,
@@ -84,6 +85,28 @@ test('Complete pressed without a signal applies exactly once after reconnection'
   });
   const transactions = await customer.listBonusTransactions();
   expect(transactions.map(({ amount }) => amount)).toEqual([150, -7500, 10_000]);
+});
+
+test('a trip completed without a signal is settled after an expired session and a sign-in', async ({
+  server,
+  openApp,
+  t,
+}) => {
+  const { customer, driver, order } = await createStartedOrder(server);
+  const page = await openApp(driver, { mode: 'driver' });
+  await expect(getButton(page, 'Complete trip')).toBeVisible();
+  await setDeviceState(page, { isOnline: false });
+  await driveTowards(page, server, TRIP);
+  await getButton(page, 'Complete trip').click();
+  await driver.post('/auth/sign-out');
+  await advanceClocks(page, server, { minutes: 20 });
+  await setDeviceState(page, { isOnline: true });
+
+  await signIn(page, t, server, driver.phone);
+
+  await expect
+    .poll(() => customer.getOrder(order.id))
+    .toMatchObject({ finalFare: 7500, distanceKm: 3, durationMin: 10 });
 });
 
 test('a driver whose customer cancels during the approach is told and receives the next offer', async ({

@@ -16,12 +16,12 @@ export function createSessionListener({ adapters, getTripTrace }: AppServices): 
   });
   listener.startListening({
     actionCreator: signedOut,
-    async effect(_action, { dispatch, getOriginalState, getState }) {
-      const userId = selectUserId(getOriginalState());
-      if (userId !== null && !(userId in getState().expiredSessions)) {
+    async effect(_action, store) {
+      const userId = selectUserId(store.getOriginalState());
+      if (userId !== null && !(userId in store.getState().expiredSessions)) {
         void getTripTrace(userId).clearFixes();
       }
-      dispatch(api.util.resetApiState());
+      store.dispatch(api.util.resetApiState());
       await secureStorage.removeItem(TOKEN_KEY);
     },
   });

@@ -2,9 +2,9 @@ import { getNextState } from '@mobility/domain';
 import type { AppThunk } from '../../../api/app-thunk.ts';
 import { selectClockOffsetMs } from '../../../state/clock-slice.ts';
 import { calculateProvisionalFare } from './calculate-provisional-fare.ts';
-import { selectLocalOrder } from './local-orders.ts';
 import { type QueuedStep, type StepAction, stepQueued } from './driver-outbox-slice.ts';
 import { findOwnTrace } from './find-own-trace.ts';
+import { selectLocalOrder } from './local-orders.ts';
 
 /** Stores a step for delivery, unless the order's state does not allow it, as on a repeated press. */
 export function queueStep(orderId: string, action: StepAction): AppThunk {

@@ -11,8 +11,8 @@ import { DisplayAmount } from '../../../ui/display-amount.tsx';
 import { SuccessMark } from '../../../ui/success-mark.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { useIsShortScreen } from '../../../ui/use-is-short-screen.ts';
-import { selectIsOpenOnServer } from '../outbox/local-orders.ts';
 import { selectProvisionalFares } from '../outbox/driver-outbox-slice.ts';
+import { selectIsOpenOnServer } from '../outbox/local-orders.ts';
 import { FareSummary } from './fare-summary.tsx';
 import { OutcomeScreen } from './outcome-screen.tsx';
 

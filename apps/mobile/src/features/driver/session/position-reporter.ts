@@ -7,8 +7,8 @@ import {
 } from '../../../common/location/location-slice.ts';
 import { selectClockOffsetMs } from '../../../state/clock-slice.ts';
 import { selectIsOnline, selectIsSocketOpen } from '../../../state/connection-slice.ts';
-import { selectActiveLocalOrder } from '../outbox/local-orders.ts';
 import { findOwnTrace } from '../outbox/find-own-trace.ts';
+import { selectActiveLocalOrder } from '../outbox/local-orders.ts';
 import type { OutboxSender } from '../outbox/outbox-sender.ts';
 import { postLocations } from '../outbox/post-locations.ts';
 import { toLocationFix } from './to-location-fix.ts';

@@ -10,60 +10,21 @@ import {
   reportPosition,
   reviewDriver,
 } from '@mobility/server/test';
-import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
 import { captureScreen } from '../support/capture-screen.ts';
 import { setDeviceState } from '../support/device.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { failRequests, holdRequests } from '../support/intercept-requests.ts';
 import { getButton } from '../support/locators.ts';
-import { addPhoto, fillRegistration, waitForUploads } from '../support/steps/driver-account.ts';
+import {
+  addPhoto,
+  captureListStates,
+  fillRegistration,
+  throttleLicenceUpload,
+  waitForUploads,
+} from '../support/steps/driver-account.ts';
 import { openPastOrder } from '../support/steps/history.ts';
 import { openMenuItem } from '../support/steps/home.ts';
 import { goBack, pressSheetButton } from '../support/steps/navigation.ts';
-
-const PHOTO_PADDING_BYTES = 400_000;
-const UPLOAD_BYTES_PER_SECOND = 60_000;
-
-/** Pads the sample photo to a camera photo's size, and slows uploads until the returned function is called. */
-async function throttleLicenceUpload(page: Page) {
-  await page.route(/licence.*\.jpg/, async (route) => {
-    const jpeg = await (await route.fetch()).body();
-    const body = Buffer.concat([jpeg, Buffer.alloc(PHOTO_PADDING_BYTES)]);
-    await route.fulfill({ contentType: 'image/jpeg', body });
-  });
-  const session = await page.context().newCDPSession(page);
-  await session.send('Network.enable');
-  await session.send('Network.emulateNetworkConditions', {
-    offline: false,
-    latency: 0,
-    downloadThroughput: -1,
-    uploadThroughput: UPLOAD_BYTES_PER_SECOND,
-  });
-  return () => session.detach();
-}
-
-/** Captures the skeleton, error and offline states of the list that `openList` loads from `path`. */
-async function captureListStates(
-  page: Page,
-  t: TFunction,
-  { name, path, openList }: { name: string; path: string; openList: () => Promise<void> },
-) {
-  const retryButton = getButton(page, t('common.actions.retry'));
-  const restoreRequests = await failRequests(page, path);
-  const releaseRequests = await holdRequests(page, path);
-  await openList();
-  await captureScreen(page, `${name}-loading`);
-  releaseRequests();
-  await expect(retryButton).toBeVisible();
-  await captureScreen(page, `${name}-error`);
-  await restoreRequests();
-  await setDeviceState(page, { isOnline: false });
-  await retryButton.click();
-  await expect(page.getByText(t('errors.network'))).toBeVisible();
-  await captureScreen(page, `${name}-offline`);
-  await setDeviceState(page, { isOnline: true });
-}
 
 test('registration and its statuses', async ({ server, openApp, t }) => {
   test.slow();
@@ -175,6 +136,11 @@ test('earnings, ledger and trips', async ({ server, openApp, t }) => {
   await expect(getButton(page, t('common.actions.retry'))).toBeVisible();
   await captureScreen(page, 'earnings-error');
   await restoreEarnings();
+  await setDeviceState(page, { isOnline: false });
+  await getButton(page, t('common.actions.retry')).click();
+  await expect(page.getByText(t('errors.network'))).toBeVisible();
+  await captureScreen(page, 'earnings-offline');
+  await setDeviceState(page, { isOnline: true });
 
   await page.getByRole('button', { name: t('driverAccount.ledger.owedToDriver') }).click();
   await expect(page.getByText(t('driverAccount.ledger.reasons.fee_collected'))).toBeVisible();

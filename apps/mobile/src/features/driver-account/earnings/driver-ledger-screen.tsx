@@ -8,7 +8,9 @@ import { useServerTime } from '../../../state/use-server-time.ts';
 import { BalanceCard, BalanceCardSkeleton } from '../../../ui/balance-card.tsx';
 import { Column } from '../../../ui/column.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
+import { ListSkeleton } from '../../../ui/list-skeleton.tsx';
 import { Screen } from '../../../ui/screen.tsx';
+import { Skeleton } from '../../../ui/skeleton.tsx';
 import { useGetEarningsQuery } from '../../driver/driver-endpoints.ts';
 import { formatLedgerBalance } from '../../driver/earnings/format-ledger-balance.ts';
 import { useCurrentCityDate } from '../../driver/earnings/use-current-city-date.ts';
@@ -42,6 +44,12 @@ export function DriverLedgerScreen({ navigation }: ScreenProps<'DriverLedger'>):
           </>
         )}
         header={header}
+        skeleton={
+          <Column gap="sm" paddingY="lg">
+            <Skeleton width="30%" height={20} />
+            <ListSkeleton />
+          </Column>
+        }
         onRefresh={earningsQuery.refetch}
         emptyState={
           <EmptyState

@@ -10,6 +10,7 @@ import { Column } from '../../../ui/column.tsx';
 import { DisplayAmount } from '../../../ui/display-amount.tsx';
 import { ModalSheet } from '../../../ui/modal-sheet.tsx';
 import { Text } from '../../../ui/text.tsx';
+import { useIsShortScreen } from '../../../ui/use-is-short-screen.ts';
 import { OrderStops } from '../../driver/order-stops.tsx';
 import { JobAction } from './job-action.tsx';
 
@@ -24,6 +25,7 @@ export function JobSheet({ job, now, isOpen, onClose }: JobSheetProps): ReactEle
   const { t } = useTranslation();
   const { formatDateTime, formatDistance, formatDuration } = useFormatters();
   const language = useLanguage();
+  const isShortScreen = useIsShortScreen();
   const tripLength = `${formatDuration(job.durationMin)} · ${formatDistance(job.distanceKm)}`;
 
   return (
@@ -35,7 +37,7 @@ export function JobSheet({ job, now, isOpen, onClose }: JobSheetProps): ReactEle
       footer={<JobAction job={job} onDone={onClose} />}
     >
       <DisplayAmount size="medium">{formatFareRange(job)}</DisplayAmount>
-      <RoutePreview pickup={job.pickup} dropoff={job.dropoff} />
+      {!isShortScreen && <RoutePreview pickup={job.pickup} dropoff={job.dropoff} />}
       <Column>
         <OrderStops order={job} dropoffSubtitle={tripLength} />
         <ServiceDetails order={job} />

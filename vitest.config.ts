@@ -1,24 +1,21 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 /** A worker with two server instances holds over 20 of PostgreSQL's default 100 connections. */
-const MAX_WORKER_COUNT = 3;
-const DATABASE_TEST_TIMEOUT_MS = 60_000;
+const WORKER_COUNT = 3;
+const TIMEOUT_MS = 60_000;
+const SERVER_GLOBAL_SETUP = 'apps/server/test/global-setup.ts';
 
 /** The Sentry SDK patches globals, so these files cannot share a worker with others. */
 const SENTRY_TESTS = 'apps/server/src/adapters/monitoring/*.test.ts';
 
-const serverOptions = {
-  globalSetup: 'apps/server/test/global-setup.ts',
-  testTimeout: DATABASE_TEST_TIMEOUT_MS,
-  hookTimeout: DATABASE_TEST_TIMEOUT_MS,
-};
-
 export default defineConfig({
   test: {
-    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+    maxWorkers: WORKER_COUNT,
+    testTimeout: TIMEOUT_MS,
+    hookTimeout: TIMEOUT_MS,
     projects: [
       {
+        extends: true,
         test: {
           name: 'unit',
           include: ['{packages/domain,dev/city-map,dev/mobile}/src/**/*.test.ts'],
@@ -26,15 +23,19 @@ export default defineConfig({
         },
       },
       {
+        extends: true,
         test: {
-          ...serverOptions,
           name: 'server',
           include: ['{apps,dev}/server/{src,test}/**/*.test.ts'],
           exclude: [SENTRY_TESTS],
+          globalSetup: SERVER_GLOBAL_SETUP,
           isolate: false,
         },
       },
-      { test: { ...serverOptions, name: 'monitoring', include: [SENTRY_TESTS] } },
+      {
+        extends: true,
+        test: { name: 'monitoring', include: [SENTRY_TESTS], globalSetup: SERVER_GLOBAL_SETUP },
+      },
     ],
   },
 });

@@ -3,7 +3,7 @@ import type { Language } from '@mobility/domain';
 import { createI18n } from '@mobility/mobile/src/i18n/create-i18n.ts';
 import {
   AdjustableClock,
-  prepareTestDatabase,
+  resetWorkerDatabase,
   type TestServer,
   type UserClient,
 } from '@mobility/server/test';
@@ -39,8 +39,8 @@ export const test = base.extend<AppOptions & AppFixtures, { city: City }>({
     { scope: 'worker' },
   ],
 
-  async server({ city }, use, { parallelIndex }) {
-    const databaseUrl = await prepareTestDatabase(String(parallelIndex));
+  async server({ city }, use) {
+    const databaseUrl = await resetWorkerDatabase();
     const clock = new AdjustableClock({ getTime: () => FROZEN_TIME });
     const server = await startDevelopmentServer(databaseUrl, city, { clock });
     await use(server);
@@ -56,7 +56,11 @@ export const test = base.extend<AppOptions & AppFixtures, { city: City }>({
       return page;
     });
     expect(uncaughtErrors).toEqual([]);
-    await Promise.all(context.pages().map(expectLabelledControls));
+    for (const page of context.pages()) {
+      await expectLabelledControls(page);
+      // A route handler that is still running would fail the test when the page closes.
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
+    }
   },
 });
 

@@ -6,7 +6,6 @@ import {
   SMS_QUEUED_RESPONSE,
   spawnProductionServer,
   startProviders,
-  WAIT_OPTIONS,
 } from '../test/providers/spawn-production-server.ts';
 import type {
   ProviderResponse,
@@ -16,6 +15,7 @@ import type {
 import { startSentryProvider } from '../test/providers/start-sentry-provider.ts';
 import { startTcpServer } from '../test/providers/start-tcp-server.ts';
 import { RealtimeClient } from '../test/realtime-client.ts';
+import { WAIT_OPTIONS } from '../test/wait-options.ts';
 
 const phone = '99112233';
 const estimateRequest = {

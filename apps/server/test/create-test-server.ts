@@ -1,6 +1,6 @@
 import { once } from 'es-toolkit';
 import { onTestFinished } from 'vitest';
-import { prepareTestDatabase } from './databases.ts';
+import { resetWorkerDatabase } from './reset-worker-database.ts';
 import { type ServerOverrides, startServer, type TestServer } from './start-server.ts';
 
 async function startUntilTestEnds(
@@ -15,10 +15,7 @@ async function startUntilTestEnds(
 
 /** Starts a server for the current test, on a database that holds only the starter data. */
 export async function createTestServer(overrides?: ServerOverrides): Promise<TestServer> {
-  return startUntilTestEnds(
-    await prepareTestDatabase(process.env.VITEST_POOL_ID ?? '0'),
-    overrides,
-  );
+  return startUntilTestEnds(await resetWorkerDatabase(), overrides);
 }
 
 /** Starts another instance that shares the database, clock and senders of `server`. */

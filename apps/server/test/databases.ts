@@ -1,14 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { noop } from 'es-toolkit';
-import { sql } from 'kysely';
 import pg from 'pg';
 import { connectClient } from '../src/database/connect-client.ts';
-import { createDatabase, createPool, type Database } from '../src/database/database.ts';
+import { createDatabase, createPool } from '../src/database/database.ts';
 import { migrateDatabase } from '../src/database/migrate-database.ts';
 import {
   importStarterData,
   importStarterDataIfEmpty,
 } from '../src/modules/operator/import-starter-data.ts';
+import { deleteAllRows } from './delete-all-rows.ts';
 
 export const DEVELOPMENT_DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/mobility';
@@ -94,25 +94,6 @@ export function getTestDatabaseUrl(name: string): string {
     throw new Error('TEST_DATABASE_PREFIX is not set; call startTestRun() first');
   }
   return replaceDatabaseName(DEVELOPMENT_DATABASE_URL, `${prefix}_${name}`);
-}
-
-/** DELETE is several times faster than TRUNCATE on small tables. */
-async function deleteAllRows(db: Database): Promise<void> {
-  const { rows } = await sql<{ name: string }>`
-    SELECT tablename AS name FROM pg_tables
-    WHERE schemaname = 'public' AND tablename NOT LIKE 'kysely%'
-  `.execute(db);
-  // One statement, so that foreign keys are checked only after every table is empty.
-  const deletions = rows.map(
-    ({ name }) => sql`${sql.id(`${name}_rows`)} AS (DELETE FROM ${sql.id(name)})`,
-  );
-  await sql`
-    ALTER TABLE bonus_transactions DISABLE TRIGGER append_only;
-    ALTER TABLE driver_ledger_entries DISABLE TRIGGER append_only;
-    WITH ${sql.join(deletions)} SELECT;
-    ALTER TABLE bonus_transactions ENABLE TRIGGER append_only;
-    ALTER TABLE driver_ledger_entries ENABLE TRIGGER append_only;
-  `.execute(db);
 }
 
 /** Returns the URL of the temporary database `name`, reset to the starter data. */

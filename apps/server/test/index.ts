@@ -15,5 +15,6 @@ export * from './fakes/fake-providers.ts';
 export * from './fakes/fake-senders.ts';
 export * from './find-stored-text.ts';
 export * from './realtime-client.ts';
+export * from './reset-worker-database.ts';
 export * from './start-server.ts';
 export * from './user-client.ts';

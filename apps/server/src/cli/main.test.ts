@@ -1,4 +1,3 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -9,13 +8,16 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { createTestServer } from '../../test/create-test-server.ts';
 import { createSupportRequest, PLACES_CSV } from '../../test/factories/operator.ts';
 import { createCustomer, createPendingDriver, type TestServer } from '../../test/index.ts';
+import { spawnNode } from '../../test/spawn-node.ts';
 
 const MAIN_PATH = path.join(import.meta.dirname, 'main.ts');
 const UNSAFE_MESSAGE = 'a\u001B[2Jb\u009Bc\u202Ed';
 
 async function runCli(server: TestServer, command: string, variables: NodeJS.ProcessEnv = {}) {
-  const child = spawn(process.execPath, [MAIN_PATH, ...command.split(' ')], {
-    env: { PORT: String(server.port), OPERATOR_TOKEN: server.operator.token, ...variables },
+  const child = spawnNode([MAIN_PATH, ...command.split(' ')], {
+    PORT: String(server.port),
+    OPERATOR_TOKEN: server.operator.token,
+    ...variables,
   });
   const [stdout, stderr] = await Promise.all([
     text(child.stdout),

@@ -11,6 +11,7 @@ import {
   type TestServer,
   type UserClient,
 } from '../../test/index.ts';
+import { WAIT_OPTIONS } from '../../test/wait-options.ts';
 
 async function connectToSecondInstance(server: TestServer, user: UserClient) {
   return user.withServer(await createSecondInstance(server)).connectRealtime();
@@ -89,8 +90,7 @@ describe('a notification from another application', () => {
 
     await sql`SELECT pg_notify('events', ${payload})`.execute(server.context.db);
 
-    await vi.waitFor(() =>
-      expect(reportError).toHaveBeenCalledWith(expect.any(Error), { operation: 'eventBus' }),
-    );
+    await vi.waitUntil(() => reportError.mock.calls.length > 0, WAIT_OPTIONS);
+    expect(reportError).toHaveBeenCalledWith(expect.any(Error), { operation: 'eventBus' });
   });
 });

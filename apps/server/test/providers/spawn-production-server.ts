@@ -1,8 +1,9 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { onTestFinished, vi } from 'vitest';
-import { prepareTestDatabase } from '../databases.ts';
+import { resetWorkerDatabase } from '../reset-worker-database.ts';
+import { spawnNode } from '../spawn-node.ts';
+import { WAIT_OPTIONS } from '../wait-options.ts';
 import { REQUIRED_VARIABLES } from './required-variables.ts';
 import { type ResponseSource, startHttpProvider } from './start-http-provider.ts';
 import { startSentryProvider } from './start-sentry-provider.ts';
@@ -10,7 +11,6 @@ import { startSmtpProvider } from './start-smtp-provider.ts';
 
 const ENTRY_POINT_PATH = fileURLToPath(new URL('../../src/main.ts', import.meta.url));
 
-export const WAIT_OPTIONS = { timeout: 40_000 };
 export const SMS_QUEUED_RESPONSE = { body: { status: 'queued', message_id: 'message-1' } };
 
 /**
@@ -25,7 +25,7 @@ export async function startProviders(callProResponse: ResponseSource = SMS_QUEUE
   const sentry = await startSentryProvider();
   const variables = {
     ...REQUIRED_VARIABLES,
-    DATABASE_URL: await prepareTestDatabase(process.env.VITEST_POOL_ID ?? '0'),
+    DATABASE_URL: await resetWorkerDatabase(),
     PORT: '0',
     YANDEX_ROUTING_URL: yandex.baseUrl,
     YANDEX_GEOSUGGEST_URL: yandex.baseUrl,
@@ -40,9 +40,9 @@ export async function startProviders(callProResponse: ResponseSource = SMS_QUEUE
   return { variables, yandex, callPro, sentry };
 }
 
-/** Runs the production entry point with no other environment variables than `variables`. */
+/** Runs the production entry point with no other settings than `variables`. */
 export function spawnProductionServer(variables: Record<string, string>) {
-  const child = spawn(process.execPath, [ENTRY_POINT_PATH], { env: variables });
+  const child = spawnNode([ENTRY_POINT_PATH], variables);
   const closeEvent = once(child, 'close');
   onTestFinished(async () => {
     child.kill('SIGKILL');

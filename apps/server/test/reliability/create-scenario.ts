@@ -9,7 +9,7 @@ import {
   createPendingDriver,
   createPhoto,
   getPointAt,
-  prepareTestDatabase,
+  resetWorkerDatabase,
   reviewDriver,
   sendMessage,
   shareOrder,
@@ -92,6 +92,6 @@ export type Caller = keyof Scenario['callers'];
 
 /** Starts a server for all tests of a file. The caller closes it. */
 export async function startSharedScenario() {
-  const databaseUrl = await prepareTestDatabase(process.env.VITEST_POOL_ID ?? '0');
+  const databaseUrl = await resetWorkerDatabase();
   return createScenario(await startServer(databaseUrl));
 }

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createTestServer } from '../create-test-server.ts';
 import { createCustomer, TAXI_REQUEST, type TestServer } from '../index.ts';
+import { WAIT_OPTIONS } from '../wait-options.ts';
 import { getOutcome } from './get-outcome.ts';
 
 /** Returns a task that lasts until the end of the test. */
@@ -14,7 +15,7 @@ function createBlockingTask() {
 async function fillQueryQueue({ context }: TestServer) {
   const task = createBlockingTask();
   range(320).forEach(() => void context.db.connection().execute(task));
-  await vi.waitUntil(context.isOverloaded, { interval: 1 });
+  await vi.waitUntil(context.isOverloaded, { ...WAIT_OPTIONS, interval: 1 });
 }
 
 function fillReconnectionQueue({ context }: TestServer) {

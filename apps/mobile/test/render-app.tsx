@@ -52,13 +52,12 @@ export function createTestAdapters(device: FakeDevice, api: FakeApi): Adapters {
   };
 }
 
-/** Renders the whole app in English on fake adapters, with Jest's fake timers. */
+/** Renders the whole app in English on fake adapters. */
 export async function renderApp(options: RenderOptions = {}) {
   const { route, mode = 'customer', orders = [], serverTime = DEFAULT_SERVER_TIME } = options;
-  jest.useFakeTimers({
-    now: options.deviceTime,
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  });
+  if (options.deviceTime) {
+    jest.setSystemTime(options.deviceTime);
+  }
   const user = buildUser({ language: 'en', ...options.user });
   const syncState = {
     orders: orders.filter((order) => isOpenState(order.state)),

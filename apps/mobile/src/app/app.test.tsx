@@ -34,8 +34,6 @@ async function renderWithFailingComponent() {
   return { adapters, onReady };
 }
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
-
 describe.each([
   ['unreadable secure storage', renderWithUnreadableStorage],
   ['an error in a component', renderWithFailingComponent],

@@ -10,9 +10,6 @@ function SaveButton() {
 }
 
 describe('showToast', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
   it('displays the message once while a sheet is open', async () => {
     await renderComponent(
       <ModalSheet isOpen onClose={jest.fn()} title="Name">

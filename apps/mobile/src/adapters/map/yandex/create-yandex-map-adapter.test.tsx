@@ -70,7 +70,6 @@ async function advanceTimers(durationMs: number) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.clearAllMocks();
 });
 

@@ -7,9 +7,11 @@ const PREVIEW_PORT = 8190;
 const runningPreviewUrl = process.env.PREVIEW_URL;
 const previewUrl = runningPreviewUrl ?? `http://localhost:${PREVIEW_PORT}`;
 
+export const DATABASE_GLOBAL_SETUP = '../apps/server/test/global-setup.ts';
+
 export default defineConfig({
   testDir: 'tests',
-  globalSetup: '../apps/server/test/global-setup.ts',
+  globalSetup: DATABASE_GLOBAL_SETUP,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,

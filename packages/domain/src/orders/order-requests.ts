@@ -85,7 +85,7 @@ export const changeDestinationSchema = type({ estimateId: 'string.uuid' });
 export const SUPPORT_TOPICS = ['lostItem', 'fare', 'other'] as const;
 export type SupportTopic = (typeof SUPPORT_TOPICS)[number];
 
-/** `POST /orders/:id/support` returns `{id}`. */
+/** `POST /orders/:id/support` and, about the account, `POST /support` return `{id}`. */
 export const supportRequestSchema = type({
   topic: type.enumerated(...SUPPORT_TOPICS),
   message: createTextSchema({ minLength: 1, maxLength: MAX_SUPPORT_MESSAGE_LENGTH }),

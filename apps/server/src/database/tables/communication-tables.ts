@@ -16,7 +16,7 @@ export interface CommunicationTables {
   supportRequests: {
     id: Generated<string>;
     sequence: GeneratedAlways<number>;
-    orderId: string;
+    orderId: string | null;
     userId: string;
     topic: SupportTopic;
     message: string;

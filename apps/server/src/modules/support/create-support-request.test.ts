@@ -4,7 +4,9 @@ import { createTestServer } from '../../../test/create-test-server.ts';
 import {
   createCompletedOrder,
   createCustomer,
+  createDriver,
   createStartedOrder,
+  reviewDriver,
   type UserClient,
   type WriteOptions,
 } from '../../../test/index.ts';
@@ -66,6 +68,36 @@ describe('POST /orders/:id/support', () => {
 
     await expect(requestSupport(customer, order.id)).rejects.toMatchObject({
       code: 'rate_limited',
+    });
+  });
+});
+
+describe('POST /support', () => {
+  const accountRequest = { topic: 'other', message: 'I renewed my licence' };
+
+  it('stores the request of a suspended driver without an order', async () => {
+    const server = await createTestServer();
+    const driver = await createDriver(server);
+    await reviewDriver(server, driver.id, { status: 'suspended', reason: 'Licence expired' });
+
+    await driver.post('/support', accountRequest);
+
+    expect(await server.operator.get('/operator/support-requests')).toMatchObject({
+      items: [{ userId: driver.id, orderId: null, message: 'I renewed my licence' }],
+    });
+  });
+
+  it('mails the role of the sender to the operator', async () => {
+    const server = await createTestServer();
+    const driver = await createDriver(server);
+
+    await driver.post('/support', accountRequest);
+    await server.runJobs();
+
+    expect(server.mailSender.mails).toContainEqual({
+      to: 'operator@example.com',
+      subject: 'Support request: other',
+      text: expect.stringMatching(/\(driver\).*Order: none/s),
     });
   });
 });

@@ -3,7 +3,7 @@ import { ApiError } from '../../api-error.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
 import { enqueueOperatorMail } from '../notifications/mail-outbox.ts';
 import { getOrderRow } from '../orders/order-rows.ts';
-import { lockCaller } from '../users/user-queries.ts';
+import { getUser, lockCaller } from '../users/user-queries.ts';
 
 const TOPIC_NAMES: Record<SupportTopic, string> = {
   lostItem: 'lost item',
@@ -11,15 +11,18 @@ const TOPIC_NAMES: Record<SupportTopic, string> = {
   other: 'other',
 };
 
-/** Stores a request by either party of an ended order, and mails it to the operator. */
+/**
+ * Stores a request by either party of an ended order, and mails it to the operator. With a null
+ * `orderId`, the request is about the user's account.
+ */
 export async function createSupportRequest(
   unit: UnitOfWork,
   userId: string,
-  orderId: string,
+  orderId: string | null,
   { topic, message }: SupportRequest,
 ): Promise<{ id: string }> {
-  const order = await getOrderRow(unit.db, userId, orderId);
-  if (!order.endedAt) {
+  const order = orderId ? await getOrderRow(unit.db, userId, orderId) : null;
+  if (order && !order.endedAt) {
     throw new ApiError(
       'invalid_order_state',
       `Cannot request support for orderId=${orderId} in state=${order.state}`,
@@ -27,6 +30,7 @@ export async function createSupportRequest(
   }
 
   const user = await lockCaller(unit.db, userId);
+  const role = userId === order?.customerId ? 'customer' : (await getUser(unit.db, userId)).role;
   const { id } = await unit.db
     .insertInto('supportRequests')
     .values({ orderId, userId, topic, message, createdAt: unit.now })
@@ -35,10 +39,10 @@ export async function createSupportRequest(
   await enqueueOperatorMail(unit, userId, {
     subject: `Support request: ${TOPIC_NAMES[topic]}`,
     text: [
-      `From: ${user.name} (${userId === order.customerId ? 'customer' : 'driver'})`,
+      `From: ${user.name} (${role})`,
       `Phone: ${formatPhone(user.phone ?? '')}`,
       `Language: ${user.language}`,
-      `Order: ${orderId}`,
+      `Order: ${orderId ?? 'none'}`,
       `Request: ${id}`,
       '',
       message,

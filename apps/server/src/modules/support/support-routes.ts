@@ -15,4 +15,12 @@ export function registerSupportRoutes(router: UserRouter, context: ServerContext
       return (unit) => createSupportRequest(unit, ctx.state.userId, orderId, request);
     });
   });
+
+  router.post('/support', async (ctx) => {
+    const request = parseBody(ctx, supportRequestSchema);
+    ctx.body = await runPreparedWrite(context, ctx, async () => {
+      await consumeRateLimit(context, RATE_LIMITS.supportRequests, ctx.state.userId);
+      return (unit) => createSupportRequest(unit, ctx.state.userId, null, request);
+    });
+  });
 }

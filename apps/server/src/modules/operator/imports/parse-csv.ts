@@ -62,7 +62,7 @@ function parseHeader({ rowNumber, fields }: CsvRecord, requiredColumns: string[]
   if (invalidColumns.length > 0) {
     throw new ApiError(
       'validation_failed',
-      `Row ${rowNumber}: the first row must be a header, separated by commas, semicolons or tabs; missing or repeated columns: ${invalidColumns.join(', ')}`,
+      `Row ${rowNumber}: invalid header. The file must start with column names, separated by commas, semicolons or tabs. Missing or repeated columns: ${invalidColumns.join(', ')}`,
     );
   }
   return columns;

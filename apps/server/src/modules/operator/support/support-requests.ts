@@ -12,7 +12,8 @@ export interface SupportFilter {
 
 export interface SupportRequestDetails {
   id: string;
-  orderId: string;
+  /** Null for a request about the account. */
+  orderId: string | null;
   userId: string;
   name: string;
   phone: string | null;

@@ -96,6 +96,12 @@ path {
   stroke: var(--accent);
 }
 
+.route-connector {
+  stroke: var(--text-primary);
+  stroke-width: 3;
+  stroke-dasharray: 0 6;
+}
+
 .pickup-marker,
 .dropoff-marker {
   fill: var(--background);

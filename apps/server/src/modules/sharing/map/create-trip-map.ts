@@ -26,6 +26,7 @@ interface TripMap {
   basePaths: { kind: string; pathData: string }[];
   wholePathData: string;
   remainingPathData: string;
+  connectorPathData: string;
   pickup: Pixel;
   dropoff: Pixel | null;
   vehicle: Pixel | null;
@@ -39,6 +40,13 @@ function projectRoute(viewport: Viewport, route: Route | null): Pixel[] {
 
 function formatShape({ kind, points }: MapShape): string {
   return formatPathData(points, CURVED_KINDS.includes(kind) ? Infinity : CORNER_RADIUS_PIXELS);
+}
+
+/** Returns the straight lines that join `routeLine`, which begins and ends on a road, to its pins. */
+function formatConnectors(routeLine: Pixel[], start: Pixel | null, end: Pixel | null): string {
+  const startLine = compact([start, routeLine[0]]);
+  const endLine = compact([routeLine.at(-1), end]);
+  return formatPathData(startLine, 0) + formatPathData(endLine, 0);
 }
 
 function getVehicleHeading({ position, remainingRoute, route }: TripProgress): number {
@@ -81,6 +89,9 @@ export async function createTripMap(
       projectRoute(viewport, remainingRoute ?? route),
       CORNER_RADIUS_PIXELS,
     ),
+    connectorPathData: isApproachingPickup
+      ? formatConnectors(routeLine, null, markers.pickup)
+      : formatConnectors(routeLine, markers.pickup, markers.dropoff),
     ...markers,
     vehicleHeading: getVehicleHeading(progress),
     labels: selectLabels(labelCandidates, obstacles),

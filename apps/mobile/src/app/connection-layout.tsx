@@ -37,8 +37,7 @@ export function ConnectionLayout({ children }: { children: ReactNode }): ReactEl
       <SafeAreaInsetsContext value={screenInsets}>
         <Column flex={1}>
           {/* This outlet moves down with the screen when the bar appears. */}
-          <ToastOutlet isPressable />
-          {children}
+          <ToastOutlet>{children}</ToastOutlet>
         </Column>
       </SafeAreaInsetsContext>
     </Column>

@@ -1,18 +1,23 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { SheetBody } from './sheet-body.tsx';
 import { SheetHandle } from './sheet-handle.tsx';
 import { sheetStyles } from './sheet-styles.ts';
+import { Snackbar } from './snackbar.tsx';
 import { useTheme } from './theme.tsx';
 import { SPACING, type SpacingToken } from './tokens.ts';
 import { useBottomPadding } from './use-bottom-padding.ts';
 import { useCollapsibleBody } from './use-collapsible-body.ts';
 import { useSlideInStyle } from './use-slide-in-style.ts';
+import { useSnackbarToast } from './use-snackbar-toast.ts';
 
 const SLIDE_IN_OFFSET = 400;
+
+/** Above a sheet with a larger share of the window, a `Snackbar` would cover the route. */
+const TALL_SHEET_FRACTION = 0.55;
 
 interface MapSheetProps {
   /** Stays visible when the sheet is collapsed, and drags it like the handle. */
@@ -48,6 +53,8 @@ export function MapSheet({
   const { isCollapsed, isMoving, toggleCollapsed, dragGesture, bodyStyle, measureBody } =
     useCollapsibleBody(isCollapsible);
   const [height, setHeight] = useState(0);
+  const toast = useSnackbarToast();
+  const isTall = height > useWindowDimensions().height * TALL_SHEET_FRACTION;
   const bodyPaddingTop = header && children ? Math.max(SPACING[gap], SPACING.sm) : 0;
 
   useEffect(() => {
@@ -59,6 +66,7 @@ export function MapSheet({
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <View style={styles.controls}>{controls}</View>
+      {toast && !isTall && <Snackbar toast={toast} isAboveSheet />}
       <Animated.View
         onLayout={(event) => setHeight(Math.round(event.nativeEvent.layout.height))}
         style={[
@@ -98,6 +106,11 @@ export function MapSheet({
             {children}
           </SheetBody>
         </Animated.View>
+        {toast && isTall && (
+          <View style={sheetStyles.footer}>
+            <Snackbar toast={toast} />
+          </View>
+        )}
         {Boolean(footer) && <View style={sheetStyles.footer}>{footer}</View>}
       </Animated.View>
     </View>

@@ -13,11 +13,13 @@ import { Row } from './row.tsx';
 import { SheetBody } from './sheet-body.tsx';
 import { SheetHandle } from './sheet-handle.tsx';
 import { sheetStyles } from './sheet-styles.ts';
+import { Snackbar } from './snackbar.tsx';
 import { Text } from './text.tsx';
 import { useTheme } from './theme.tsx';
 import { SPACING, type SpacingToken } from './tokens.ts';
 import { useBottomPadding } from './use-bottom-padding.ts';
 import { useModalSheetMotion } from './use-modal-sheet-motion.ts';
+import { useSnackbarToast } from './use-snackbar-toast.ts';
 
 interface ModalSheetProps {
   isOpen: boolean;
@@ -26,6 +28,8 @@ interface ModalSheetProps {
   title: string;
   subtitle?: string;
   gap?: SpacingToken;
+  /** Keeps a search field in position while the number of its results changes. */
+  isFullHeight?: boolean;
   /** Mounted only while the sheet is visible, so their state resets on each opening. */
   children?: ReactNode;
   footer?: ReactNode;
@@ -67,6 +71,7 @@ function SheetPanel({
   title,
   subtitle,
   gap = 'md',
+  isFullHeight = false,
   children,
   footer,
 }: ModalSheetProps & { onExited: () => void }): ReactElement {
@@ -74,6 +79,7 @@ function SheetPanel({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { paddingBottom, keyboardOverlap } = useBottomPadding();
+  const toast = useSnackbarToast();
   const { dragGesture, backdropStyle, sheetStyle, measureSheet } = useModalSheetMotion({
     isOpen,
     onClose,
@@ -101,6 +107,7 @@ function SheetPanel({
           style={styles.backdrop}
         />
       </Animated.View>
+      {isOpen && toast && <Snackbar toast={toast} isAboveSheet />}
       <Animated.View
         role="dialog"
         aria-label={title}
@@ -108,6 +115,7 @@ function SheetPanel({
         onLayout={measureSheet}
         style={[
           sheetStyles.sheet,
+          isFullHeight && styles.fullHeight,
           { paddingBottom, backgroundColor: colors.background },
           sheetStyle,
         ]}
@@ -148,6 +156,7 @@ function SheetPanel({
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end' },
   backdrop: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  fullHeight: { flexGrow: 1 },
   header: { paddingBottom: SPACING.md },
   // Aligns the icon, not its larger touch target, with the title's first line.
   closeButton: { margin: -10, marginLeft: 0 },

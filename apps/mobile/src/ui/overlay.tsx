@@ -14,8 +14,7 @@ interface OverlayProps {
 export function Overlay({ onRequestClose, children }: OverlayProps): ReactElement {
   const content = (
     <GestureHandlerRootView style={styles.root}>
-      {children}
-      <ToastOutlet />
+      <ToastOutlet isOverlay>{children}</ToastOutlet>
     </GestureHandlerRootView>
   );
 

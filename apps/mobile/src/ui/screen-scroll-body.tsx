@@ -19,6 +19,7 @@ const CARET_MARGIN = 48;
 interface ScreenScrollBodyProps {
   hero: ReactNode;
   footer: ReactNode;
+  onScroll: (offsetY: number) => void;
   onRefresh?: () => void;
   isRefreshing?: boolean;
   children: ReactNode;
@@ -28,6 +29,7 @@ interface ScreenScrollBodyProps {
 export function ScreenScrollBody({
   hero,
   footer,
+  onScroll,
   onRefresh,
   isRefreshing = false,
   children,
@@ -42,6 +44,7 @@ export function ScreenScrollBody({
     <>
       <Column flex={1}>
         <KeyboardAwareScrollView
+          testID="screen-scroll-body"
           bottomOffset={footerHeight + CARET_MARGIN}
           keyboardShouldPersistTaps="handled"
           refreshControl={
@@ -58,6 +61,10 @@ export function ScreenScrollBody({
             paddingBottom: footer ? SPACING.lg : paddingBottom,
           }}
           {...scrollProps}
+          onScroll={(event) => {
+            scrollProps.onScroll?.(event);
+            onScroll(event.nativeEvent.contentOffset.y);
+          }}
         >
           {hero}
           {children}
@@ -69,7 +76,7 @@ export function ScreenScrollBody({
         offset={{ opened: keyboardOverlap }}
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       >
-        {Boolean(footer) && <ScreenFooter hasDivider={isKeyboardVisible}>{footer}</ScreenFooter>}
+        <ScreenFooter hasDivider={isKeyboardVisible}>{footer}</ScreenFooter>
       </KeyboardStickyView>
     </>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,9 +10,14 @@ import { useTheme } from './theme.tsx';
 import { SPACING, type SpacingToken } from './tokens.ts';
 import { useBottomPadding } from './use-bottom-padding.ts';
 
+/** The scroll offset from which the first line of the large title is no longer legible. */
+const TITLE_HIDDEN_OFFSET = 16;
+
 interface ScreenProps {
   title?: string;
   subtitle?: string;
+  /** Fades into the header when a `scroll` body scrolls. Defaults to `title`. */
+  headerTitle?: string;
   onBack?: () => void;
   /** Displayed between the back button and `headerAction`. */
   headerContent?: ReactNode;
@@ -34,6 +39,7 @@ interface ScreenProps {
 export function Screen({
   title,
   subtitle,
+  headerTitle = title,
   onBack,
   headerContent,
   headerAction,
@@ -48,6 +54,7 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { keyboardOverlap } = useBottomPadding();
+  const [isScrolled, setIsScrolled] = useState(false);
 
   const heading = title !== undefined && (
     <View style={styles.heading}>
@@ -62,11 +69,19 @@ export function Screen({
         { paddingTop: hero ? 0 : insets.top, backgroundColor: colors.background },
       ]}
     >
-      {!hero && <ScreenHeader onBack={onBack} content={headerContent} action={headerAction} />}
+      {!hero && (
+        <ScreenHeader
+          onBack={onBack}
+          title={isScrolled ? headerTitle : undefined}
+          content={headerContent}
+          action={headerAction}
+        />
+      )}
       {body === 'scroll' ? (
         <ScreenScrollBody
           hero={hero}
           footer={footer}
+          onScroll={(offsetY) => setIsScrolled(offsetY >= TITLE_HIDDEN_OFFSET)}
           onRefresh={onRefresh}
           isRefreshing={isRefreshing}
         >
@@ -83,7 +98,7 @@ export function Screen({
           {hero}
           {heading}
           <View style={styles.fill}>{children}</View>
-          {Boolean(footer) && <ScreenFooter hasDivider>{footer}</ScreenFooter>}
+          <ScreenFooter hasDivider={Boolean(footer)}>{footer}</ScreenFooter>
         </KeyboardAvoidingView>
       )}
     </View>

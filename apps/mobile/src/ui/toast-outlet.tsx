@@ -9,13 +9,16 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { type Toast, ToastMessage } from './toast-message.tsx';
+import { NotificationBanner } from './notification-banner.tsx';
+import type { Toast } from './toast-card.tsx';
+import { SnackbarToastContext } from './use-snackbar-toast.ts';
 
 interface ToastOutletState {
   toast: Toast | null;
-  activeOutletId: string | undefined;
+  /** The outlet of the most recently mounted overlay. */
+  topOverlayId: string | undefined;
   /** Returns the function that unregisters the outlet. */
-  registerOutlet: (outletId: string) => () => void;
+  registerOverlay: (outletId: string) => () => void;
 }
 
 const ToastOutletContext = createContext<ToastOutletState | null>(null);
@@ -27,39 +30,49 @@ interface ToastOutletProviderProps {
 
 export function ToastOutletProvider({ toast, children }: ToastOutletProviderProps): ReactElement {
   const [outletIds, setOutletIds] = useState<string[]>([]);
-  const registerOutlet = useCallback((outletId: string) => {
+  const registerOverlay = useCallback((outletId: string) => {
     setOutletIds((ids) => [...ids, outletId]);
     return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));
   }, []);
   const state = useMemo(
-    () => ({ toast, activeOutletId: outletIds.at(-1), registerOutlet }),
-    [toast, outletIds, registerOutlet],
+    () => ({ toast, topOverlayId: outletIds.at(-1), registerOverlay }),
+    [toast, outletIds, registerOverlay],
   );
   return <ToastOutletContext value={state}>{children}</ToastOutletContext>;
 }
 
 interface ToastOutletProps {
-  /** Enables a toast's `onPress`. An overlay omits it, because it would cover the opened screen. */
-  isPressable?: boolean;
+  /** Disables a toast's `onPress`, because the overlay would cover the screen that it opens. */
+  isOverlay?: boolean;
+  children: ReactNode;
 }
 
 /**
- * A native overlay covers the app's root view, so the root and each overlay have an outlet. Only
- * the most recently mounted outlet displays the toast.
+ * Displays a notification above `children`, and passes any other toast to their `Snackbar`. A
+ * native overlay covers the app's root view, so the root and each overlay have an outlet. Only the
+ * outlet in front receives the toast.
  */
-export function ToastOutlet({ isPressable = false }: ToastOutletProps): ReactElement | null {
+export function ToastOutlet({ isOverlay = false, children }: ToastOutletProps): ReactElement {
   const outletId = useId();
-  const { toast, activeOutletId, registerOutlet } = use(ToastOutletContext) ?? {};
-  useEffect(() => registerOutlet?.(outletId), [registerOutlet, outletId]);
+  const { toast = null, topOverlayId, registerOverlay } = use(ToastOutletContext) ?? {};
+  useEffect(
+    () => (isOverlay ? registerOverlay?.(outletId) : undefined),
+    [isOverlay, registerOverlay, outletId],
+  );
+  const isInFront = topOverlayId === (isOverlay ? outletId : undefined);
+  const outletToast = isInFront ? toast : null;
+  const isNotification = outletToast?.onPress !== undefined;
 
-  if (!toast || activeOutletId !== outletId) {
-    return null;
-  }
   return (
-    <ToastMessage
-      key={toast.message}
-      {...toast}
-      onPress={isPressable ? toast.onPress : undefined}
-    />
+    <SnackbarToastContext value={isNotification ? null : outletToast}>
+      {isNotification && (
+        <NotificationBanner
+          key={outletToast.message}
+          {...outletToast}
+          onPress={isOverlay ? undefined : outletToast.onPress}
+        />
+      )}
+      {children}
+    </SnackbarToastContext>
   );
 }

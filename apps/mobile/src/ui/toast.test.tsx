@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Button } from './button.tsx';
 import { ModalSheet } from './modal-sheet.tsx';
+import { Screen } from './screen.tsx';
 import { renderComponent } from './test/render-component.tsx';
 import { useToast } from './toast.tsx';
 
@@ -12,9 +13,11 @@ function SaveButton() {
 describe('showToast', () => {
   it('displays the message once while a sheet is open', async () => {
     await renderComponent(
-      <ModalSheet isOpen onClose={jest.fn()} title="Name">
-        <SaveButton />
-      </ModalSheet>,
+      <Screen>
+        <ModalSheet isOpen onClose={jest.fn()} title="Name">
+          <SaveButton />
+        </ModalSheet>
+      </Screen>,
     );
 
     await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
@@ -23,7 +26,11 @@ describe('showToast', () => {
   });
 
   it('removes the message after 4 seconds', async () => {
-    await renderComponent(<SaveButton />);
+    await renderComponent(
+      <Screen>
+        <SaveButton />
+      </Screen>,
+    );
     await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
     const toast = screen.getByRole('alert');
 

@@ -9,8 +9,8 @@ import {
   useState,
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import type { Toast } from './toast-message.tsx';
-import { ToastOutlet, ToastOutletProvider } from './toast-outlet.tsx';
+import type { Toast } from './toast-card.tsx';
+import { ToastOutletProvider } from './toast-outlet.tsx';
 
 const TOAST_DURATION_MS = 4000;
 
@@ -47,10 +47,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={api}>
-      <ToastOutletProvider toast={toast}>
-        <ToastOutlet />
-        {children}
-      </ToastOutletProvider>
+      <ToastOutletProvider toast={toast}>{children}</ToastOutletProvider>
     </ToastContext>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createI18n } from '../../i18n/create-i18n.ts';
+import { ToastOutlet } from '../toast-outlet.tsx';
 import { ToastProvider } from '../toast.tsx';
 
 export function renderComponent(element: ReactElement, language: Language = 'en') {
@@ -13,7 +14,9 @@ export function renderComponent(element: ReactElement, language: Language = 'en'
     return (
       <GestureHandlerRootView>
         <I18nextProvider i18n={i18n}>
-          <ToastProvider>{children}</ToastProvider>
+          <ToastProvider>
+            <ToastOutlet>{children}</ToastOutlet>
+          </ToastProvider>
         </I18nextProvider>
       </GestureHandlerRootView>
     );

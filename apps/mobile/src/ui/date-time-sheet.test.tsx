@@ -46,18 +46,18 @@ describe('DateTimeSheet', () => {
     expect(onChange).toHaveBeenCalledWith(new Date('2027-01-08T21:30Z'));
   });
 
-  it('disables the times before min', async () => {
+  it('disables the minutes before min', async () => {
     await renderComponent(createSheet());
 
-    expect(screen.getByRole('radio', { name: 'Hour 06' })).toBeDisabled();
     expect(screen.getByRole('radio', { name: 'Minute 10' })).toBeDisabled();
     expect(screen.getByRole('radio', { name: 'Minute 20' })).toBeEnabled();
   });
 
-  it('omits a row of hours that ends before min', async () => {
+  it('omits the hours that end before min', async () => {
     await renderComponent(createSheet());
 
-    expect(screen.queryByRole('radio', { name: 'Hour 05' })).not.toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: 'Hour 06' })).not.toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Hour 07' })).toBeEnabled();
   });
 
   it('limits the time to max on the last day', async () => {

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../i18n/use-formatters.ts';
 import { Button } from './button.tsx';
 import { DayPicker } from './day-picker.tsx';
+import { HourPicker } from './hour-picker.tsx';
+import { MinutePicker } from './minute-picker.tsx';
 import { ModalSheet } from './modal-sheet.tsx';
 import { Row } from './row.tsx';
-import { TimeGrid } from './time-grid.tsx';
 import { clampToSlot, createSlotRange, listTimeOptions } from './time-slots.ts';
 
 interface DateTimeSheetProps {
@@ -73,8 +74,8 @@ export function DateTimeSheet({
       }
     >
       <DayPicker options={days} now={now} onSelect={setDraftTime} />
-      <TimeGrid unit="hour" options={hours} onSelect={setDraftTime} />
-      <TimeGrid unit="minute" options={minutes} onSelect={setDraftTime} />
+      <HourPicker options={hours} onSelect={setDraftTime} />
+      <MinutePicker options={minutes} onSelect={setDraftTime} />
     </ModalSheet>
   );
 }

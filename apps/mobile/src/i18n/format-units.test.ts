@@ -1,5 +1,10 @@
 import { createI18n } from './create-i18n.ts';
-import { formatDistance, formatDuration, formatWeight } from './format-units.ts';
+import {
+  formatDistance,
+  formatDuration,
+  formatIntegerDistance,
+  formatWeight,
+} from './format-units.ts';
 
 const english = createI18n('en');
 const mongolian = createI18n('mn');
@@ -11,6 +16,12 @@ describe('formatDistance', () => {
     [1450.4, '1,450 km'],
   ])('formats distanceKm=%d as %s', (distanceKm, expected) => {
     expect(formatDistance(english.t, distanceKm)).toBe(expected);
+  });
+});
+
+describe('formatIntegerDistance', () => {
+  it('omits the decimal below 100 km', () => {
+    expect(formatIntegerDistance(english.t, 43)).toBe('43 km');
   });
 });
 

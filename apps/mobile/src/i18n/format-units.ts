@@ -4,13 +4,16 @@ import type { TFunction } from 'i18next';
 
 const INTEGER_DISTANCE_FROM_KM = 100;
 
+/** Returns `43 km` or `1,450 km`. */
+export function formatIntegerDistance(t: TFunction, distanceKm: number): string {
+  return t('common.units.kilometers', { value: formatInteger(Math.round(distanceKm)) });
+}
+
 /** Returns `4.3 km`, or `1,450 km` without the decimal from 100 km. */
 export function formatDistance(t: TFunction, distanceKm: number): string {
-  const value =
-    distanceKm < INTEGER_DISTANCE_FROM_KM
-      ? distanceKm.toFixed(1)
-      : formatInteger(Math.round(distanceKm));
-  return t('common.units.kilometers', { value });
+  return distanceKm < INTEGER_DISTANCE_FROM_KM
+    ? t('common.units.kilometers', { value: distanceKm.toFixed(1) })
+    : formatIntegerDistance(t, distanceKm);
 }
 
 /** Returns `22 min`, `1 h 5 min` or `2 days 3 h`, and never less than `1 min`. */

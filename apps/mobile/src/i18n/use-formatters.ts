@@ -13,10 +13,16 @@ import {
   formatWeekday,
   type Instant,
 } from './format-dates.ts';
-import { formatDistance, formatDuration, formatWeight } from './format-units.ts';
+import {
+  formatDistance,
+  formatDuration,
+  formatIntegerDistance,
+  formatWeight,
+} from './format-units.ts';
 
 interface Formatters {
   formatDistance: (distanceKm: number) => string;
+  formatIntegerDistance: (distanceKm: number) => string;
   formatDuration: (durationMin: number) => string;
   formatWeight: (weightKg: number) => string;
   formatTime: (instant: Instant) => string;
@@ -33,6 +39,7 @@ interface Formatters {
 function createFormatters(t: TFunction): Formatters {
   return {
     formatDistance: (distanceKm) => formatDistance(t, distanceKm),
+    formatIntegerDistance: (distanceKm) => formatIntegerDistance(t, distanceKm),
     formatDuration: (durationMin) => formatDuration(t, durationMin),
     formatWeight: (weightKg) => formatWeight(t, weightKg),
     formatTime,

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Column } from './column.tsx';
 import { FieldError } from './field-error.tsx';
 import { Icon } from './icon.tsx';
+import { Row } from './row.tsx';
 import { Text } from './text.tsx';
 import { SIZES, SPACING } from './tokens.ts';
 import { Touchable } from './touchable.tsx';
@@ -17,7 +18,7 @@ interface SelectFieldProps {
   error?: string | null;
   /** Marks the field when its error is displayed elsewhere, such as below a row of fields. */
   isInvalid?: boolean;
-  hasChevron?: boolean;
+  /** For a field that shares a row. Its chevron moves beside the label, to leave `value` room. */
   flex?: number;
 }
 
@@ -29,10 +30,10 @@ export function SelectField({
   onPress,
   error,
   isInvalid = Boolean(error),
-  hasChevron = false,
   flex,
 }: SelectFieldProps): ReactElement {
   const frameStyle = useFrameStyle('idle', isInvalid);
+  const isNarrow = flex !== undefined;
   return (
     <Column gap="sm" flex={flex}>
       <Touchable
@@ -41,14 +42,17 @@ export function SelectField({
         style={[styles.frame, frameStyle]}
       >
         <Column flex={1}>
-          <Text variant="caption" color="textSecondary">
-            {label}
-          </Text>
+          <Row gap="xs">
+            <Text variant="caption" color="textSecondary" flex={1}>
+              {label}
+            </Text>
+            {isNarrow && <Icon icon={ChevronDown} size={16} color="textSecondary" />}
+          </Row>
           <Text variant="value" color={value ? 'textPrimary' : 'textSecondary'}>
             {value ?? placeholder}
           </Text>
         </Column>
-        {hasChevron && <Icon icon={ChevronDown} color="textSecondary" />}
+        {!isNarrow && <Icon icon={ChevronDown} color="textSecondary" />}
       </Touchable>
       <FieldError message={error} />
     </Column>

@@ -18,7 +18,7 @@ interface CityListProps {
 export function CityList({ cities, selectedCityId, onSelect }: CityListProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { formatDistance } = useFormatters();
+  const { formatIntegerDistance } = useFormatters();
   const [query, setQuery] = useState('');
   const matchingCities = searchCities(cities, query);
 
@@ -35,19 +35,21 @@ export function CityList({ cities, selectedCityId, onSelect }: CityListProps): R
         enterKeyHint="search"
       />
       {matchingCities.length === 0 ? (
-        <EmptyState
-          isCompact
-          illustration="noResults"
-          title={t('services.freight.noCitiesTitle')}
-          message={t('services.freight.noCitiesMessage')}
-        />
+        <Column paddingY="xl">
+          <EmptyState
+            isCompact
+            illustration="noResults"
+            title={t('services.freight.noCitiesTitle')}
+            message={t('services.freight.noCitiesMessage')}
+          />
+        </Column>
       ) : (
         <Column role="radiogroup" aria-label={t('services.freight.chooseCity')}>
           {matchingCities.map((city) => (
             <RadioRow
               key={city.id}
               title={city.name[language]}
-              subtitle={`${city.province[language]} · ${formatDistance(city.roadDistanceKm)}`}
+              subtitle={`${city.province[language]} · ${formatIntegerDistance(city.roadDistanceKm)}`}
               isSelected={city.id === selectedCityId}
               onPress={() => onSelect(city.id)}
             />

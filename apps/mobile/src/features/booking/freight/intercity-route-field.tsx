@@ -48,6 +48,7 @@ export function IntercityRouteField({
         isOpen={sheet.isOpen}
         onClose={sheet.close}
         title={t('services.freight.chooseCity')}
+        isFullHeight
       >
         <CityList cities={cities} selectedCityId={city?.id} onSelect={selectCity} />
       </ModalSheet>

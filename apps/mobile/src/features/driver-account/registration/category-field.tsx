@@ -32,7 +32,6 @@ export function CategoryField({ control }: { control: RegistrationControl }): Re
       <SelectField
         label={label}
         value={t(`common.vehicleCategories.${field.value}`)}
-        hasChevron
         onPress={sheet.open}
       />
       <OptionSheet

@@ -50,7 +50,6 @@ export function ColourField({ control }: { control: RegistrationControl }): Reac
         value={colourName === '' ? null : colourName}
         placeholder={t('driverAccount.registration.chooseColour')}
         error={fieldState.invalid ? t('driverAccount.registration.colourError') : null}
-        hasChevron
         onPress={sheet.open}
       />
       <OptionSheet

@@ -95,7 +95,6 @@ export function EditSavedPlaceScreen({
       <SelectField
         label={t('places.saved.address')}
         value={formatAddress(t, address)}
-        hasChevron
         onPress={() =>
           navigation.push('PlaceSearch', { purpose: { type: 'savedPlace', kind, savedPlaceId } })
         }

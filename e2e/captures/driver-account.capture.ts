@@ -100,6 +100,10 @@ test('registration and its statuses', async ({ server, openApp, t }) => {
   await expect(page.getByText(t('driverAccount.status.suspended.title'))).toBeVisible();
   await expect(page.getByText(t('errors.internal_error'))).toBeHidden();
   await captureScreen(page, 'suspended');
+
+  await page.getByRole('button', { name: t('history.support.contactOffice') }).click();
+  await expect(page.getByText(t('history.support.accountHint'))).toBeVisible();
+  await captureScreen(page, 'contact-office');
 });
 
 test('earnings, ledger and trips', async ({ server, openApp, t }) => {

@@ -118,5 +118,5 @@ test('order that is not stored', async ({ server, openApp, t }) => {
   await captureWhenVisible(getButton(page, t('common.actions.back')), 'skeleton');
 
   releaseOrder();
-  await captureWhenVisible(getButton(page, t('common.actions.retry')), 'error');
+  await captureWhenVisible(getVisibleText(page, t('history.notFoundTitle')), 'error');
 });

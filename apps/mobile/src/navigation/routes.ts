@@ -54,7 +54,8 @@ export type RouteParams = {
   Wallet: undefined;
   History: undefined;
   OrderDetail: { orderId: string };
-  Support: { orderId: string };
+  /** Without `orderId`, the request is about the account. */
+  Support: { orderId?: string };
   Settings: undefined;
 
   DriverRegistration: undefined;

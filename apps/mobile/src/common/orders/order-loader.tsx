@@ -5,8 +5,8 @@ import type { StoreState } from '../../api/app-thunk.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { selectOrder } from '../../state/orders-slice.ts';
 import { Screen } from '../../ui/screen.tsx';
-import { QueryErrorState } from '../lists/query-error-state.tsx';
 import { useGetOrderQuery } from './order-endpoints.ts';
+import { OrderErrorState } from './order-error-state.tsx';
 import { OrderSkeleton } from './order-skeleton.tsx';
 
 interface OrderLoaderProps {
@@ -36,7 +36,7 @@ function LoadingScreen({ orderId }: { orderId: string }): ReactElement {
   }
   return (
     <Screen onBack={() => navigation.goBack()}>
-      <QueryErrorState query={query} />
+      <OrderErrorState query={query} />
     </Screen>
   );
 }

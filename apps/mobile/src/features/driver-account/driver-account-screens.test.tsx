@@ -129,6 +129,23 @@ describe('RegistrationStatus', () => {
 
     expect(await screen.findByRole('button', { name: /^Owed to you/ })).toHaveTextContent(/7,500₮/);
   });
+
+  it('sends the message of a suspended driver to the office', async () => {
+    const { api } = await renderDriverScreen('DriverHome', {
+      'GET /driver': buildDriver({ status: 'suspended' }),
+      'POST /support': { id: 'request-1' },
+    });
+    await pressButton('Contact our office');
+    await userEvent.paste(screen.getByLabelText('Your message'), 'I renewed my licence');
+
+    await pressButton('Send');
+
+    await waitFor(() =>
+      expect(api.listRequests('POST /support')).toMatchObject([
+        { body: { topic: 'other', message: 'I renewed my licence' } },
+      ]),
+    );
+  });
 });
 
 describe('EarningsScreen', () => {

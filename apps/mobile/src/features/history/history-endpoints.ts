@@ -11,10 +11,10 @@ export const { useListPastOrdersInfiniteQuery, useRequestSupportMutation } = api
       }),
       providesTags: ['History'],
     }),
-    requestSupport: build.mutation<{ id: string }, SupportRequest & { orderId: string }>({
+    requestSupport: build.mutation<{ id: string }, SupportRequest & { orderId?: string }>({
       query: ({ orderId, ...request }) => ({
         method: 'POST',
-        path: `/orders/${orderId}/support`,
+        path: orderId ? `/orders/${orderId}/support` : '/support',
         json: request,
       }),
     }),

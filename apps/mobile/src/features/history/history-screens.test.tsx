@@ -8,7 +8,12 @@ import {
 } from '@mobility/domain/test';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { createPage, type RecordedRequest, type Responses } from '../../../test/fake-api.ts';
+import {
+  createErrorResponse,
+  createPage,
+  type RecordedRequest,
+  type Responses,
+} from '../../../test/fake-api.ts';
 import { layOutList } from '../../../test/lay-out-list.ts';
 import { pressButton } from '../../../test/press-button.ts';
 import { renderApp } from '../../../test/render-app.tsx';
@@ -98,6 +103,16 @@ describe('HistoryScreen', () => {
 });
 
 describe('OrderDetailScreen', () => {
+  it('offers no retry for an order that does not exist', async () => {
+    await renderApp({
+      route: { name: 'OrderDetail', params: { orderId: 'unknown' } },
+      responses: { 'GET /orders/unknown': createErrorResponse('not_found') },
+    });
+
+    expect(await screen.findByRole('heading', { name: 'Order not found' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
+  });
+
   it('shares the receipt as text', async () => {
     const { device } = await renderOrderDetail(buildCompletedOrder());
 

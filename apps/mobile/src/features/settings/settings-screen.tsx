@@ -1,3 +1,4 @@
+import MessageCircleMore from 'lucide-react-native/icons/message-circle-more';
 import Phone from 'lucide-react-native/icons/phone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Star from 'lucide-react-native/icons/star';
@@ -50,6 +51,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         />
 
         <SectionTitle>{t('settings.account')}</SectionTitle>
+        <ListRow
+          icon={MessageCircleMore}
+          title={t('history.support.contactOffice')}
+          hasChevron
+          onPress={() => navigation.navigate('Support', {})}
+        />
         <ListRow
           icon={ShieldCheck}
           title={t('auth.privacy.title')}

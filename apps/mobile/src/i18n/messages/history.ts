@@ -3,6 +3,8 @@ import type { Translation } from '../translation.ts';
 const en = {
   title: 'History',
   allServices: 'All',
+  notFoundTitle: 'Order not found',
+  notFoundMessage: 'This order is no longer available, or belongs to another account.',
   upcoming: 'Upcoming',
   emptyTitle: 'No trips yet',
   emptyMessage: 'Your rides, deliveries and their receipts will appear here.',
@@ -47,17 +49,22 @@ const en = {
       fare: { title: 'Fare or payment', placeholder: 'Which amount looks wrong?' },
       other: { title: 'Something else', placeholder: 'Tell us what happened' },
     },
+    contactOffice: 'Contact our office',
+    accountHint: 'Write to us, and we’ll contact you by phone.',
+    accountPlaceholder: 'What do you need help with?',
     message: 'Your message',
     messageError: 'Write a few words so that we can help.',
     discardTitle: 'Discard this message?',
     sentTitle: 'We’ve got your message',
-    sentMessage: 'Our team will look at this order and contact you on {{phone}}.',
+    sentMessage: 'Our team will look into it and contact you on {{phone}}.',
   },
 } as const;
 
 const mn: Translation<typeof en> = {
   title: 'Захиалгын түүх',
   allServices: 'Бүгд',
+  notFoundTitle: 'Захиалга олдсонгүй',
+  notFoundMessage: 'Энэ захиалга байхгүй эсвэл өөр бүртгэлийнх байна.',
   upcoming: 'Хүлээгдэж буй',
   emptyTitle: 'Одоогоор аялал алга',
   emptyMessage: 'Таны аялал, хүргэлт, баримт энд харагдана.',
@@ -102,11 +109,14 @@ const mn: Translation<typeof en> = {
       fare: { title: 'Үнэ, төлбөр', placeholder: 'Аль дүн зөрүүтэй байна вэ?' },
       other: { title: 'Бусад', placeholder: 'Юу болсныг бичнэ үү' },
     },
+    contactOffice: 'Оффистой холбогдох',
+    accountHint: 'Хүсэлтээ бичээрэй. Бид тантай утсаар холбогдоно.',
+    accountPlaceholder: 'Танд ямар тусламж хэрэгтэй вэ?',
     message: 'Таны хүсэлт',
     messageError: 'Юу болсныг товч бичнэ үү.',
     discardTitle: 'Илгээлгүй гарах уу?',
     sentTitle: 'Хүсэлтийг хүлээн авлаа',
-    sentMessage: 'Бид захиалгыг шалгаад {{phone}} дугаараар тантай холбогдоно.',
+    sentMessage: 'Бид хүсэлтийг шалгаад {{phone}} дугаараар тантай холбогдоно.',
   },
 };
 

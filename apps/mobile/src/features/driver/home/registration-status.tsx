@@ -45,6 +45,12 @@ export function RegistrationStatus({ driver }: { driver: Driver }): ReactElement
           onPress={() => navigation.navigate('DriverRegistration')}
         />
       )}
+      {status === 'suspended' && (
+        <Button
+          label={t('history.support.contactOffice')}
+          onPress={() => navigation.navigate('Support', {})}
+        />
+      )}
       <Button
         label={t('driverAccount.status.bookMeanwhile')}
         variant="secondary"

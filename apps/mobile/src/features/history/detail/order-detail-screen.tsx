@@ -1,13 +1,16 @@
 import { isOpenState } from '@mobility/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { QueryErrorState } from '../../../common/lists/query-error-state.tsx';
 import { RoutePreview } from '../../../common/map/route-preview.tsx';
 import {
   useGetOrderQuery,
   useGetOrderRoutesQuery,
 } from '../../../common/orders/order-endpoints.ts';
+import { OrderErrorState } from '../../../common/orders/order-error-state.tsx';
+import { formatOrderTitle } from '../../../common/orders/order-labels.ts';
 import { ServiceDetails } from '../../../common/orders/service-details.tsx';
+import { useLanguage } from '../../../i18n/use-language.ts';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { selectUserId } from '../../../state/session-slice.ts';
 import { Column } from '../../../ui/column.tsx';
@@ -23,6 +26,8 @@ import { OutcomeBanner } from './outcome-banner.tsx';
 import { ShareReceiptButton } from './share-receipt-button.tsx';
 
 export function OrderDetailScreen({ navigation, route }: ScreenProps<'OrderDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
   const { orderId } = route.params;
   const userId = useSelector(selectUserId);
   const orderQuery = useGetOrderQuery(orderId);
@@ -31,7 +36,7 @@ export function OrderDetailScreen({ navigation, route }: ScreenProps<'OrderDetai
   if (!order) {
     return (
       <Screen onBack={() => navigation.goBack()}>
-        {orderQuery.isError ? <QueryErrorState query={orderQuery} /> : <OrderDetailSkeleton />}
+        {orderQuery.isError ? <OrderErrorState query={orderQuery} /> : <OrderDetailSkeleton />}
       </Screen>
     );
   }
@@ -43,6 +48,7 @@ export function OrderDetailScreen({ navigation, route }: ScreenProps<'OrderDetai
   return (
     <Screen
       onBack={() => navigation.goBack()}
+      headerTitle={formatOrderTitle(t, language, order)}
       headerAction={hasValidReceipt && <ShareReceiptButton order={order} />}
       footer={!isOpenState(order.state) && <OrderActions order={order} role={role} />}
     >

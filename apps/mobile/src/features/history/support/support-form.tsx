@@ -1,5 +1,10 @@
 import { arktypeResolver } from '@hookform/resolvers/arktype';
-import { MAX_SUPPORT_MESSAGE_LENGTH, SUPPORT_TOPICS, supportRequestSchema } from '@mobility/domain';
+import {
+  MAX_SUPPORT_MESSAGE_LENGTH,
+  SUPPORT_TOPICS,
+  type SupportRequest,
+  supportRequestSchema,
+} from '@mobility/domain';
 import Backpack from 'lucide-react-native/icons/backpack';
 import Banknote from 'lucide-react-native/icons/banknote';
 import MessageCircleMore from 'lucide-react-native/icons/message-circle-more';
@@ -22,7 +27,8 @@ import { OrderReferenceCard } from './order-reference-card.tsx';
 const TOPIC_ICONS = { lostItem: Backpack, fare: Banknote, other: MessageCircleMore };
 
 interface SupportFormProps {
-  orderId: string;
+  /** Undefined for a request about the account, which has no choice of topic. */
+  orderId: string | undefined;
   onSent: () => void;
 }
 
@@ -32,9 +38,9 @@ export function SupportForm({ orderId, onSent }: SupportFormProps): ReactElement
   const isShortScreen = useIsShortScreen();
   const showWriteError = useWriteErrorToast();
   const [requestSupport, { isLoading }] = useRequestSupportMutation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit } = useForm<SupportRequest>({
     resolver: arktypeResolver(supportRequestSchema),
-    defaultValues: { topic: SUPPORT_TOPICS[0], message: '' },
+    defaultValues: { topic: orderId ? 'lostItem' : 'other', message: '' },
   });
   const { field: topicField } = useController({ control, name: 'topic' });
   const discardPrompt = useDiscardPrompt(useWatch({ control, name: 'message' }).trim() !== '');
@@ -47,6 +53,7 @@ export function SupportForm({ orderId, onSent }: SupportFormProps): ReactElement
   return (
     <Screen
       title={t('history.support.title')}
+      subtitle={orderId ? undefined : t('history.support.accountHint')}
       onBack={() => navigation.goBack()}
       footer={
         <Button
@@ -56,23 +63,29 @@ export function SupportForm({ orderId, onSent }: SupportFormProps): ReactElement
         />
       }
     >
-      {!isShortScreen && <OrderReferenceCard orderId={orderId} />}
-      <Column role="radiogroup" aria-label={t('history.support.topic')}>
-        {SUPPORT_TOPICS.map((topic) => (
-          <RadioRow
-            key={topic}
-            icon={TOPIC_ICONS[topic]}
-            title={t(`history.support.topics.${topic}.title`)}
-            isSelected={topic === topicField.value}
-            onPress={() => topicField.onChange(topic)}
-          />
-        ))}
-      </Column>
+      {orderId !== undefined && !isShortScreen && <OrderReferenceCard orderId={orderId} />}
+      {orderId !== undefined && (
+        <Column role="radiogroup" aria-label={t('history.support.topic')}>
+          {SUPPORT_TOPICS.map((topic) => (
+            <RadioRow
+              key={topic}
+              icon={TOPIC_ICONS[topic]}
+              title={t(`history.support.topics.${topic}.title`)}
+              isSelected={topic === topicField.value}
+              onPress={() => topicField.onChange(topic)}
+            />
+          ))}
+        </Column>
+      )}
       <FormTextField
         control={control}
         name="message"
         label={t('history.support.message')}
-        placeholder={t(`history.support.topics.${topicField.value}.placeholder`)}
+        placeholder={
+          orderId
+            ? t(`history.support.topics.${topicField.value}.placeholder`)
+            : t('history.support.accountPlaceholder')
+        }
         errorMessage={t('history.support.messageError')}
         maxLength={MAX_SUPPORT_MESSAGE_LENGTH}
         multiline

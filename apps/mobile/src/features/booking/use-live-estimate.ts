@@ -22,7 +22,10 @@ export interface LiveEstimate {
 }
 
 /** Requests an estimate, and replaces it when it expires. A null `request` has none. */
-export function useLiveEstimate(request: EstimateRequest | null): LiveEstimate {
+export function useLiveEstimate(
+  request: EstimateRequest | null,
+  { hasPriceChangeToast = true } = {},
+): LiveEstimate {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const isOnline = useSelector(selectIsOnline);
@@ -38,7 +41,9 @@ export function useLiveEstimate(request: EstimateRequest | null): LiveEstimate {
 
   async function refreshEstimate(): Promise<void> {
     const { data: newEstimate } = await query.refetch();
-    if (estimate && newEstimate && !isEqual(newEstimate.options, estimate.options)) {
+    const hasPriceChanged =
+      estimate && newEstimate && !isEqual(newEstimate.options, estimate.options);
+    if (hasPriceChanged && hasPriceChangeToast) {
       showToast(t('booking.priceChanged'), 'info');
     }
   }

@@ -1,4 +1,4 @@
-import type { Order } from '@mobility/domain';
+import { MINUTE_MS, type Order } from '@mobility/domain';
 import {
   buildAcceptedOrder,
   buildArrivedOrder,
@@ -11,6 +11,7 @@ import {
 } from '@mobility/domain/test';
 import { screen, userEvent } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../test/fake-api.ts';
+import { advanceTime } from '../../../test/render-app.tsx';
 import { selectOrders } from '../../state/orders-slice.ts';
 import { ORDER_PATH, pressAndFlush, renderOrder, sendEvent } from './test/render-order.ts';
 
@@ -136,6 +137,21 @@ describe('No driver', () => {
 
     expect(screen.getByText('The price is now 15,200–18,600₮')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Retry at the new price' })).toBeEnabled();
+  });
+
+  it('reports a price change after the estimate expired in the banner only', async () => {
+    const { api } = await renderOrder(EXPIRED_ORDER, {
+      responses: { 'POST /estimate': buildEstimate() },
+    });
+    api.responses['POST /estimate'] = buildEstimate({
+      expiresAt: '2027-01-11T04:10:00.000Z',
+      options: [buildEstimateOption({ estimateMin: 15_200, estimateMax: 18_600 })],
+    });
+
+    await advanceTime(5 * MINUTE_MS);
+
+    expect(await screen.findByText('The price is now 15,200–18,600₮')).toBeOnTheScreen();
+    expect(screen.queryByText(/The price has changed/)).not.toBeOnTheScreen();
   });
 });
 

@@ -24,7 +24,10 @@ export function useRetryOrder(order: Order): OrderRetry {
   const navigation = useAppNavigation();
   const showWriteError = useWriteErrorToast();
   const now = useServerTime(MINUTE_MS);
-  const liveEstimate = useLiveEstimate(createRetryRequest(order, now));
+  // The sheet displays a changed price in a banner.
+  const liveEstimate = useLiveEstimate(createRetryRequest(order, now), {
+    hasPriceChangeToast: false,
+  });
   const { submitOrder, isSubmitting, orderId: newOrderId } = useOrderSubmission();
 
   useEffect(() => {

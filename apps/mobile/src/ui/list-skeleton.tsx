@@ -18,7 +18,7 @@ interface ListSkeletonProps {
 
 export function ListSkeleton({ rowCount = 4, leading = 'icon' }: ListSkeletonProps): ReactElement {
   return (
-    <SkeletonGroup gap="lg" paddingY="sm">
+    <SkeletonGroup gap={leading === 'vehicle' ? 'md' : 'lg'} paddingY="sm">
       {range(rowCount).map((index) => (
         <Row key={index} gap="md">
           <Skeleton {...LEADING_SHAPES[leading]} />

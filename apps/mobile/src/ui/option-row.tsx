@@ -9,27 +9,31 @@ import { Touchable } from './touchable.tsx';
 import { useFrameStyle } from './use-frame-style.ts';
 import { useIsShortScreen } from './use-is-short-screen.ts';
 
-const REGULAR_SIZE = { minHeight: SIZES.row, paddingVertical: SPACING.xs, illustrationWidth: 80 };
+const REGULAR_SIZE = {
+  minHeight: SIZES.control,
+  paddingVertical: SPACING.xs,
+  illustrationWidth: 80,
+};
 const COMPACT_SIZE = { minHeight: SIZES.touchTarget, paddingVertical: 2, illustrationWidth: 68 };
 
 interface OptionRowProps {
   illustration: IllustrationName;
   title: string;
   subtitle: string;
-  /** Follows the subtitle, such as an icon with the seat count. */
-  subtitleAccessory?: ReactNode;
+  /** Follows the title, such as an icon with the seat count. */
+  titleAccessory?: ReactNode;
   value: string;
   isSelected: boolean;
   onPress: () => void;
   'aria-label'?: string;
 }
 
-/** An illustrated radio button with a price, which moves below the title when they do not fit. */
+/** An illustrated radio button with a price, which moves below the texts when they do not fit. */
 export function OptionRow({
   illustration,
   title,
   subtitle,
-  subtitleAccessory,
+  titleAccessory,
   value,
   isSelected,
   ...touchableProps
@@ -44,20 +48,20 @@ export function OptionRow({
       {...touchableProps}
     >
       <Illustration name={illustration} width={illustrationWidth} />
-      <Column flex={1}>
-        <Row gap="none" justify="space-between" canWrap>
-          <Text variant="label" style={styles.title}>
-            {title}
-          </Text>
-          <Text variant="label">{value}</Text>
-        </Row>
-        <Row gap="xs" canWrap>
+      <Row flex={1} gap="none" canWrap>
+        <Column style={styles.texts}>
+          <Row gap="xs" canWrap>
+            <Text variant="label" style={styles.title}>
+              {title}
+            </Text>
+            {titleAccessory}
+          </Row>
           <Text variant="caption" color="textSecondary">
             {subtitle}
           </Text>
-          {subtitleAccessory}
-        </Row>
-      </Column>
+        </Column>
+        <Text variant="label">{value}</Text>
+      </Row>
     </Touchable>
   );
 }
@@ -70,5 +74,6 @@ const styles = StyleSheet.create({
     marginHorizontal: -SPACING.sm,
     paddingHorizontal: SPACING.sm,
   },
-  title: { flexGrow: 1, flexBasis: 88, marginRight: SPACING.xs },
+  texts: { flexGrow: 1, flexBasis: 88, marginRight: SPACING.xs },
+  title: { flexShrink: 1 },
 });

@@ -115,7 +115,7 @@ const mn: Translation<typeof en> = {
     driverHire: 'Жолооч',
     noCars: 'Сул машин алга',
     noDrivers: 'Сул жолооч алга',
-    yourCar: 'Таны машинаар',
+    yourCar: 'Таны\u00A0машин',
     noPickupTitle: 'Хаанаас суух вэ?',
     noDropoffTitle: 'Хаашаа явах вэ?',
     invalidTimeTitle: 'Энэ цагт товлох боломжгүй',

@@ -56,13 +56,10 @@ export function RideClassRow({
       illustration={rideClass}
       title={title}
       subtitle={availability ?? seats ?? t('booking.taxi.yourCar')}
-      subtitleAccessory={
+      titleAccessory={
         supply &&
         seatCount !== null && (
-          <Row gap="xs">
-            <Text variant="caption" color="textSecondary">
-              ·
-            </Text>
+          <Row gap="none">
             <Icon icon={User} size={14} color="textSecondary" />
             <Text variant="caption" color="textSecondary">
               {seatCount}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipRow } from '../../../ui/chip-row.tsx';
 import { Chip } from '../../../ui/chip.tsx';
 import { Column } from '../../../ui/column.tsx';
-import { Text } from '../../../ui/text.tsx';
+import { Tag } from '../../../ui/tag.tsx';
 
 interface OfferChipsProps {
   offers: Offer[];
@@ -17,10 +17,14 @@ export function OfferChips({ offers, selectedOrderId, onSelect }: OfferChipsProp
   const { t } = useTranslation();
   return (
     <ChipRow>
-      <Column justify="center">
-        <Text variant="labelSmall" color="bonusText">
-          {t('driver.offer.offerCount', { offerCount: offers.length })}
-        </Text>
+      {/* Only the number is visible, so that two prices fit on a narrow screen. */}
+      <Column
+        justify="center"
+        accessible
+        role="status"
+        aria-label={t('driver.offer.offerCount', { offerCount: offers.length })}
+      >
+        <Tag label={String(offers.length)} tone="bonusSolid" />
       </Column>
       {offers.map((offer) => (
         <Chip

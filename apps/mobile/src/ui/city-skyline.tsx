@@ -6,8 +6,8 @@ import { Illustration } from './illustration.tsx';
 import { useTheme } from './theme.tsx';
 import { SPACING } from './tokens.ts';
 
-/** Fills its parent with the city illustration, and draws a taxi on the road at its bottom. */
-export function CitySkyline(): ReactElement {
+/** Fills its parent with the city illustration. `hasTaxi` draws a taxi on the road at its bottom. */
+export function CitySkyline({ hasTaxi = true }: { hasTaxi?: boolean }): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[StyleSheet.absoluteFill, styles.skyline, { backgroundColor: colors.primary }]}>
@@ -18,7 +18,7 @@ export function CitySkyline(): ReactElement {
         alt=""
         style={StyleSheet.absoluteFill}
       />
-      <Illustration name="standard" width={184} />
+      {hasTaxi && <Illustration name="standard" width={184} />}
     </View>
   );
 }

@@ -35,7 +35,7 @@ export function MapCallout({ value, label }: MapCalloutProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  marker: { alignItems: 'center', padding: SPACING.lg },
+  marker: { alignItems: 'center', padding: SPACING.md },
   callout: {
     flexDirection: 'row',
     overflow: 'hidden',

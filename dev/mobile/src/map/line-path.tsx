@@ -5,9 +5,10 @@ interface LinePathProps {
   pathData: string | undefined;
   color: string;
   width: number;
+  isDotted?: boolean;
 }
 
-export function LinePath({ pathData, color, width }: LinePathProps): ReactElement | null {
+export function LinePath({ pathData, color, width, isDotted }: LinePathProps): ReactElement | null {
   if (!pathData) {
     return null;
   }
@@ -17,6 +18,7 @@ export function LinePath({ pathData, color, width }: LinePathProps): ReactElemen
       fill="none"
       stroke={color}
       strokeWidth={width}
+      strokeDasharray={isDotted ? [0, 2 * width] : undefined}
       strokeLinecap="round"
       strokeLinejoin="round"
     />

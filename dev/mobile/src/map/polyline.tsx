@@ -10,12 +10,15 @@ import { type PolylinesById, useMapContext } from './map-context.ts';
 const OUTLINE_WIDTH = 1.5;
 
 /** Registers with the map, which draws all outlines below all lines in one `PolylineLayer`. */
-export function Polyline({ points, color, width, outlineColor }: MapPolylineProps): null {
+export function Polyline({ points, color, width, outlineColor, isDotted }: MapPolylineProps): null {
   const id = useId();
   const { setPolylines } = useMapContext();
   useLayoutEffect(() => {
-    setPolylines((polylines) => ({ ...polylines, [id]: { points, color, width, outlineColor } }));
-  }, [setPolylines, id, points, color, width, outlineColor]);
+    setPolylines((polylines) => ({
+      ...polylines,
+      [id]: { points, color, width, outlineColor, isDotted },
+    }));
+  }, [setPolylines, id, points, color, width, outlineColor, isDotted]);
   // A separate effect, so that an updated polyline keeps its index in the drawing order.
   useLayoutEffect(
     () => () => setPolylines((polylines) => omit(polylines, [id])),
@@ -44,8 +47,8 @@ export function PolylineLayer({ polylines, frame }: PolylineLayerProps): ReactEl
   return (
     <FrameView frame={frame} testID="polyline-layer">
       <Svg width={frame.width} height={frame.height}>
-        {[...outlines, ...lines].map(({ id, pathData, color, width }) => (
-          <LinePath key={id} pathData={pathData} color={color} width={width} />
+        {[...outlines, ...lines].map(({ id, ...pathProps }) => (
+          <LinePath key={id} {...pathProps} />
         ))}
       </Svg>
     </FrameView>

@@ -36,6 +36,8 @@ export interface MapPolylineProps {
   color: string;
   width: number;
   outlineColor?: string;
+  /** Draws dots of size `width`, separated by gaps of the same length. */
+  isDotted?: boolean;
 }
 
 export interface MapMarkerProps {

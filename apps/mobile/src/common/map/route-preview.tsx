@@ -36,7 +36,7 @@ export function RoutePreview({ pickup, dropoff, route }: RoutePreviewProps): Rea
   return (
     <View style={styles.frame}>
       <CityMap camera={camera} padding={MAP_PADDING} isInteractive={false}>
-        {route && <RouteLine route={route} />}
+        <RouteLine route={route} start={pickup} end={dropoff} />
         <StopMarkers pickup={pickup} dropoff={dropoff} />
       </CityMap>
     </View>

@@ -1,7 +1,8 @@
 import { type Coordinates, getRoutePoints, type Route } from '@mobility/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { MapCallout } from '../../ui/map-callout.tsx';
+import { LongitudeRangeContext } from './longitude-range-context.ts';
 import { placeCallout } from './place-callout.ts';
 
 const CALLOUT_Z_INDEX = 2;
@@ -24,9 +25,10 @@ export function StopCallout({
   label,
 }: StopCalloutProps): ReactElement {
   const { map } = useAdapters();
+  const longitudeRange = use(LongitudeRangeContext);
   const routePoints = route ? getRoutePoints(route) : [];
   const placement = otherPosition
-    ? placeCallout(position, otherPosition, routePoints)
+    ? placeCallout(position, otherPosition, routePoints, longitudeRange)
     : { position, anchor: BOTTOM_CENTER_ANCHOR };
   return (
     <map.Marker {...placement} zIndex={CALLOUT_Z_INDEX}>

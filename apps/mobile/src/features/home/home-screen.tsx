@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { selectIsMapAvailable, selectIsTrafficVisible } from '../../common/map/map-slice.ts';
 import { RecenterButton } from '../../common/map/recenter-button.tsx';
 import { ScreenMap } from '../../common/map/screen-map.tsx';
+import { SkylineBackdrop } from '../../common/map/skyline-backdrop.tsx';
 import { StopMarkers } from '../../common/map/stop-markers.tsx';
 import { TrafficToggle } from '../../common/map/traffic-toggle.tsx';
 import { useFollowingCamera } from '../../common/map/use-following-camera.ts';
@@ -23,7 +24,6 @@ import { OrderCards } from './order-cards.tsx';
 import { OutageBanner } from './outage-banner.tsx';
 import { PickupNotice } from './pickup-notice.tsx';
 import { ServiceGrid } from './service-grid.tsx';
-import { SkylineBackdrop } from './skyline-backdrop.tsx';
 import { useStartBooking } from './use-start-booking.ts';
 import { WalletChip } from './wallet-chip.tsx';
 import { WhereToBar } from './where-to-bar.tsx';
@@ -65,7 +65,7 @@ export function HomeScreen({ navigation, route }: ScreenProps<'Home'>): ReactEle
           <StopMarkers pickup={chosenPickup} />
         </ScreenMap>
       ) : (
-        <SkylineBackdrop sheetHeight={sheetHeight} />
+        <SkylineBackdrop sheetHeight={sheetHeight} hasTaxi />
       )}
       <MapTopBar leading={<MenuButton />} trailing={<WalletChip />} />
       <MapSheet

@@ -5,10 +5,11 @@ import { type Ref, useImperativeHandle } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { MapCallout } from '../../../ui/map-callout.tsx';
 import type { MapViewProps } from '../map-adapter.ts';
+import { resolveLongitudeRange, resolveViewport } from '../resolve-viewport.ts';
 import { createYandexMapAdapter } from './create-yandex-map-adapter.tsx';
-import { resolveViewport } from './resolve-viewport.ts';
 import { YamapInstance, type YamapRef } from './yamap.ts';
 import { YandexMarker } from './yandex-marker.tsx';
+import { YandexPolyline } from './yandex-polyline.tsx';
 import { YandexVehicleMarker } from './yandex-vehicle-marker.tsx';
 
 const commands = {
@@ -31,6 +32,7 @@ function mockNativeView(testID: string) {
 jest.mock('react-native-yamap-plus', () => ({
   Yamap: mockNativeView('native-map'),
   Marker: mockNativeView('native-marker'),
+  Polyline: mockNativeView('native-polyline'),
   YamapInstance: { init: jest.fn(() => Promise.resolve()), setLocale: () => Promise.resolve() },
 }));
 
@@ -94,6 +96,16 @@ describe('resolveViewport', () => {
 
   it('limits the zoom for a single point', () => {
     expect(resolveViewport({ type: 'fit', points: [CENTER] }, NO_PADDING, SIZE).zoom).toBe(16);
+  });
+});
+
+describe('resolveLongitudeRange', () => {
+  it('returns the longitudes of the points that fill the unpadded width', () => {
+    const points = [CENTER, { ...CENTER, lng: 107 }];
+
+    const range = resolveLongitudeRange({ type: 'fit', points }, { ...NO_PADDING, left: 72 }, SIZE);
+
+    expect(range).toEqual({ west: expect.closeTo(106.92, 6), east: expect.closeTo(107, 6) });
   });
 });
 
@@ -184,6 +196,17 @@ describe('the map', () => {
       0,
       0.5,
     );
+  });
+});
+
+describe('a polyline', () => {
+  it('has dashes and gaps as long as its width when dotted', async () => {
+    const points = [CENTER, { ...CENTER, lng: 107 }];
+
+    await render(<YandexPolyline points={points} color="#10141C" width={3} isDotted />);
+
+    expect(screen.getByTestId('native-polyline')).toHaveProp('dashLength', 3);
+    expect(screen.getByTestId('native-polyline')).toHaveProp('gapLength', 3);
   });
 });
 

@@ -2,7 +2,7 @@ import { type RefObject, useEffect, useRef, useState } from 'react';
 import { PixelRatio } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { MapViewProps } from '../map-adapter.ts';
-import { resolveViewport, type Size } from './resolve-viewport.ts';
+import { resolveViewport, type Size } from '../resolve-viewport.ts';
 import { type CameraEvent, toYamapPoint, type YamapProps, type YamapRef } from './yamap.ts';
 
 const MOVE_DURATION_SECONDS = 0.5;

@@ -63,6 +63,8 @@ interface PolylineProps {
   strokeWidth: number;
   outlineColor?: string;
   outlineWidth: number;
+  dashLength?: number;
+  gapLength?: number;
 }
 
 interface YamapModule {

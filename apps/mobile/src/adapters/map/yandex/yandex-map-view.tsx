@@ -2,8 +2,8 @@ import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from '
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../ui/tokens.ts';
 import type { MapViewProps } from '../map-adapter.ts';
+import type { Size } from '../resolve-viewport.ts';
 import type { MapKit } from './map-kit.ts';
-import type { Size } from './resolve-viewport.ts';
 import { useCamera } from './use-camera.ts';
 import { useLoadTimeout } from './use-load-timeout.ts';
 import { Yamap, type YamapRef } from './yamap.ts';

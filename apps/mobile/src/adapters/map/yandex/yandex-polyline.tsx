@@ -9,10 +9,12 @@ export function YandexPolyline({
   color,
   width,
   outlineColor,
+  isDotted,
 }: MapPolylineProps): ReactElement | null {
   if (points.length < 2) {
     return null;
   }
+  const dashLength = isDotted ? width : undefined;
   return (
     <Polyline
       points={points.map(toYamapPoint)}
@@ -21,6 +23,8 @@ export function YandexPolyline({
       strokeWidth={width}
       outlineColor={outlineColor}
       outlineWidth={outlineColor ? OUTLINE_WIDTH : 0}
+      dashLength={dashLength}
+      gapLength={dashLength}
     />
   );
 }

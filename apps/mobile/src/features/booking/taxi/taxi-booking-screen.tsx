@@ -22,8 +22,8 @@ import { TripOverview } from './trip-overview.tsx';
 import { useCustomerCarForm } from './use-customer-car-form.ts';
 
 /** The height that the sheet leaves below the status bar for the top bar, the route and its callouts. */
-const MIN_MAP_HEIGHT = 188;
-const MAX_HEIGHT_FRACTION = 0.7;
+const MIN_MAP_HEIGHT = 194;
+const MAX_HEIGHT_FRACTION = 0.665;
 
 export function TaxiBookingScreen({ navigation, route }: ScreenProps<'TaxiBooking'>): ReactElement {
   const { t } = useTranslation();

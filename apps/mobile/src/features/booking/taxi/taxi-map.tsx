@@ -33,7 +33,12 @@ export function TaxiMap({
 
   return (
     <ScreenMap camera={camera} sheetHeight={sheetHeight}>
-      {route && <RouteLine route={route} hasCongestionColors={!estimate.isApproximate} />}
+      <RouteLine
+        route={route}
+        start={pickup}
+        end={dropoff}
+        hasCongestionColors={!estimate?.isApproximate}
+      />
       <StopMarkers pickup={pickup} dropoff={dropoff} />
       {pickup && (
         <StopCallout

@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import type { MapCamera } from '../../../adapters/map/map-adapter.ts';
 import { selectStablePosition } from '../../../common/location/location-slice.ts';
+import { ConnectorLine } from '../../../common/map/connector-line.tsx';
 import { createFitCamera } from '../../../common/map/create-fit-camera.ts';
 import { RouteLine } from '../../../common/map/route-line.tsx';
 import { ScreenMap } from '../../../common/map/screen-map.tsx';
@@ -16,6 +17,9 @@ import { OwnVehicleMarker } from '../own-vehicle-marker.tsx';
 
 const MIN_ROUTE_MAP_HEIGHT = 190;
 const PICKUP_ZOOM = 14;
+
+/** An offer has no top bar, so the margin holds only the callout. */
+const TOP_MARGIN = 44;
 
 export function OfferMap({
   offer,
@@ -37,8 +41,9 @@ export function OfferMap({
     return createFitCamera([position, pickup, dropoff], route);
   }, [canFitRoute, dropoff, pickup, position, route]);
   return (
-    <ScreenMap camera={camera} sheetHeight={sheetHeight} topBarHeight={0}>
-      {route && canFitRoute && <RouteLine route={route} />}
+    <ScreenMap camera={camera} sheetHeight={sheetHeight} topMargin={TOP_MARGIN}>
+      <ConnectorLine start={position} end={pickup} />
+      {canFitRoute && <RouteLine route={route} start={pickup} end={dropoff} />}
       <OwnVehicleMarker />
       <StopMarkers pickup={pickup} dropoff={dropoff} />
       {offer.pickupDistanceKm > 0 && (

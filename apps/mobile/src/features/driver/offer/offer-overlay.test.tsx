@@ -1,11 +1,14 @@
 import type { Offer } from '@mobility/domain';
-import { buildDriver, buildOffer } from '@mobility/domain/test';
+import { buildDriver, buildOffer, buildRoute } from '@mobility/domain/test';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse, type FakeApi } from '../../../../test/fake-api.ts';
+import { fakeMap } from '../../../../test/fakes/fake-map.tsx';
 import { advanceTime } from '../../../../test/render-app.tsx';
 import { setDeviceState } from '../../../../test/set-device-state.ts';
+import type { MapPolylineProps } from '../../../adapters/map/map-adapter.ts';
 import {
   listSentActions,
+  ORDER_ROUTE,
   pressGuardedButton,
   renderDriverApp,
   TRANSITION_ROUTE,
@@ -177,5 +180,44 @@ describe('OfferOverlay', () => {
     await pressGuardedButton('Decline');
 
     expect(listSentActions(api)).toEqual(['decline']);
+  });
+});
+
+describe('dotted lines on the offer map', () => {
+  const position = { lat: 47.9, lng: 106.89 };
+  const pickup = { lat: 47.91, lng: 106.9, label: 'Pickup' };
+  const dropoff = { lat: 47.91, lng: 106.95, label: 'Drop-off' };
+
+  /** Returns the points of each dotted line that the offer's map has drawn. */
+  async function renderDottedLines(responses: FakeApi['responses'] = {}) {
+    const Polyline = jest.fn<null, [MapPolylineProps]>(() => null);
+    const adapters = { map: { ...fakeMap, Polyline } };
+    const { api } = await renderDriverApp({ adapters, device: { position }, responses });
+    await sendOffer(api, { pickup, dropoff });
+    await advanceTime(1000);
+    return Polyline.mock.calls.filter(([line]) => line.isDotted).map(([line]) => line.points);
+  }
+
+  it('join the driver to the pickup', async () => {
+    expect(await renderDottedLines()).toContainEqual([expect.objectContaining(position), pickup]);
+  });
+
+  it('join the stops without a route', async () => {
+    expect(await renderDottedLines()).toContainEqual([pickup, dropoff]);
+  });
+
+  it('join the ends of the route to the stops', async () => {
+    const routeStart = { lat: 47.911, lng: 106.9 };
+    const routeEnd = { lat: 47.911, lng: 106.95 };
+    const tripRoute = buildRoute({
+      segments: [{ congestion: 'low', points: [routeStart, routeEnd] }],
+    });
+
+    const lines = await renderDottedLines({
+      [`${ORDER_ROUTE}/route`]: { tripRoute, legRoute: null },
+    });
+
+    expect(lines).toContainEqual([pickup, routeStart]);
+    expect(lines).toContainEqual([routeEnd, dropoff]);
   });
 });

@@ -11,7 +11,8 @@ import { useLegProgress } from '../../../common/orders/use-leg-progress.ts';
 import { OwnVehicleMarker } from '../own-vehicle-marker.tsx';
 import { getCurrentStop } from './order-steps.ts';
 
-const NEXT_STOP_CARD_HEIGHT = 80;
+/** Keeps the markers below the next stop's card. */
+const TOP_MARGIN = 128;
 
 function createCamera(
   position: Coordinates | null,
@@ -46,8 +47,8 @@ export function DriverOrderMap({
     setCamera(legCamera);
   }
   return (
-    <ScreenMap {...mapProps} camera={camera} topBarHeight={NEXT_STOP_CARD_HEIGHT}>
-      {route && <RouteLine route={route} hasCongestionColors />}
+    <ScreenMap {...mapProps} camera={camera} topMargin={TOP_MARGIN}>
+      <RouteLine route={route} end={address} hasCongestionColors />
       {kind === 'pickup' ? <StopMarkers pickup={address} /> : <StopMarkers dropoff={address} />}
       <OwnVehicleMarker />
     </ScreenMap>

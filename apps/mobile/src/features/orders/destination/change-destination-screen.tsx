@@ -71,7 +71,7 @@ function DestinationChange({ order, dropoff }: { order: Order; dropoff: Address 
   return (
     <Column flex={1}>
       <ScreenMap camera={camera} sheetHeight={sheetHeight}>
-        {route && <RouteLine route={route} />}
+        <RouteLine route={route} start={pickup} end={dropoff} />
         <StopMarkers pickup={pickup} dropoff={dropoff} />
       </ScreenMap>
       <MapTopBar leading={<MapBackButton />} />

@@ -21,7 +21,7 @@ export function DriverLayer({ order }: { order: Order }): ReactElement {
   const routeHeading = progress ? calculateRouteHeading(progress.remainingRoute) : 0;
   return (
     <>
-      {progress && <RouteLine route={progress.remainingRoute} />}
+      {progress && <RouteLine route={progress.remainingRoute} end={nextStop} />}
       {nextStop && (
         <StopCallout
           position={nextStop}

@@ -3,13 +3,13 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import type { MapCamera } from '../../../adapters/map/map-adapter.ts';
 import { selectIsMapAvailable } from '../../../common/map/map-slice.ts';
 import { RouteLine } from '../../../common/map/route-line.tsx';
 import { ScreenMap } from '../../../common/map/screen-map.tsx';
 import { StopMarkers } from '../../../common/map/stop-markers.tsx';
+import { useMapPadding } from '../../../common/map/use-map-padding.ts';
 import { useGetOrderRoutesQuery } from '../../../common/orders/order-endpoints.ts';
 import { NearbyVehicles } from '../../../common/supply/nearby-vehicles.tsx';
 import { useSupply } from '../../../common/supply/use-supply.ts';
@@ -18,9 +18,6 @@ import { SearchPulse } from '../../../ui/search-pulse.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
 import { DriverLayer } from './driver-layer.tsx';
 import { useOrderCamera } from './use-order-camera.ts';
-
-/** Less than the buttons' height, because they occupy only the corners. */
-const TOP_BAR_HEIGHT = 32;
 
 interface OrderMapProps {
   order: Order;
@@ -46,11 +43,12 @@ export function OrderMap({ order, sheetHeight }: OrderMapProps): ReactElement {
       <ScreenMap
         camera={camera}
         sheetHeight={sheetHeight}
-        topBarHeight={TOP_BAR_HEIGHT}
         isInteractive={state !== 'searching'}
         onMoveStart={() => setCameraLock({ camera, state })}
       >
-        {state === 'scheduled' && routes?.tripRoute && <RouteLine route={routes.tripRoute} />}
+        {state === 'scheduled' && (
+          <RouteLine route={routes?.tripRoute} start={pickup} end={dropoff} />
+        )}
         {state === 'searching' && <SupplyLayer order={order} />}
         <StopMarkers pickup={pickup} dropoff={isDropoffVisible ? dropoff : null} />
         {isActiveState(state) && <DriverLayer order={order} />}
@@ -76,13 +74,13 @@ function SupplyLayer({ order }: { order: Order }): ReactElement {
 
 /** Centred on the map's visible area, where the camera holds the pickup during the search. */
 function PulseOverlay({ sheetHeight }: { sheetHeight: number }): ReactElement | null {
-  const insets = useSafeAreaInsets();
+  const padding = useMapPadding(sheetHeight);
   const isMapAvailable = useSelector(selectIsMapAvailable);
   if (!isMapAvailable) {
     return null;
   }
   return (
-    <View style={[styles.pulse, { top: insets.top + TOP_BAR_HEIGHT, bottom: sheetHeight }]}>
+    <View style={[styles.pulse, { top: padding.top, bottom: padding.bottom }]}>
       <SearchPulse />
     </View>
   );

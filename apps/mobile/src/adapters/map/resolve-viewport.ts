@@ -1,5 +1,5 @@
 import { CITY_CENTER, type Coordinates } from '@mobility/domain';
-import type { MapCamera, MapPadding } from '../map-adapter.ts';
+import type { MapCamera, MapPadding } from './map-adapter.ts';
 
 const TILE_SIZE = 256;
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -17,6 +17,15 @@ export interface Size {
 interface Viewport {
   center: Coordinates;
   zoom: number;
+}
+
+export interface LongitudeRange {
+  west: number;
+  east: number;
+}
+
+function getDegreesPerPoint(zoom: number): number {
+  return 360 / (TILE_SIZE * 2 ** zoom);
 }
 
 /** Returns the Mercator ordinate of `lat`, at the same scale as degrees of longitude. */
@@ -52,14 +61,28 @@ function fitPoints(points: Coordinates[], padding: MapPadding, size: Size): View
   };
 }
 
-/** Returns the viewport that shows `camera` in the unpadded area, for which the binding has no API. */
+/** Returns the viewport that shows `camera` in the unpadded area of a view of `size`. */
 export function resolveViewport(camera: MapCamera, padding: MapPadding, size: Size): Viewport {
   const { center, zoom } = camera.type === 'fit' ? fitPoints(camera.points, padding, size) : camera;
-  const degreesPerPoint = 360 / (TILE_SIZE * 2 ** zoom);
+  const degreesPerPoint = getDegreesPerPoint(zoom);
   const northOffset = ((padding.top - padding.bottom) / 2) * degreesPerPoint;
   const eastOffset = ((padding.right - padding.left) / 2) * degreesPerPoint;
   return {
     center: { lat: toLatitude(toNorthing(center.lat) + northOffset), lng: center.lng + eastOffset },
     zoom,
+  };
+}
+
+/** Returns the longitudes at the left and right edges of the unpadded area. */
+export function resolveLongitudeRange(
+  camera: MapCamera,
+  padding: MapPadding,
+  size: Size,
+): LongitudeRange {
+  const { center, zoom } = resolveViewport(camera, padding, size);
+  const degreesPerPoint = getDegreesPerPoint(zoom);
+  return {
+    west: center.lng - (size.width / 2 - padding.left) * degreesPerPoint,
+    east: center.lng + (size.width / 2 - padding.right) * degreesPerPoint,
   };
 }

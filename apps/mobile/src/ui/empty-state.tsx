@@ -6,6 +6,9 @@ import { Illustration, type IllustrationName } from './illustration.tsx';
 import { Text } from './text.tsx';
 import { SPACING } from './tokens.ts';
 
+/** Fits a title, a two-line message and a button, so that a shorter state centers like that one. */
+const MIN_DETAILS_HEIGHT = 144;
+
 interface EmptyStateProps {
   illustration: IllustrationName;
   title: string;
@@ -27,21 +30,27 @@ export function EmptyState({
       <Column align="center">
         <Illustration name={illustration} width={isCompact ? 168 : 248} />
       </Column>
-      <Column align="center" gap="xs">
-        <Text role="heading" variant="heading" align="center">
-          {title}
-        </Text>
-        {message !== undefined && (
-          <Text color="textSecondary" align="center" style={styles.message}>
-            {message}
+      <View
+        style={
+          isCompact ? styles.compactDetails : [styles.fullDetails, action && styles.withAction]
+        }
+      >
+        <Column align="center" gap="xs">
+          <Text role="heading" variant="heading" align="center">
+            {title}
           </Text>
+          {message !== undefined && (
+            <Text color="textSecondary" align="center" style={styles.message}>
+              {message}
+            </Text>
+          )}
+        </Column>
+        {action && (
+          <View style={styles.action}>
+            <Button variant="secondary" size="small" {...action} />
+          </View>
         )}
-      </Column>
-      {action && (
-        <View style={styles.action}>
-          <Button variant="secondary" size="small" {...action} />
-        </View>
-      )}
+      </View>
     </View>
   );
 }
@@ -55,6 +64,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xxl,
   },
+  compactDetails: { gap: SPACING.sm },
+  fullDetails: { gap: SPACING.lg },
+  withAction: { minHeight: MIN_DETAILS_HEIGHT },
   message: { maxWidth: 290 },
   action: { minWidth: 200, maxWidth: '100%', alignSelf: 'center', marginTop: SPACING.xs },
 });

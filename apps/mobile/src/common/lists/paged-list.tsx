@@ -1,6 +1,7 @@
 import { LegendList } from '@legendapp/list/react-native';
 import type { Page } from '@mobility/domain';
 import { type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { Column } from '../../ui/column.tsx';
 import { ListSkeleton } from '../../ui/list-skeleton.tsx';
 import { ScrollFade } from '../../ui/scroll-fade.tsx';
@@ -52,6 +53,8 @@ export function PagedList<Item>({
   const pullToRefresh = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]));
   const pages = query.currentData?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  // Without items, the footer fills the list to center the empty or error state.
+  const growStyle = items.length === 0 ? styles.grow : undefined;
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching && !query.isError) {
@@ -62,7 +65,7 @@ export function PagedList<Item>({
   function renderFooter(): ReactElement | null {
     if (query.isError) {
       return (
-        <Column paddingY="lg">
+        <Column paddingY="lg" justify="center" style={styles.grow}>
           <QueryErrorState query={query} isCompact={header !== undefined || items.length > 0} />
         </Column>
       );
@@ -73,7 +76,11 @@ export function PagedList<Item>({
     if (query.hasNextPage) {
       return <ListSkeleton rowCount={1} leading={skeletonLeading} />;
     }
-    return items.length === 0 ? <Column paddingY="lg">{emptyState}</Column> : null;
+    return items.length === 0 ? (
+      <Column paddingY="lg" justify="center" style={styles.grow}>
+        {emptyState}
+      </Column>
+    ) : null;
   }
 
   return (
@@ -87,7 +94,9 @@ export function PagedList<Item>({
         recycleItems={false}
         ListHeaderComponent={header}
         ListFooterComponent={renderFooter()}
-        contentContainerStyle={contentStyle}
+        ListFooterComponentStyle={growStyle}
+        style={styles.list}
+        contentContainerStyle={[contentStyle, growStyle]}
         refreshing={pullToRefresh.isRefreshing}
         onRefresh={pullToRefresh.onRefresh}
         onEndReached={loadNextPage}
@@ -97,3 +106,9 @@ export function PagedList<Item>({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  // LegendList's containers are not flex columns by default on every platform.
+  grow: { display: 'flex', flexDirection: 'column', flexGrow: 1 },
+});

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { type Migration, Migrator } from 'kysely/migration';
 import pg from 'pg';
 import { connectClient } from './connect-client.ts';
-import { createDatabase } from './database.ts';
+import { createDatabase, type Database } from './database.ts';
 
 const MIGRATION_DIRECTORY = new URL('migrations/', import.meta.url);
 
@@ -22,6 +22,10 @@ async function readMigrations(): Promise<Record<string, Migration>> {
   return migrations;
 }
 
+export function createMigrator(db: Database): Migrator {
+  return new Migrator({ db, provider: { getMigrations: readMigrations } });
+}
+
 /**
  * Applies pending migrations in one transaction. An advisory lock serializes instances that start
  * together. Rejects with a DatabaseConnectionError if the database is unreachable.
@@ -32,8 +36,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
 
   // A separate pool, because the request pool's statement timeout is too short for a migration.
   await using db = createDatabase(new pg.Pool({ connectionString: databaseUrl }));
-  const migrator = new Migrator({ db, provider: { getMigrations: readMigrations } });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await createMigrator(db).migrateToLatest();
   if (error) {
     throw new Error('Database migration failed', { cause: error });
   }

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { MapBackButton } from '../../../common/map/map-back-button.tsx';
 import { mapRetried, selectIsMapAvailable } from '../../../common/map/map-slice.ts';
-import { SkylineBackdrop } from '../../../common/map/skyline-backdrop.tsx';
 import { Card } from '../../../ui/card.tsx';
 import { Chip } from '../../../ui/chip.tsx';
 import { Column } from '../../../ui/column.tsx';
 import { IconButton } from '../../../ui/icon-button.tsx';
 import { MapTopBar } from '../../../ui/map-top-bar.tsx';
 import { RouteStops } from '../../../ui/route-stops.tsx';
+import { useTheme } from '../../../ui/theme.tsx';
 import type { TripStops } from '../form/use-trip-stops.ts';
 import { TaxiMap, type TaxiMapProps } from './taxi-map.tsx';
 
@@ -23,7 +23,7 @@ export function TripOverview({
   const { t } = useTranslation();
   const isMapAvailable = useSelector(selectIsMapAvailable);
   if (!isMapAvailable) {
-    return <StopList stops={stops} sheetHeight={mapProps.sheetHeight} />;
+    return <StopList stops={stops} />;
   }
 
   const { pickup, dropoff } = stops;
@@ -45,8 +45,9 @@ export function TripOverview({
   );
 }
 
-function StopList({ stops, sheetHeight }: { stops: TripStops; sheetHeight: number }): ReactElement {
+function StopList({ stops }: { stops: TripStops }): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const dispatch = useDispatch();
   const reloadButton = (
     <Column paddingY="xs">
@@ -59,8 +60,7 @@ function StopList({ stops, sheetHeight }: { stops: TripStops; sheetHeight: numbe
     </Column>
   );
   return (
-    <Column flex={1}>
-      <SkylineBackdrop sheetHeight={sheetHeight} />
+    <Column flex={1} style={{ backgroundColor: colors.mapLand }}>
       <MapTopBar leading={<MapBackButton />} trailing={reloadButton}>
         <Card tone="plain" paddingY="xs">
           <RouteStops {...stops} />

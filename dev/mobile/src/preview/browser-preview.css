@@ -92,3 +92,16 @@
 .device-panel input {
   margin: 0;
 }
+
+.linking-output samp {
+  display: block;
+  max-height: 80px;
+  overflow-y: auto;
+  font: inherit;
+  white-space: pre-line;
+  overflow-wrap: anywhere;
+}
+
+.linking-output a {
+  color: light-dark(#1f55e6, #8fb0ff);
+}

@@ -2,6 +2,7 @@ import { type Address, CITY_CENTER, formatPhone } from '@mobility/domain';
 import { NARANTUUL_MARKET, STATE_DEPARTMENT_STORE } from '@mobility/domain/test';
 import type { FakeDevice } from '@mobility/mobile/test/fakes/fake-device.ts';
 import { type ReactElement, useSyncExternalStore } from 'react';
+import { LinkingOutput } from './linking-output.tsx';
 import { useLatestCode } from './use-latest-code.ts';
 
 const LOCATIONS: Address[] = [
@@ -52,6 +53,7 @@ export function DevicePanel({
           {phone ? `Sent to ${formatPhone(phone)}` : 'Enter any mobile number, such as 9911 2233.'}
         </p>
       </section>
+      <LinkingOutput state={state} />
       <section>
         <h2>Location</h2>
         {LOCATIONS.map(({ label, lat, lng }) => (

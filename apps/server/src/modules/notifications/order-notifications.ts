@@ -1,9 +1,18 @@
-import { formatFareRange, formatMoney } from '@mobility/domain';
+import { formatFareRange, formatMoney, type Language, type Service } from '@mobility/domain';
 import type { OrderRow } from '../../database/tables/order-tables.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
 import { type NotificationText, notifyUsers } from './notify-users.ts';
 
 type TextFactory = (order: OrderRow) => NotificationText;
+
+/** A customer can have several open orders, so the title identifies the one that is to be paid. */
+const COMPLETION_TITLES: Record<Service, Record<Language, string>> = {
+  taxi: { en: 'Ride completed', mn: 'Аялал дууслаа' },
+  delivery: { en: 'Parcel delivered', mn: 'Илгээмж хүргэгдлээ' },
+  rental: { en: 'Rental ended', mn: 'Түрээс дууслаа' },
+  freight: { en: 'Cargo delivered', mn: 'Ачаа хүргэгдлээ' },
+  service: { en: 'Service completed', mn: 'Үйлчилгээ дууслаа' },
+};
 
 // Push messages pass through third parties, so these texts hold no name, address or phone number.
 const CUSTOMER_TEXTS = {
@@ -26,8 +35,8 @@ const CUSTOMER_TEXTS = {
     mn: { title: 'Жолооч хайж байна', body: 'Таны товлосон захиалга удахгүй эхэлнэ.' },
   }),
   accepted: () => ({
-    en: { title: 'Your driver is on the way', body: 'Open the app to follow the vehicle.' },
-    mn: { title: 'Жолооч ирж байна', body: 'Машины байршлыг аппаас хараарай.' },
+    en: { title: 'Your driver is on the way', body: 'Tap to follow the vehicle.' },
+    mn: { title: 'Жолооч ирж байна', body: 'Энд дарж машины байршлыг хараарай.' },
   }),
   approaching: () => ({
     en: { title: 'Time to step outside', body: 'Your driver is about 2 minutes away.' },
@@ -38,12 +47,18 @@ const CUSTOMER_TEXTS = {
     mn: { title: 'Жолооч ирлээ', body: 'Заасан хаяг дээр таныг хүлээж байна.' },
   }),
   started: () => ({
-    en: { title: 'Your order is under way', body: 'Follow its progress in the app.' },
-    mn: { title: 'Захиалга эхэллээ', body: 'Явцыг аппаас хараарай.' },
+    en: { title: 'Your order is under way', body: 'Tap to follow its progress.' },
+    mn: { title: 'Захиалга эхэллээ', body: 'Энд дарж явцыг хараарай.' },
   }),
-  completed: ({ cashToCollect }) => ({
-    en: { title: 'Order completed', body: `To pay in cash: ${formatMoney(cashToCollect ?? 0)}` },
-    mn: { title: 'Захиалга дууслаа', body: `Бэлнээр төлөх: ${formatMoney(cashToCollect ?? 0)}` },
+  completed: ({ service, cashToCollect }) => ({
+    en: {
+      title: COMPLETION_TITLES[service].en,
+      body: `To pay in cash: ${formatMoney(cashToCollect ?? 0)}`,
+    },
+    mn: {
+      title: COMPLETION_TITLES[service].mn,
+      body: `Бэлнээр төлөх: ${formatMoney(cashToCollect ?? 0)}`,
+    },
   }),
   driverCancelled: () => ({
     en: { title: 'Your driver cancelled', body: 'We’re finding another driver, at no charge.' },

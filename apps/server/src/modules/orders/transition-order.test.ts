@@ -5,8 +5,11 @@ import {
   createArrivedOrder,
   createCompletedOrder,
   createCustomer,
+  createDriver,
   createOfferedOrder,
   createStartedOrder,
+  DELIVERY_BOOKING,
+  DELIVERY_DRIVER,
   recordPushTitles,
 } from '../../../test/index.ts';
 
@@ -88,8 +91,19 @@ describe('POST /orders/:id/transition', () => {
         'Your driver is on the way',
         'Your driver has arrived',
         'Your order is under way',
-        'Order completed',
+        'Ride completed',
       ]),
     );
+  });
+
+  it('names the service in the completion notification', async () => {
+    const server = await createTestServer();
+    const customer = await createCustomer(server);
+    const driver = await createDriver(server, DELIVERY_DRIVER);
+    const listPushTitles = await recordPushTitles(server, customer);
+
+    await createCompletedOrder(server, { customer, driver, ...DELIVERY_BOOKING });
+
+    expect(await listPushTitles()).toContain('Parcel delivered');
   });
 });

@@ -15,13 +15,13 @@ const STATUS_TEXTS: Record<DriverStatus, NotificationText> = {
   rejected: {
     en: {
       title: 'Your registration wasn’t approved',
-      body: 'Open the app to see why and submit it again.',
+      body: 'Tap to see why and submit it again.',
     },
-    mn: { title: 'Таны хүсэлтийг буцаалаа', body: 'Шалтгааныг аппаас хараад дахин илгээнэ үү.' },
+    mn: { title: 'Таны хүсэлтийг буцаалаа', body: 'Энд дарж шалтгааныг хараад дахин илгээнэ үү.' },
   },
   suspended: {
-    en: { title: 'Your driver account is suspended', body: 'Open the app to see why.' },
-    mn: { title: 'Жолоочийн эрхийг түдгэлзүүллээ', body: 'Шалтгааныг аппаас харна уу.' },
+    en: { title: 'Your driver account is suspended', body: 'Tap to see why.' },
+    mn: { title: 'Жолоочийн эрхийг түдгэлзүүллээ', body: 'Энд дарж шалтгааныг харна уу.' },
   },
 };
 

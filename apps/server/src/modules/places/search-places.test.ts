@@ -91,6 +91,36 @@ describe('GET /places', () => {
     expect(await searchMarket(customer)).toMatchObject([{ id: 'market' }, { id: 'suggestion' }]);
   });
 
+  it.each([
+    ['airport', 'airport', 'Chinggis Khaan International Airport', 'Airport Expressway'],
+    ['hospital', 'hospital', 'Third State Central Hospital', 'Hospital Street'],
+  ])(
+    'ranks a distant place first if the query "%s" names its category',
+    async (query, category, nameEn, streetName) => {
+      const position = offsetCoordinates(CITY_CENTER, { northMeters: -30_000 });
+      const customer = await createCatalogCustomer(
+        [{ id: 'place', category, nameEn, ...position }],
+        createSuggestionProvider(streetName, 2000),
+      );
+
+      const { items } = await customer.get<Page<Place>>('/places', { query, ...CITY_CENTER });
+
+      expect(items).toMatchObject([{ id: 'place' }, { id: 'suggestion' }]);
+    },
+  );
+
+  it('ranks a distant exact name above a place of the named category', async () => {
+    const position = offsetCoordinates(CITY_CENTER, { eastMeters: 20_000 });
+    const customer = await createCatalogCustomer([
+      { id: 'category', category: 'park', nameEn: 'National Park' },
+      { id: 'exact', nameEn: 'Park', ...position },
+    ]);
+
+    const { items } = await customer.get<Page<Place>>('/places', { query: 'park', ...CITY_CENTER });
+
+    expect(items).toMatchObject([{ id: 'exact' }, { id: 'category' }]);
+  });
+
   it('omits a suggestion that repeats a catalog place', async () => {
     const customer = await createCatalogCustomer(
       [MARKET],

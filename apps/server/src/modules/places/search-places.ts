@@ -22,6 +22,10 @@ const MAX_DUPLICATE_OFFSET_METERS = 300;
 const MAX_DISTANCE_PENALTY = 0.15;
 const HALF_PENALTY_METERS = 5000;
 
+const EXACT_NAME_SCORE = 1;
+/** Above the score of a name that only starts with the query. */
+const CATEGORY_MATCH_SCORE = 0.95;
+
 interface ScoredPlace {
   place: Place;
   matchScore: number;
@@ -51,9 +55,15 @@ function isDuplicate(suggestion: Place, match: CatalogMatch, origin: Coordinates
   return nameKeys.includes(createSearchKey(suggestion.label));
 }
 
-function calculateRank({ place, matchScore }: ScoredPlace): number {
+/** A query such as `hospital` asks for a hospital, rather than for a street named after one. */
+function calculateCategoryScore({ category }: Place, query: string): number {
+  return createSearchKey(category) === createSearchKey(query) ? CATEGORY_MATCH_SCORE : 0;
+}
+
+function calculateRank({ place, matchScore }: ScoredPlace, query: string): number {
+  const score = Math.max(matchScore, calculateCategoryScore(place, query));
   const meters = place.distanceMeters ?? HALF_PENALTY_METERS;
-  return matchScore - (MAX_DISTANCE_PENALTY * meters) / (meters + HALF_PENALTY_METERS);
+  return score - (MAX_DISTANCE_PENALTY * meters) / (meters + HALF_PENALTY_METERS);
 }
 
 /** Merges the catalog's matches with the provider's suggestions, if these arrive in time. */
@@ -88,7 +98,12 @@ export async function searchPlaces(
     matchScore: scores[index] ?? 0,
   }));
 
-  return orderBy([...catalogResults, ...providerResults], [calculateRank], ['desc'])
+  const rankedResults = [...catalogResults, ...providerResults].map((result) => ({
+    place: result.place,
+    isExactName: result.matchScore >= EXACT_NAME_SCORE,
+    rank: calculateRank(result, query),
+  }));
+  return orderBy(rankedResults, ['isExactName', 'rank'], ['desc', 'desc'])
     .slice(0, MAX_RESULT_COUNT)
     .map((result) => result.place);
 }

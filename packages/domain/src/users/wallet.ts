@@ -1,4 +1,4 @@
-import type { Service } from '../catalog/services.ts';
+import type { RideClass, Service } from '../catalog/services.ts';
 import type { OrderState } from '../orders/order-state.ts';
 
 export const SIGNUP_BONUS = 10_000;
@@ -13,6 +13,7 @@ export interface Wallet {
 /** The fields that name an order in a list of transactions. */
 export interface OrderReference {
   service: Service;
+  rideClass: RideClass | null;
   state: OrderState;
   dropoffLabel: string | null;
 }

@@ -1,4 +1,10 @@
-import type { Language, PaymentMethod, RideClass, ServiceSelection } from '@mobility/domain';
+import type {
+  Language,
+  OrderReference,
+  PaymentMethod,
+  RideClass,
+  ServiceSelection,
+} from '@mobility/domain';
 import type { TFunction } from 'i18next';
 import { match } from 'ts-pattern';
 
@@ -31,4 +37,15 @@ export function formatOrderTitle(t: TFunction, language: Language, order: OrderK
     return variant;
   }
   return t(`history.titles.${order.service}`, { variant });
+}
+
+/** Names the order of a transaction, such as "Taxi to Narantuul Market" or "Driver hire". */
+export function formatOrderReference(t: TFunction, order: OrderReference): string {
+  const service =
+    order.rideClass === 'driverHire'
+      ? t('common.rideClasses.driverHire')
+      : t(`common.services.${order.service}`);
+  return order.dropoffLabel
+    ? t('wallet.serviceTo', { service, destination: order.dropoffLabel })
+    : service;
 }

@@ -181,6 +181,23 @@ describe('EarningsScreen', () => {
   });
 });
 
+describe('DriverLedgerScreen', () => {
+  it('names the service of an order without a destination', async () => {
+    const entry = {
+      id: 'entry',
+      reason: 'bonus_fare',
+      amount: 10_000,
+      orderId: JOB.orderId,
+      order: { service: 'rental', rideClass: null, state: 'completed', dropoffLabel: null },
+      createdAt: '2027-01-11T02:00:00.000Z',
+    };
+    await renderDriverScreen('DriverLedger', { 'GET /driver/ledger': createPage([entry]) });
+    await layOutList();
+
+    expect(await screen.findByText('10:00 · Rental')).toBeOnTheScreen();
+  });
+});
+
 describe('ScheduledJobsScreen', () => {
   async function openJob(job: ScheduledJob, transitionResponse: object | null) {
     const app = await renderDriverScreen('ScheduledJobs', {

@@ -6,6 +6,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatOrderReference } from '../../common/orders/order-labels.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { ListRow } from '../../ui/list-row.tsx';
@@ -21,13 +22,7 @@ function formatTitle(t: TFunction, { reason, order }: BonusTransaction): string 
   if (reason !== 'ride_spend' || !order) {
     return t(`wallet.reasons.${reason}`);
   }
-  if (order.state === 'cancelled') {
-    return t('wallet.cancelFee');
-  }
-  const service = t(`common.services.${order.service}`);
-  return order.dropoffLabel
-    ? t('wallet.serviceTo', { service, destination: order.dropoffLabel })
-    : service;
+  return order.state === 'cancelled' ? t('wallet.cancelFee') : formatOrderReference(t, order);
 }
 
 export function BonusTransactionRow({

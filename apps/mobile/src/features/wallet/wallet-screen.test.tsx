@@ -59,6 +59,31 @@ describe('WalletScreen', () => {
     expect(await screen.findByRole('button', { name: 'Share receipt' })).toBeOnTheScreen();
   });
 
+  it('names driver hire instead of the taxi service', async () => {
+    const { id, customerId, createdAt } = buildCompletedOrder();
+    const payment: BonusTransaction = {
+      id: 'payment',
+      userId: customerId,
+      amount: -10_000,
+      reason: 'ride_spend',
+      orderId: id,
+      order: {
+        service: 'taxi',
+        rideClass: 'driverHire',
+        state: 'completed',
+        dropoffLabel: 'Zaisan',
+      },
+      createdAt,
+    };
+    await renderApp({
+      route: { name: 'Wallet' },
+      responses: { 'GET /wallet/transactions': createPage([payment]) },
+    });
+    await layOutList();
+
+    expect(await screen.findByText('Driver hire to Zaisan')).toBeOnTheScreen();
+  });
+
   it('removes the retry toast when a retry succeeds', async () => {
     const respondToUpdate = jest
       .fn()

@@ -16,6 +16,15 @@ describe('GET /wallet/transactions', () => {
     ]);
   });
 
+  it('includes the ride class in the order reference', async () => {
+    const server = await createTestServer();
+
+    const { customer } = await createCompletedOrder(server);
+
+    const [reward] = await customer.listBonusTransactions();
+    expect(reward?.order).toMatchObject({ service: 'taxi', rideClass: 'standard' });
+  });
+
   it('continues after the cursor', async () => {
     const server = await createTestServer();
     const { customer } = await createCompletedOrder(server, { payment: 'cash' });

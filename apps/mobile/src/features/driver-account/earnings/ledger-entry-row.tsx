@@ -7,6 +7,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatOrderReference } from '../../../common/orders/order-labels.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useAppNavigation } from '../../../navigation/routes.ts';
 import { ListRow } from '../../../ui/list-row.tsx';
@@ -29,7 +30,9 @@ export function LedgerEntryRow({ entry }: { entry: LedgerEntry }): ReactElement 
     <ListRow
       {...REASON_ICONS[reason]}
       title={t(`driverAccount.ledger.reasons.${reason}`)}
-      subtitle={compact([formatTime(createdAt), order?.dropoffLabel]).join(' · ')}
+      subtitle={compact([formatTime(createdAt), order && formatOrderReference(t, order)]).join(
+        ' · ',
+      )}
       subtitleLineCount={1}
       value={formatSignedMoney(amount)}
       valueColor={amount > 0 ? 'success' : 'textPrimary'}

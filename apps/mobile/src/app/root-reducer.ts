@@ -6,6 +6,7 @@ import { locationSlice } from '../common/location/location-slice.ts';
 import { mapSlice } from '../common/map/map-slice.ts';
 import { signupBonusSlice } from '../features/auth/signup-bonus-slice.ts';
 import { bookingAttemptsSlice } from '../features/booking/booking-attempts-slice.ts';
+import { customerCarSlice } from '../features/booking/taxi/customer-car-slice.ts';
 import { chatDraftsSlice } from '../features/chat/chat-drafts-slice.ts';
 import { chatOutboxSlice } from '../features/chat/chat-outbox-slice.ts';
 import { navigationAppSlice } from '../features/driver/navigation-app/navigation-app-slice.ts';
@@ -31,6 +32,7 @@ const combinedReducer = combineSlices(
   chatOutboxSlice,
   clockSlice,
   connectionSlice,
+  customerCarSlice,
   driverOutboxSlice,
   expiredSessionsSlice,
   locationSlice,
@@ -51,6 +53,7 @@ export const SNAPSHOT_SLICES: (keyof RootState)[] = [
   'bookingAttempts',
   'chatOutbox',
   'clock',
+  'customerCar',
   'driverOutbox',
   'expiredSessions',
   'navigationApp',

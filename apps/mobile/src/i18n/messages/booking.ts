@@ -16,6 +16,7 @@ const en = {
     dropoff: 'Choose a destination to see the price',
     weight: 'Enter the weight to see the price',
     serviceArea: 'Choose a pickup inside the service area',
+    cargo: 'Describe the cargo to continue',
     invalidField: 'Fix the marked field to see the price',
   },
   notices: {
@@ -50,6 +51,7 @@ const en = {
   },
   driverHire: {
     addCar: 'Add your car',
+    confirmCar: 'Confirm your car',
     title: 'Your car',
     subtitle: 'A driver comes to you and drives you in your own car.',
     plate: 'Plate number',
@@ -94,6 +96,7 @@ const mn: Translation<typeof en> = {
     dropoff: 'Очих газраа сонгоод үнээ харна уу',
     weight: 'Ачааны жингээ оруулаад үнээ харна уу',
     serviceArea: 'Үйлчилгээний бүс доторх хаяг сонгоно уу',
+    cargo: 'Юу тээвэрлэхээ бичээд захиална уу',
     invalidField: 'Алдаатай талбарыг засаад үнээ харна уу',
   },
   notices: {
@@ -128,6 +131,7 @@ const mn: Translation<typeof en> = {
   },
   driverHire: {
     addCar: 'Машинаа нэмэх',
+    confirmCar: 'Машинаа батлах',
     title: 'Таны машин',
     subtitle: 'Таныг машинтай тань хүргэж өгнө.',
     plate: 'Улсын дугаар',

@@ -14,6 +14,11 @@ const REFRESHED_ESTIMATE = buildEstimate({
   options: [buildEstimateOption({ estimateMin: 15_000, estimateMax: 18_400 })],
 });
 
+const DRIVER_HIRE_ORDER = buildOrder({
+  rideClass: 'driverHire',
+  details: { plate: '1234 УНА', transmission: 'manual' },
+});
+
 describe('TaxiBookingScreen', () => {
   it('books the chosen class', async () => {
     const { api } = await renderBooking('TaxiBooking');
@@ -152,6 +157,38 @@ describe('TaxiBookingScreen', () => {
     await pasteText('Plate number', '1234una');
 
     expect(screen.getByText('1234 УНА')).toBeOnTheScreen();
+  });
+
+  it('books the car of the previous order on Book again', async () => {
+    const { api } = await renderBooking('TaxiBooking', {
+      params: { previousOrder: DRIVER_HIRE_ORDER },
+    });
+
+    await pressButton('Confirm your car');
+    await pressButton('Book a driver');
+
+    expect(api.listRequests('POST /orders')).toMatchObject([
+      { body: { details: { plate: '1234 УНА', transmission: 'manual' } } },
+    ]);
+  });
+
+  it('fills in the car of the latest driver hire after a restart', async () => {
+    const params = { rideClass: 'driverHire' } as const;
+    const responses = { 'POST /orders': DRIVER_HIRE_ORDER };
+    const { adapters } = await renderBooking('TaxiBooking', { params, responses });
+    await pressButton('Add your car');
+    await pasteText('Plate number', '1234una');
+    await pressOption('Manual');
+    await pressButton('Book a driver');
+    await advanceTime(100);
+    await screen.unmount();
+
+    const { storage, secureStorage } = adapters;
+    await renderBooking('TaxiBooking', { params, adapters: { storage, secureStorage } });
+    await pressButton('Confirm your car');
+
+    expect(screen.getByLabelText('Plate number')).toHaveDisplayValue('1234 УНА');
+    expect(screen.getByRole('radio', { name: 'Manual' })).toBeChecked();
   });
 
   it('disables Book while the device is offline', async () => {

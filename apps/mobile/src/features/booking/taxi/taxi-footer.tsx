@@ -40,9 +40,11 @@ export function TaxiFooter({
   const bookLabel = t(scheduledAt ? 'booking.taxi.schedule' : 'booking.taxi.book', {
     rideClass: t(`common.rideClasses.${rideClass}`),
   });
+  const isCarKnown = Boolean(carForm.formState.defaultValues?.plate);
+  const carLabel = t(isCarKnown ? 'booking.driverHire.confirmCar' : 'booking.driverHire.addCar');
   const primaryAction =
     rideClass === 'driverHire'
-      ? { label: t('booking.driverHire.addCar'), onPress: carSheet.open }
+      ? { label: carLabel, onPress: carSheet.open }
       : { label: bookLabel, onPress: booking.submitBooking };
 
   return (

@@ -149,6 +149,16 @@ describe('FreightBookingScreen', () => {
     );
   });
 
+  it('reports a missing cargo description in the footer', async () => {
+    await renderBooking('FreightBooking');
+    await pasteText('Weight', '500');
+    await screen.findByRole('button', { name: 'Request truck', disabled: false });
+
+    await pressButton('Request truck');
+
+    expect(screen.getByText('Describe the cargo to continue')).toBeOnTheScreen();
+  });
+
   it('displays the deposit', async () => {
     const options = [buildEstimateOption({ rideClass: null, deposit: 93_600 })];
     await renderBooking('FreightBooking', {

@@ -5,12 +5,22 @@ import { StyleSheet } from 'react-native';
 import { Row } from '../../../ui/row.tsx';
 import { Skeleton } from '../../../ui/skeleton.tsx';
 import { Text } from '../../../ui/text.tsx';
+import type { TextVariant } from '../../../ui/tokens.ts';
 import type { Booking } from '../use-booking.ts';
 import { PaymentPicker } from './payment-picker.tsx';
 import { PriceNotices } from './price-notices.tsx';
 
 /** A range of two five-digit amounts. */
 const MAX_LARGE_PRICE_LENGTH = 14;
+/** A range of two six-digit amounts. */
+const MAX_MEDIUM_PRICE_LENGTH = 16;
+
+function getPriceVariant(price: string): TextVariant {
+  if (price.length <= MAX_LARGE_PRICE_LENGTH) {
+    return 'section';
+  }
+  return price.length <= MAX_MEDIUM_PRICE_LENGTH ? 'label' : 'captionStrong';
+}
 
 export function PriceSummary({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +32,7 @@ export function PriceSummary({ booking }: { booking: Booking }): ReactElement {
         <PaymentPicker value={booking.payment} onChange={booking.setPayment} />
         {price ? (
           <Text
-            variant={price.length > MAX_LARGE_PRICE_LENGTH ? 'label' : 'section'}
+            variant={getPriceVariant(price)}
             align="right"
             aria-live="polite"
             style={styles.price}
@@ -40,6 +50,6 @@ export function PriceSummary({ booking }: { booking: Booking }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The width of one amount: a longer range breaks at its dash and stays beside the payment method.
-  price: { flexGrow: 1, flexBasis: 128 },
+  // A range that does not fit beside the payment method moves to its own line as a whole.
+  price: { flexGrow: 1 },
 });

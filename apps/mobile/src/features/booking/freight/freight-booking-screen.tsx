@@ -55,7 +55,10 @@ function FreightForm({ catalog, previousOrder }: CatalogFormProps): ReactElement
   );
   const tariff = findTariff(catalog.tariffs, 'freight', getFreightVariant(scope, vehicleSize));
   const loaderFee = tariff && formatMoney(tariff.loaderFee * cargo.loadCount);
-  const hintName = form.formState.errors.weightKg ? 'invalidField' : missingInput;
+  const { errors, isSubmitted } = form.formState;
+  // The description can be below the visible area, so the footer also reports its error.
+  const cargoHintName = isSubmitted && errors.cargoDescription ? 'cargo' : undefined;
+  const hintName = errors.weightKg ? 'invalidField' : (missingInput ?? cargoHintName);
 
   return (
     <BookingFormScreen

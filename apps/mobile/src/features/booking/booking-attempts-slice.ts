@@ -13,13 +13,19 @@ export interface BookingAttempt {
 
 type BookingAttempts = Partial<Record<Service, BookingAttempt>>;
 
+declare module '../../api/app-thunk.ts' {
+  interface StoreState {
+    bookingAttempts: BookingAttempts;
+  }
+}
+
 function removeAttempt(attempts: BookingAttempts, { service, estimateId }: Order): BookingAttempts {
   return attempts[service]?.estimateIds.includes(estimateId) ? omit(attempts, [service]) : attempts;
 }
 
 /**
- * An attempt lasts until a booking screen opens its order, or that order ends. A rejected request
- * does not end it, because an earlier request can still be in transit.
+ * An attempt lasts until a booking screen opens its order, or that order ends or cannot be found. A
+ * rejected request does not end it, because an earlier request can still be in transit.
  */
 export const bookingAttemptsSlice = createSlice({
   name: 'bookingAttempts',
@@ -28,6 +34,8 @@ export const bookingAttemptsSlice = createSlice({
     attemptSubmitted(state, { payload: attempt }: PayloadAction<BookingAttempt>) {
       state[attempt.service] = attempt;
     },
+    attemptDiscarded: (state, { payload: attempt }: PayloadAction<BookingAttempt>) =>
+      omit(state, [attempt.service]),
     bookedOrderOpened: (state, { payload: order }: PayloadAction<Order>) =>
       removeAttempt(state, order),
   },
@@ -38,5 +46,6 @@ export const bookingAttemptsSlice = createSlice({
   selectors: { selectBookingAttempts: (state) => state },
 });
 
-export const { attemptSubmitted, bookedOrderOpened } = bookingAttemptsSlice.actions;
+export const { attemptDiscarded, attemptSubmitted, bookedOrderOpened } =
+  bookingAttemptsSlice.actions;
 export const { selectBookingAttempts } = bookingAttemptsSlice.selectors;

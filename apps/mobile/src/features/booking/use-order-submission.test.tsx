@@ -124,6 +124,28 @@ describe('after a booking with an unknown outcome', () => {
     expect(screen.getByText(/^Your earlier booking went through/)).toBeOnTheScreen();
   });
 
+  it('displays an error when a key conflict matches no listed order', async () => {
+    const { api } = await renderFailedBooking();
+    api.responses['POST /orders'] = KEY_CONFLICT;
+    api.responses['GET /orders'] = createPage([]);
+
+    await bookForLater(api);
+
+    expect(await screen.findByText('Something went wrong. Please try again.')).toBeOnTheScreen();
+  });
+
+  it('books with a new idempotency key after a key conflict that matches no listed order', async () => {
+    const { api } = await renderFailedBooking();
+    api.responses['POST /orders'] = KEY_CONFLICT;
+    api.responses['GET /orders'] = createPage([]);
+    await bookForLater(api);
+    await screen.findByText('Something went wrong. Please try again.');
+
+    await pressButton('Schedule Standard');
+
+    expect(listDistinctKeys(api)).toHaveLength(2);
+  });
+
   it('keeps the idempotency key while the lookup of the existing order fails', async () => {
     const { api } = await renderFailedBooking();
     api.responses['POST /orders'] = KEY_CONFLICT;

@@ -1,15 +1,16 @@
 import { type CreateOrderRequest, isOpenState, type Service } from '@mobility/domain';
-import { union } from 'es-toolkit';
+import { isEqual, union } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { useAdapters } from '../../adapters/adapters.ts';
-import { useAppDispatch } from '../../api/app-thunk.ts';
+import { type StoreState, useAppDispatch } from '../../api/app-thunk.ts';
 import { toRequestError } from '../../api/request-error.ts';
 import { refreshOrder } from '../../api/sync.ts';
 import { orderReceived, selectCustomerOrders } from '../../state/orders-slice.ts';
 import { useToast } from '../../ui/toast.tsx';
 import {
+  attemptDiscarded,
   attemptSubmitted,
   bookedOrderOpened,
   type BookingAttempt,
@@ -31,6 +32,7 @@ export function useOrderSubmission(): OrderSubmission {
   const { showToast } = useToast();
   const { createUuid } = useAdapters();
   const dispatch = useAppDispatch();
+  const store = useStore<StoreState>();
   const attempts = useSelector(selectBookingAttempts);
   const orders = useSelector(selectCustomerOrders);
   const [createOrder] = useCreateOrderMutation();
@@ -49,8 +51,14 @@ export function useOrderSubmission(): OrderSubmission {
   async function loadExistingOrder(attempt: BookingAttempt, conflict: unknown): Promise<void> {
     const order = await findAttemptOrder(attempt).unwrap();
     if (!order) {
-      // A later request created the order, and the screen that sent it opens it.
-      return;
+      const latestAttempt = selectBookingAttempts(store.getState())[attempt.service];
+      if (!isEqual(latestAttempt, attempt)) {
+        // A later request created the order, and the screen that sent it opens it.
+        return;
+      }
+      // The server would reject every further request with this key.
+      dispatch(attemptDiscarded(attempt));
+      throw conflict;
     }
     dispatch(orderReceived(order));
     if (isOpenState(order.state)) {

@@ -47,7 +47,7 @@ test('options and sheets', async ({ server, openApp, t }) => {
   await getPicker(page, t('booking.traffic.title')).click();
   await expect(getButton(page, t('booking.traffic.goNow'))).toBeVisible();
   await captureScreen(page, 'traffic-ahead');
-  await getOption(page, t('calendar.now')).click();
+  await getOption(page, '17:42').click();
   await captureScreen(page, 'traffic-now');
   await getOption(page, '18:00').click();
   await captureScreen(page, 'traffic-too-soon');

@@ -39,8 +39,8 @@ export function RideClassRow({
     if (pickupMinutes === undefined) {
       return t(seatCount === null ? 'booking.taxi.noDrivers' : 'booking.taxi.noCars');
     }
-    const pickupTime = formatDuration(pickupMinutes);
-    return seatCount === null ? `${pickupTime} · ${t('booking.taxi.yourCar')}` : pickupTime;
+    const duration = formatDuration(pickupMinutes);
+    return seatCount === null ? t('booking.taxi.driverHirePickup', { duration }) : duration;
   }
 
   const className = t(`common.rideClasses.${rideClass}`);

@@ -8,8 +8,6 @@ import { Text } from '../../../ui/text.tsx';
 
 interface FareComparisonProps {
   rideClass: RideClass;
-  /** The duration of the booking screen's estimate, if that uses live traffic. */
-  liveDurationMin: number | undefined;
   currentSlot: ForecastSlot;
   selectedSlot: ForecastSlot;
 }
@@ -19,20 +17,19 @@ function formatSlotFare({ options }: ForecastSlot, rideClass: RideClass): string
   return classOption ? formatFareRange(classOption) : '';
 }
 
+/** Labels each fare as typical, because the booking screen's estimate uses live traffic. */
 export function FareComparison({
   rideClass,
-  liveDurationMin,
   currentSlot,
   selectedSlot,
 }: FareComparisonProps): ReactElement {
   const { t } = useTranslation();
   const { formatDuration, formatTime } = useFormatters();
   const className = t(`common.rideClasses.${rideClass}`);
-  const time = formatTime(selectedSlot.departureAt);
   return (
     <Card gap="xs">
       <AmountRow
-        label={t('booking.traffic.fareNow', { rideClass: className })}
+        label={t('booking.traffic.typicalFare', { time: formatTime(currentSlot.departureAt) })}
         value={formatSlotFare(currentSlot, rideClass)}
       />
       {selectedSlot === currentSlot ? (
@@ -42,7 +39,7 @@ export function FareComparison({
         />
       ) : (
         <AmountRow
-          label={t('booking.traffic.fareAt', { rideClass: className, time })}
+          label={t('booking.traffic.typicalFare', { time: formatTime(selectedSlot.departureAt) })}
           value={formatSlotFare(selectedSlot, rideClass)}
           valueColor={
             selectedSlot.durationMin < currentSlot.durationMin ? 'success' : 'textPrimary'
@@ -50,9 +47,7 @@ export function FareComparison({
         />
       )}
       <Text variant="caption" color="textSecondary">
-        {t('booking.traffic.typicalFares')}{' '}
-        {liveDurationMin !== undefined &&
-          t('booking.traffic.liveDuration', { duration: formatDuration(liveDurationMin) })}
+        {t('booking.traffic.fareNote', { rideClass: className })}
       </Text>
     </Card>
   );

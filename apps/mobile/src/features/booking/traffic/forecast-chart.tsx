@@ -19,8 +19,8 @@ export function ForecastChart({ slots, selectedSlot, onSelect }: ForecastChartPr
   const { t } = useTranslation();
   const { formatDuration, formatTime } = useFormatters();
   const { height: windowHeight } = useWindowDimensions();
-  const bars = slots.map(({ departureAt, durationMin, congestion }, index) => {
-    const label = index === 0 ? t('calendar.now') : formatTime(departureAt);
+  const bars = slots.map(({ departureAt, durationMin, congestion }) => {
+    const label = formatTime(departureAt);
     return {
       value: durationMin,
       valueLabel: String(durationMin),

@@ -13,7 +13,6 @@ import { formatForecastTitle } from './format-forecast-title.ts';
 interface ForecastSheetProps {
   forecast: TrafficForecast;
   rideClass: RideClass;
-  liveDurationMin: number | undefined;
   selectedSlot: ForecastSlot;
   onSelect: (slot: ForecastSlot) => void;
   /** Null means now. */
@@ -24,7 +23,6 @@ interface ForecastSheetProps {
 export function ForecastSheet({
   forecast,
   rideClass,
-  liveDurationMin,
   selectedSlot,
   onSelect,
   onConfirm,
@@ -65,12 +63,7 @@ export function ForecastSheet({
       }
     >
       <ForecastChart slots={forecast.slots} selectedSlot={selectedSlot} onSelect={onSelect} />
-      <FareComparison
-        liveDurationMin={liveDurationMin}
-        rideClass={rideClass}
-        currentSlot={currentSlot}
-        selectedSlot={selectedSlot}
-      />
+      <FareComparison rideClass={rideClass} currentSlot={currentSlot} selectedSlot={selectedSlot} />
     </MapSheet>
   );
 }

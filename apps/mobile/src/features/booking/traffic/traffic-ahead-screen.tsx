@@ -31,7 +31,6 @@ export function TrafficAheadScreen({
   const departureAt = chosenDepartureAt ?? forecast?.recommendedDepartureAt;
   const selectedSlot =
     forecast?.slots.find((slot) => slot.departureAt === departureAt) ?? forecast?.slots[0];
-  const hasLiveTraffic = trip.scheduledAt === null && !estimate?.isApproximate;
 
   function confirmDeparture(scheduledAt: string | null): void {
     trip.setScheduledAt(scheduledAt);
@@ -51,7 +50,6 @@ export function TrafficAheadScreen({
         <ForecastSheet
           forecast={forecast}
           rideClass={route.params.rideClass}
-          liveDurationMin={hasLiveTraffic ? estimate?.durationMin : undefined}
           selectedSlot={selectedSlot}
           onSelect={(slot) => setChosenDepartureAt(slot.departureAt)}
           onConfirm={confirmDeparture}

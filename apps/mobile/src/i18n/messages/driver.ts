@@ -91,9 +91,9 @@ const en = {
   },
   confirm: {
     notYet: 'Not yet',
-    farFromPickup: 'You’re {{distance}} from the pickup',
+    farFromPickup: 'You’re not at the pickup yet',
     farFromPickupHint: 'Continue only if you’re meeting the customer here.',
-    farFromDropoff: 'The drop-off is {{distance}} away',
+    farFromDropoff: 'You’re not at the drop-off yet',
     farFromDropoffHint: 'If you finish here, the fare is calculated now. This can’t be undone.',
     deposit: 'Did you receive {{amount}}?',
     depositHint: 'The deposit is deducted from what you collect at the end.',
@@ -256,9 +256,9 @@ const mn: Translation<typeof en> = {
   },
   confirm: {
     notYet: 'Болоогүй',
-    farFromPickup: 'Хаяг хүртэл {{distance}} байна',
+    farFromPickup: 'Хаягт хүрээгүй байна',
     farFromPickupHint: 'Захиалагчтай энд уулзаж байгаа бол л үргэлжлүүлнэ үү.',
-    farFromDropoff: 'Очих газар хүртэл {{distance}}',
+    farFromDropoff: 'Очих газарт хүрээгүй байна',
     farFromDropoffHint: 'Энд дуусгавал төлбөр одоо бодогдоно. Үүнийг буцаах боломжгүй.',
     deposit: 'Та {{amount}} авсан уу?',
     depositHint: 'Урьдчилгаа эцсийн төлбөрөөс хасагдана.',

@@ -64,7 +64,7 @@ describe('DriverOrderScreen', () => {
 
     await pressGuardedButton('I’ve arrived');
 
-    expect(screen.getByText('You’re 3.2 km from the pickup')).toBeOnTheScreen();
+    expect(screen.getByText('You’re not at the pickup yet')).toBeOnTheScreen();
     expect(listSentActions(api)).toEqual([]);
   });
 

@@ -9,9 +9,8 @@ import type { StopKind } from '../../../ui/stop-symbol.tsx';
 import type { StepAction } from '../outbox/driver-outbox-slice.ts';
 
 export type StepConfirmation =
-  | { reason: 'farFromPickup' | 'farFromDropoff'; distanceKm: number }
-  | { reason: 'deposit'; amount: number }
-  | { reason: 'rentalReturn' };
+  | { reason: 'farFromPickup' | 'farFromDropoff' | 'rentalReturn' }
+  | { reason: 'deposit'; amount: number };
 
 /** `order` must be in an active state. */
 export function getNextAction({ state }: Order): StepAction {
@@ -48,8 +47,5 @@ export function findStepConfirmation(
   if (distanceMeters <= MAX_ARRIVAL_DISTANCE_METERS) {
     return null;
   }
-  return {
-    reason: kind === 'pickup' ? 'farFromPickup' : 'farFromDropoff',
-    distanceKm: distanceMeters / 1000,
-  };
+  return { reason: kind === 'pickup' ? 'farFromPickup' : 'farFromDropoff' };
 }

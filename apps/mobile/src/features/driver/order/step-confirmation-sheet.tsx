@@ -1,8 +1,6 @@
 import { formatMoney } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { match } from 'ts-pattern';
-import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { ConfirmSheet } from '../../../ui/confirm-sheet.tsx';
 import type { StepConfirmation } from './order-steps.ts';
 
@@ -20,15 +18,10 @@ export function StepConfirmationSheet({
   ...sheetProps
 }: StepConfirmationSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatters();
-  const title = match(confirmation)
-    .with({ reason: 'deposit' }, ({ amount }) =>
-      t('driver.confirm.deposit', { amount: formatMoney(amount) }),
-    )
-    .with({ reason: 'rentalReturn' }, () => t('driver.confirm.rentalReturn'))
-    .otherwise(({ reason, distanceKm }) =>
-      t(`driver.confirm.${reason}`, { distance: formatDistance(distanceKm) }),
-    );
+  const title =
+    confirmation.reason === 'deposit'
+      ? t('driver.confirm.deposit', { amount: formatMoney(confirmation.amount) })
+      : t(`driver.confirm.${confirmation.reason}`);
   return (
     <ConfirmSheet
       {...sheetProps}

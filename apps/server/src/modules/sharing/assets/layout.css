@@ -116,20 +116,6 @@ nav a[aria-current='true'] {
   color: var(--accent);
 }
 
-#offline {
-  position: fixed;
-  inset: 72px 16px auto;
-  z-index: 1;
-  width: fit-content;
-  margin: auto;
-  padding: 8px 16px;
-  border-radius: 16px;
-  background: var(--text-primary);
-  color: var(--background);
-  font-size: 0.8125rem;
-  font-weight: 600;
-}
-
 main {
   display: flex;
   flex-direction: column;

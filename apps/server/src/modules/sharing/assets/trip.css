@@ -1,6 +1,6 @@
 .badge {
   position: absolute;
-  top: -42px;
+  bottom: calc(100% + 12px);
   left: 16px;
   display: flex;
   align-items: center;
@@ -11,6 +11,12 @@
   box-shadow: var(--shadow);
   font-size: 0.8125rem;
   font-weight: 600;
+}
+
+/* The offline badge replaces the position badge. */
+#offline[hidden],
+#offline:not([hidden]) + .badge {
+  display: none;
 }
 
 .badge::before {

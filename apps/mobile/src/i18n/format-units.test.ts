@@ -37,7 +37,7 @@ describe('formatDuration', () => {
   });
 
   it('uses Mongolian units', () => {
-    expect(formatDuration(mongolian.t, 3065)).toBe('2 хоног 3 цаг 5 мин');
+    expect(formatDuration(mongolian.t, 3065)).toBe('2\u00A0хоног 3\u00A0цаг 5\u00A0мин');
   });
 });
 

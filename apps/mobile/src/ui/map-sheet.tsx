@@ -55,7 +55,7 @@ export function MapSheet({
   const [height, setHeight] = useState(0);
   const toast = useSnackbarToast();
   const isTall = height > useWindowDimensions().height * TALL_SHEET_FRACTION;
-  const bodyPaddingTop = header && children ? Math.max(SPACING[gap], SPACING.sm) : 0;
+  const bodyMarginTop = header && children ? Math.max(SPACING[gap], SPACING.sm) : 0;
 
   useEffect(() => {
     if (height > 0 && !isMoving) {
@@ -102,7 +102,7 @@ export function MapSheet({
           onLayout={measureBody}
           style={[styles.body, bodyStyle]}
         >
-          <SheetBody gap={gap} paddingTop={bodyPaddingTop} hasFooter={Boolean(footer)}>
+          <SheetBody gap={gap} marginTop={bodyMarginTop} hasFooter={Boolean(footer)}>
             {children}
           </SheetBody>
         </Animated.View>

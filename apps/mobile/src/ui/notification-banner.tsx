@@ -8,8 +8,8 @@ import { useSlideInStyle } from './use-slide-in-style.ts';
 
 const SLIDE_IN_OFFSET = -180;
 
-/** Clears the buttons of a `ScreenHeader` and of a `MapTopBar`. */
-const TOP_OFFSET = SIZES.touchTarget + SPACING.md;
+/** Clears a `MapTopBar` and the tallest `ScreenHeader`, which contains a `ListRow`. */
+const TOP_OFFSET = SIZES.row + SPACING.lg;
 
 /** Floats below the top buttons. Without `onPress`, touches pass through it. */
 export function NotificationBanner(toast: Toast): ReactElement {

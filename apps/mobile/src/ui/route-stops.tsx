@@ -4,6 +4,9 @@ import { RouteStop } from './route-stop.tsx';
 import { Text } from './text.tsx';
 import { Touchable } from './touchable.tsx';
 
+/** The `titleLineCount` that fits the longest address, which has 200 characters. */
+export const FULL_ADDRESS_LINE_COUNT = 8;
+
 interface Stop {
   title: string;
   /** Default: 2. */

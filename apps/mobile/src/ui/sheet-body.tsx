@@ -6,22 +6,23 @@ import { useScrollOverflow } from './use-scroll-overflow.ts';
 
 interface SheetBodyProps {
   gap: SpacingToken;
-  paddingTop?: number;
+  /** Separates the body from a header, also while `children` are scrolled. */
+  marginTop?: number;
   hasFooter: boolean;
   children: ReactNode;
 }
 
 /** Takes the height of `children`, and scrolls them when the sheet has less room. */
-export function SheetBody({ gap, paddingTop, hasFooter, children }: SheetBodyProps): ReactElement {
+export function SheetBody({ gap, marginTop, hasFooter, children }: SheetBodyProps): ReactElement {
   const { topFadeHeight, bottomFadeHeight, scrollProps } = useScrollOverflow();
   return (
-    <View style={styles.body}>
+    <View style={[styles.body, { marginTop }]}>
       <ScrollView
         testID="sheet-body"
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
-        contentContainerStyle={{ gap: SPACING[gap], paddingTop, paddingHorizontal: SPACING.lg }}
+        contentContainerStyle={{ gap: SPACING[gap], paddingHorizontal: SPACING.lg }}
         {...scrollProps}
       >
         {children}

@@ -29,7 +29,7 @@ export function MapUnavailable({ paddingTop, sheetHeight }: MapUnavailableProps)
             <Text variant="labelSmall" flex={1}>
               {t('device.mapUnavailable')}
             </Text>
-            <Chip label={t('device.reloadMap')} onPress={() => dispatch(mapRetried())} />
+            <Chip label={t('device.reload')} onPress={() => dispatch(mapRetried())} />
           </Row>
         </Card>
       </Column>

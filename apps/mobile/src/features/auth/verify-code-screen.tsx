@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isRetryableError, toRequestError } from '../../api/request-error.ts';
 import { useErrorMessage } from '../../api/use-error-message.ts';
 import { formatInternationalPhone } from '../../i18n/format-international-phone.ts';
+import { preventLineBreaks } from '../../i18n/prevent-line-breaks.ts';
 import type { CodeDelivery, ScreenProps } from '../../navigation/routes.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
@@ -12,8 +13,6 @@ import { Screen } from '../../ui/screen.tsx';
 import { useToast } from '../../ui/toast.tsx';
 import { useVerifyCodeMutation } from './auth-endpoints.ts';
 import { ResendCodeButton } from './resend-code-button.tsx';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 export function VerifyCodeScreen({ navigation, route }: ScreenProps<'VerifyCode'>): ReactElement {
   const { phone } = route.params;
@@ -24,7 +23,7 @@ export function VerifyCodeScreen({ navigation, route }: ScreenProps<'VerifyCode'
   const [code, setCode] = useState('');
   const [delivery, setDelivery] = useState(route.params.delivery);
   const [resendCount, setResendCount] = useState(0);
-  const fullPhone = formatInternationalPhone(phone).replaceAll(' ', NO_BREAK_SPACE);
+  const fullPhone = preventLineBreaks(formatInternationalPhone(phone));
 
   async function submitCode(completeCode: string): Promise<void> {
     const { error } = await verifyCode({ phone, code: completeCode });

@@ -2,10 +2,7 @@ import type { Order } from '@mobility/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatAddress } from '../../i18n/format-address.ts';
-import { RouteStops } from '../../ui/route-stops.tsx';
-
-/** A driver needs the whole address, which has up to 200 characters. */
-const ADDRESS_LINE_COUNT = 8;
+import { FULL_ADDRESS_LINE_COUNT, RouteStops } from '../../ui/route-stops.tsx';
 
 interface OrderStopsProps {
   /** An Order or a ScheduledJob. */
@@ -20,11 +17,11 @@ export function OrderStops({
   const { t } = useTranslation();
   return (
     <RouteStops
-      pickup={{ title: formatAddress(t, pickup), titleLineCount: ADDRESS_LINE_COUNT }}
+      pickup={{ title: formatAddress(t, pickup), titleLineCount: FULL_ADDRESS_LINE_COUNT }}
       dropoff={
         dropoff && {
           title: formatAddress(t, dropoff),
-          titleLineCount: ADDRESS_LINE_COUNT,
+          titleLineCount: FULL_ADDRESS_LINE_COUNT,
           subtitle: dropoffSubtitle,
         }
       }

@@ -5,6 +5,7 @@ const en = {
   retryingWrite: 'Could not save. Trying again…',
   retryingAfterTimeout: 'The server is not answering. Trying again…',
   mapUnavailable: 'The map is unavailable',
+  reload: 'Reload',
   reloadMap: 'Reload map',
   traffic: 'Traffic',
   channels: { offers: 'Offers for drivers', orders: 'Order updates', messages: 'Chat messages' },
@@ -20,7 +21,8 @@ const mn: Translation<typeof en> = {
   retryingWrite: 'Хадгалж чадсангүй. Дахин оролдож байна…',
   retryingAfterTimeout: 'Сервер хариу өгөхгүй байна. Дахин оролдож байна…',
   mapUnavailable: 'Газрын зураг ажиллахгүй байна',
-  reloadMap: 'Дахин ачаалах',
+  reload: 'Дахин ачаалах',
+  reloadMap: 'Газрын зураг ачаалах',
   traffic: 'Түгжрэл',
   channels: { offers: 'Шинэ дуудлага', orders: 'Захиалгын явц', messages: 'Чатын мессеж' },
   failure: {

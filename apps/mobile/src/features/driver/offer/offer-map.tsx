@@ -1,4 +1,4 @@
-import type { Offer } from '@mobility/domain';
+import type { Coordinates, Offer } from '@mobility/domain';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -20,6 +20,15 @@ const PICKUP_ZOOM = 14;
 
 /** An offer has no top bar, so the margin holds only the callout. */
 const TOP_MARGIN = 44;
+
+/** The callout extends away from `dropoff` vertically, so it covers an approach from that side. */
+function isApproachUnderCallout({ pickup, dropoff }: Offer, position: Coordinates | null): boolean {
+  if (!position || !dropoff) {
+    return false;
+  }
+  const isCalloutAbove = pickup.lat > dropoff.lat;
+  return isCalloutAbove ? position.lat > pickup.lat : position.lat < pickup.lat;
+}
 
 export function OfferMap({
   offer,
@@ -46,7 +55,7 @@ export function OfferMap({
       {canFitRoute && <RouteLine route={route} start={pickup} end={dropoff} />}
       <OwnVehicleMarker />
       <StopMarkers pickup={pickup} dropoff={dropoff} />
-      {offer.pickupDistanceKm > 0 && (
+      {offer.pickupDistanceKm > 0 && !isApproachUnderCallout(offer, position) && (
         <StopCallout
           position={pickup}
           otherPosition={dropoff ?? position}

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getOrderIllustration } from '../../../common/orders/order-illustrations.ts';
 import { formatOrderTitle } from '../../../common/orders/order-labels.ts';
+import { preventLineBreaks } from '../../../i18n/prevent-line-breaks.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useLanguage } from '../../../i18n/use-language.ts';
 import { Column } from '../../../ui/column.tsx';
@@ -19,7 +20,7 @@ function formatCounterpart(t: TFunction, order: Order, role: OrderRole): string 
     return order.customer?.name ?? t('history.detail.deletedAccount');
   }
   if (order.driver) {
-    return `${order.driver.name} · ${order.driver.vehicle.plate}`;
+    return `${order.driver.name} · ${preventLineBreaks(order.driver.vehicle.plate)}`;
   }
   return order.driverId ? t('history.detail.deletedAccount') : null;
 }

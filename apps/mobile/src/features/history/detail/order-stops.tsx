@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { formatAddress } from '../../../i18n/format-address.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { Banner } from '../../../ui/banner.tsx';
-import { RouteStops } from '../../../ui/route-stops.tsx';
+import { FULL_ADDRESS_LINE_COUNT, RouteStops } from '../../../ui/route-stops.tsx';
 
 export function OrderStops({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
@@ -37,8 +37,18 @@ export function OrderStops({ order }: { order: Order }): ReactElement {
 
   return (
     <RouteStops
-      pickup={{ title: formatAddress(t, pickup), subtitle: formatPickupTime() }}
-      dropoff={dropoff && { title: formatAddress(t, dropoff), subtitle: dropoffTime }}
+      pickup={{
+        title: formatAddress(t, pickup),
+        titleLineCount: FULL_ADDRESS_LINE_COUNT,
+        subtitle: formatPickupTime(),
+      }}
+      dropoff={
+        dropoff && {
+          title: formatAddress(t, dropoff),
+          titleLineCount: FULL_ADDRESS_LINE_COUNT,
+          subtitle: dropoffTime,
+        }
+      }
     />
   );
 }

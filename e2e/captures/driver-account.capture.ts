@@ -25,6 +25,7 @@ import {
 import { openPastOrder } from '../support/steps/history.ts';
 import { openMenuItem } from '../support/steps/home.ts';
 import { goBack, pressSheetButton } from '../support/steps/navigation.ts';
+import { createTaxiRequest, localizeBooking } from '../support/steps/sample-trips.ts';
 
 test('registration and its statuses', async ({ server, openApp, t }) => {
   test.slow();
@@ -106,8 +107,9 @@ test('registration and its statuses', async ({ server, openApp, t }) => {
   await captureScreen(page, 'contact-office');
 });
 
-test('earnings, ledger and trips', async ({ server, openApp, t }) => {
+test('earnings, ledger and trips', async ({ server, openApp, t, language }) => {
   test.slow();
+  const request = createTaxiRequest(language);
   const driver = await createDriver(server);
   await server.advanceTime({ days: 2 });
   for (const tripCount of [2, 3, 1, 2]) {
@@ -115,12 +117,16 @@ test('earnings, ledger and trips', async ({ server, openApp, t }) => {
     for (let tripIndex = 0; tripIndex < tripCount; tripIndex++) {
       server.clock.advanceTime({ minutes: 1 });
       await reportPosition(server, driver, STATE_DEPARTMENT_STORE);
-      await createCompletedOrder(server, { driver, payment: tripIndex === 0 ? 'bonus' : 'cash' });
+      await createCompletedOrder(server, {
+        driver,
+        request,
+        payment: tripIndex === 0 ? 'bonus' : 'cash',
+      });
     }
   }
   server.clock.advanceTime({ minutes: 1 });
   await reportPosition(server, driver, STATE_DEPARTMENT_STORE);
-  const { customer } = await createLateCancellation(server, { driver });
+  const { customer } = await createLateCancellation(server, { driver, request });
   await reportPosition(server, driver, STATE_DEPARTMENT_STORE);
   await createCompletedOrder(server, { customer, driver });
   await customer.delete('/profile');
@@ -157,15 +163,14 @@ test('earnings, ledger and trips', async ({ server, openApp, t }) => {
   await captureScreen(page, 'anonymized-trip');
 });
 
-test('scheduled jobs and empty lists', async ({ server, openApp, t }) => {
+test('scheduled jobs and empty lists', async ({ server, openApp, t, language }) => {
   test.slow();
+  const request = createTaxiRequest(language);
   const driver = await createDriver(server, { services: ['taxi', 'rental'] });
   const scheduledAt = getTimeAfter(server, { hours: 16, minutes: 18 });
-  await createScheduledOrder(server, {
-    driver,
-    ...createRentalBooking(server, { scheduledAt, hours: 8, withDriver: true }),
-  });
-  await createScheduledOrder(server, { driver, startsIn: { hours: 18, minutes: 48 } });
+  const rentalBooking = createRentalBooking(server, { scheduledAt, hours: 8, withDriver: true });
+  await createScheduledOrder(server, { driver, ...localizeBooking(rentalBooking, language) });
+  await createScheduledOrder(server, { driver, request, startsIn: { hours: 18, minutes: 48 } });
   const page = await openApp(driver, { mode: 'driver' });
   await captureListStates(page, t, {
     name: 'trips',

@@ -13,7 +13,6 @@ import {
   createStartedOrder,
   getPointAt,
   reportPosition,
-  TAXI_REQUEST,
 } from '@mobility/server/test';
 import { captureScreen } from '../support/capture-screen.ts';
 import { setDeviceState } from '../support/device.ts';
@@ -27,25 +26,31 @@ import {
   freezeDeviceClock,
 } from '../support/steps/driver.ts';
 import { closeSheet } from '../support/steps/navigation.ts';
+import {
+  createTaxiRequest,
+  getMarketAddress,
+  localizeBooking,
+} from '../support/steps/sample-trips.ts';
 
+const ZAISAN_LABELS = { en: 'Zaisan Memorial', mn: 'Зайсан толгой' };
 const LONG_NAME = 'Лувсанданзангийн Мөнх-Эрдэнэбаатар Цэрэндоржийн Отгонцэцэгээ';
 const LONG_LABEL =
   'Чингэлтэй дүүрэг, 3-р хороо, Энхтайваны өргөн чөлөө 44, Улсын их дэлгүүрийн арын ачааны хаалга';
 
 test.beforeEach(({ context, server }) => freezeDeviceClock(context, server));
 
-test('taxi ride', async ({ server, openApp, t }) => {
+test('taxi ride', async ({ server, openApp, t, language }) => {
   const customer = await createCustomer(server);
   const position = { ...getPointAt(-900), heading: 85 };
   const page = await openApp(await createDriverAt(server, -900), {
     mode: 'driver',
     device: { position },
   });
-  const pickup = { ...STATE_DEPARTMENT_STORE, entranceNote: 'Урд хаалга' };
+  const taxiRequest = createTaxiRequest(language);
   const request = {
-    ...TAXI_REQUEST,
-    pickup,
-    dropoff: { lat: 47.8841, lng: 106.9155, label: 'Zaisan Memorial' },
+    ...taxiRequest,
+    pickup: { ...taxiRequest.pickup, entranceNote: 'Урд хаалга' },
+    dropoff: { lat: 47.8841, lng: 106.9155, label: ZAISAN_LABELS[language] },
   };
   const [order] = await Promise.all([
     bookOrder(customer, { request, payment: 'bonus' }),
@@ -84,7 +89,7 @@ test('taxi ride', async ({ server, openApp, t }) => {
   await getButton(page, t('driver.steps.taxi.start')).click();
   await expect(getButton(page, t('driver.steps.taxi.complete'))).toBeEnabled();
   const estimate = await customer.post<Estimate>(`/orders/${order.id}/destination/estimate`, {
-    dropoff: NARANTUUL_MARKET,
+    dropoff: getMarketAddress(language),
   });
   await Promise.all([
     customer.put(`/orders/${order.id}/destination`, { estimateId: estimate.id }),
@@ -111,7 +116,7 @@ test('taxi ride', async ({ server, openApp, t }) => {
   await captureScreen(page, 'fare-to-collect');
 });
 
-test('freight with long texts', async ({ server, openApp, t }) => {
+test('freight with long texts', async ({ server, openApp, t, language }) => {
   const customer = await createCustomer(server, { name: LONG_NAME });
   await createLateCancellation(server, { customer });
   const driver = await createDriver(server, {
@@ -129,7 +134,7 @@ test('freight with long texts', async ({ server, openApp, t }) => {
   const request = { ...booking.request, pickup: { ...STATE_DEPARTMENT_STORE, label: LONG_LABEL } };
   await Promise.all([
     bookOrder(customer, {
-      ...booking,
+      ...localizeBooking(booking, language),
       request,
       note: 'Шилэн эдлэл байгаа тул болгоомжтой ачаарай.',
     }),
@@ -157,11 +162,11 @@ test('freight with long texts', async ({ server, openApp, t }) => {
   await captureScreen(page, 'fare-freight');
 });
 
-test('self-drive rental', async ({ server, openApp, t }) => {
+test('self-drive rental', async ({ server, openApp, t, language }) => {
   const driver = await createDriver(server, { services: ['rental'] });
   await createStartedOrder(server, {
     driver,
-    ...createRentalBooking(server, { hours: 8, withDriver: false }),
+    ...localizeBooking(createRentalBooking(server, { hours: 8, withDriver: false }), language),
   });
   const page = await openApp(driver, { mode: 'driver' });
   await getButton(page, t('driver.home.currentOrder')).click();
@@ -175,8 +180,9 @@ test('self-drive rental', async ({ server, openApp, t }) => {
   await captureScreen(page, 'fare-cash');
 });
 
-test('waiting and cancellations', async ({ server, openApp, t }) => {
-  const { customer, driver } = await createEarlyArrival(server, { minutesEarly: 25 });
+test('waiting and cancellations', async ({ server, openApp, t, language }) => {
+  const request = createTaxiRequest(language);
+  const { customer, driver } = await createEarlyArrival(server, { request, minutesEarly: 25 });
   const page = await openApp(driver, { mode: 'driver' });
   await expect(getButton(page, t('driver.steps.taxi.start'))).toBeInViewport();
   await captureScreen(page, 'start-too-early');
@@ -212,7 +218,7 @@ test('waiting and cancellations', async ({ server, openApp, t }) => {
 
   await getButton(page, t('common.actions.done')).click();
   await reportPosition(server, driver, STATE_DEPARTMENT_STORE);
-  const { order } = await createArrivedOrder(server, { customer, driver });
+  const { order } = await createArrivedOrder(server, { customer, driver, request });
   await expect(getButton(page, t('driver.steps.taxi.start'))).toBeVisible();
   await setDeviceState(page, { isOnline: false });
   await customer.cancelOrder(order.id);

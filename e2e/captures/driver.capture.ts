@@ -1,5 +1,5 @@
 import { formatFareRange, offsetCoordinates } from '@mobility/domain';
-import { NARANTUUL_MARKET, STATE_DEPARTMENT_STORE } from '@mobility/domain/test';
+import { STATE_DEPARTMENT_STORE } from '@mobility/domain/test';
 import {
   bookOrder,
   createCompletedOrder,
@@ -24,6 +24,11 @@ import {
   freezeDeviceClock,
   getOnlineSwitch,
 } from '../support/steps/driver.ts';
+import {
+  createTaxiRequest,
+  getMarketAddress,
+  localizeBooking,
+} from '../support/steps/sample-trips.ts';
 
 const POSITION = {
   ...offsetCoordinates(STATE_DEPARTMENT_STORE, { eastMeters: -900, northMeters: -150 }),
@@ -33,16 +38,17 @@ const LAUNCH_OPTIONS = { mode: 'driver', device: { position: POSITION } } as con
 
 test.beforeEach(({ context, server }) => freezeDeviceClock(context, server));
 
-test('home', async ({ server, openApp, t }) => {
+test('home', async ({ server, openApp, t, language }) => {
+  const request = createTaxiRequest(language);
   const driver = await createDriver(server);
   const customer = await createCustomer(server);
   for (const daysLater of [3, 0, 1, 0, 0, 1, 1, 0, 0, 0, 1, 0, 0]) {
     await server.advanceTime({ days: daysLater });
     await driver.setAvailability(true);
     await reportPosition(server, driver, STATE_DEPARTMENT_STORE);
-    await createCompletedOrder(server, { customer, driver, payment: 'bonus' });
+    await createCompletedOrder(server, { customer, driver, request, payment: 'bonus' });
   }
-  await createScheduledOrder(server, { customer, driver });
+  await createScheduledOrder(server, { customer, driver, request });
   const page = await openApp(driver, {
     ...LAUNCH_OPTIONS,
     device: { position: POSITION, isOnline: false },
@@ -85,7 +91,7 @@ test('home', async ({ server, openApp, t }) => {
   await captureScreen(page, 'home-could-not-save');
 });
 
-test('offer of each service', async ({ server, openApp, t }) => {
+test('offer of each service', async ({ server, openApp, t, language }) => {
   const driver = await createDriver(server, {
     position: POSITION,
     services: ['taxi', 'delivery', 'rental', 'service'],
@@ -104,7 +110,7 @@ test('offer of each service', async ({ server, openApp, t }) => {
 
   for (const [name, booking] of Object.entries(bookings)) {
     const [order] = await Promise.all([
-      bookOrder(customer, booking),
+      bookOrder(customer, localizeBooking(booking, language)),
       page.waitForResponse('**/route'),
     ]);
     await expect(getButton(page, t('driver.offer.decline'))).toBeInViewport();
@@ -116,11 +122,14 @@ test('offer of each service', async ({ server, openApp, t }) => {
   }
 });
 
-test('widened offers', async ({ server, openApp, t }) => {
-  const order = await bookOrder(await createCustomer(server), { payment: 'bonus' });
+test('widened offers', async ({ server, openApp, t, language }) => {
+  const order = await bookOrder(await createCustomer(server), {
+    request: createTaxiRequest(language),
+    payment: 'bonus',
+  });
   const request = {
     service: 'taxi',
-    pickup: NARANTUUL_MARKET,
+    pickup: getMarketAddress(language),
     dropoff: { lat: 47.8841, lng: 106.9155, label: '' },
   } as const;
   await bookOrder(await createCustomer(server), { request });

@@ -30,7 +30,7 @@ import { goBack, pressSheetButton } from '../support/steps/navigation.ts';
 import {
   createTaxiRequest,
   INTERCITY_FREIGHT,
-  localizePickup,
+  localizeBooking,
   LONG_ADDRESS_DELIVERY,
   LONG_NAME,
 } from '../support/steps/sample-trips.ts';
@@ -58,7 +58,7 @@ test('history and the receipt of each service', async ({ server, openApp, t, lan
     const { order } = await createStartedOrder(server, {
       customer,
       driver,
-      ...localizePickup(booking, language),
+      ...localizeBooking(booking, language),
     });
     const path =
       order.service === 'freight' ? HIGHWAY_POINTS : await getTripPoints(customer, order.id);

@@ -14,6 +14,7 @@ import { expect, test } from '../support/fixtures.ts';
 import { getButton, getOption } from '../support/locators.ts';
 import { choosePlace } from '../support/steps/home.ts';
 import { HOME_PLACE, OUTSIDE_POSITION, savePlace } from '../support/steps/places.ts';
+import { createTaxiRequest, localizeBooking } from '../support/steps/sample-trips.ts';
 
 const LONG_NAME = 'Энхтүвшингийн Мөнх-Эрдэнэбаяр Алтанцэцэг Лхагвасүрэнжавын Од';
 /** On Peace Avenue, Juulchin Street and Tömörchin Street of the sample city. */
@@ -23,8 +24,9 @@ const VEHICLE_FIXES = [
   { lat: 47.9204, lng: 106.903, heading: 175 },
 ];
 
-test('Home of a returning customer', async ({ server, openApp, t }) => {
-  const { customer } = await createCompletedOrder(server);
+test('Home of a returning customer', async ({ server, openApp, t, language }) => {
+  const request = createTaxiRequest(language);
+  const { customer } = await createCompletedOrder(server, { request });
   await savePlace(customer, HOME_PLACE);
   for (const fix of VEHICLE_FIXES) {
     const driver = await createDriver(server, { position: fix, services: ['taxi', 'delivery'] });
@@ -88,16 +90,22 @@ test('Home without a usable location', async ({ server, openApp, t }) => {
   await captureScreen(page, 'menu-long-name');
 });
 
-test('Home with orders', async ({ server, openApp, t }) => {
+test('Home with orders', async ({ server, openApp, t, language }) => {
+  const request = createTaxiRequest(language);
   const customer = await createCustomer(server);
   const driver = await createDriver(server, { position: VEHICLE_FIXES.at(-1) });
-  await createClaimedOrder(server, { customer, driver, startsIn: { hours: 15, minutes: 18 } });
+  await createClaimedOrder(server, {
+    customer,
+    driver,
+    request,
+    startsIn: { hours: 15, minutes: 18 },
+  });
   const page = await openApp(customer);
   await expect(page.getByTestId('order-card')).toHaveCount(1);
   await captureScreen(page, 'orders-upcoming');
 
-  const { order } = await createAcceptedOrder(server, { customer, driver });
-  await bookOrder(customer, DELIVERY_BOOKING);
+  const { order } = await createAcceptedOrder(server, { customer, driver, request });
+  await bookOrder(customer, localizeBooking(DELIVERY_BOOKING, language));
   await expect(page.getByTestId('order-card')).toHaveCount(3);
   await expect(page.getByRole('alert')).toBeHidden();
   await captureScreen(page, 'orders-active');

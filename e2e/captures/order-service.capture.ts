@@ -18,7 +18,7 @@ import { openOrder, WITHOUT_SOCKET } from '../support/steps/orders.ts';
 import {
   createTaxiRequest,
   INTERCITY_FREIGHT,
-  localizePickup,
+  localizeBooking,
   LONG_ADDRESS_DELIVERY,
   LONG_NAME,
 } from '../support/steps/sample-trips.ts';
@@ -54,7 +54,7 @@ test('each service from arrival to rating', async ({ server, openApp, t, languag
       customer,
       driver,
       payment: 'bonus',
-      ...localizePickup(booking, language),
+      ...localizeBooking(booking, language),
     });
     await reportPosition(server, parties.driver, getPointAt(40));
     await openOrder(page);

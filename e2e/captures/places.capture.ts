@@ -6,6 +6,7 @@ import { failRequests, holdRequests } from '../support/intercept-requests.ts';
 import { getButton } from '../support/locators.ts';
 import { choosePlace, openMenuItem, openService, searchPlaces } from '../support/steps/home.ts';
 import { dragMap, HOME_PLACE, savePlace } from '../support/steps/places.ts';
+import { createTaxiRequest } from '../support/steps/sample-trips.ts';
 
 const LONG_PLACE = {
   kind: 'other',
@@ -18,8 +19,9 @@ const LONG_PLACE = {
   },
 } as const;
 
-test('place search and map pin', async ({ server, openApp, t }) => {
-  const { customer } = await createCompletedOrder(server);
+test('place search and map pin', async ({ server, openApp, t, language }) => {
+  const request = createTaxiRequest(language);
+  const { customer } = await createCompletedOrder(server, { request });
   await savePlace(customer, HOME_PLACE);
   await savePlace(customer, LONG_PLACE);
   const page = await openApp(customer);

@@ -14,7 +14,7 @@ import {
   APPROACH_POSITION,
   createTaxiRequest,
   INTERCITY_FREIGHT,
-  localizePickup,
+  localizeBooking,
 } from '../support/steps/sample-trips.ts';
 
 const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
@@ -68,7 +68,7 @@ test('shared intercity freight', async ({ server, page, language }) => {
   const { customer, order } = await createStartedOrder(server, {
     customer: await createCustomer(server, { language }),
     driver,
-    ...localizePickup(INTERCITY_FREIGHT, language),
+    ...localizeBooking(INTERCITY_FREIGHT, language),
   });
   await page.goto(await shareOrder(customer, order.id));
   await captureScreen(page, 'intercity');

@@ -1,5 +1,5 @@
 import { type Language, offsetCoordinates } from '@mobility/domain';
-import { STATE_DEPARTMENT_STORE } from '@mobility/domain/test';
+import { NARANTUUL_MARKET, STATE_DEPARTMENT_STORE } from '@mobility/domain/test';
 import {
   type BookingOptions,
   createFreightBooking,
@@ -10,6 +10,7 @@ import {
 const MARKET_ENTRANCE = { lat: 47.9082, lng: 106.947 };
 const PICKUP_LABELS = { en: 'State Department Store', mn: 'Улсын их дэлгүүр' };
 const DROPOFF_LABELS = { en: 'Narantuul Market', mn: 'Нарантуул зах' };
+const CARGO_DESCRIPTIONS = { en: 'Furniture', mn: 'Тавилга' };
 const LONG_LABEL = 'БЗД, 26-р хороо, Их Монгол Улсын гудамж, Олимп хотхон, 445-р байр, 2-р орц';
 
 export const LONG_NAME = 'Цэрэндоржийн Мөнх-Эрдэнэбаяржавхлан Лхагвасүрэнгийн Отгонбат';
@@ -43,10 +44,20 @@ export function createTaxiRequest(language: Language) {
   };
 }
 
-export function localizePickup(booking: BookingOptions, language: Language): BookingOptions {
+export function getMarketAddress(language: Language) {
+  return { ...NARANTUUL_MARKET, label: DROPOFF_LABELS[language] };
+}
+
+/** Translates the default pickup, drop-off and cargo of a booking from the server's factories. */
+export function localizeBooking(booking: BookingOptions, language: Language): BookingOptions {
   const taxiRequest = createTaxiRequest(language);
-  return {
-    ...booking,
-    request: { ...(booking.request ?? taxiRequest), pickup: taxiRequest.pickup },
-  };
+  const request = { ...(booking.request ?? taxiRequest), pickup: taxiRequest.pickup };
+  if ('dropoff' in request && request.dropoff === NARANTUUL_MARKET) {
+    request.dropoff = getMarketAddress(language);
+  }
+  const details =
+    request.service === 'freight'
+      ? { cargoDescription: CARGO_DESCRIPTIONS[language] }
+      : booking.details;
+  return { ...booking, request, details };
 }

@@ -42,9 +42,10 @@ export async function createClaimedOrder(server: TestServer, options?: Scheduled
 /** Creates a claimed order whose driver arrives `minutesEarly` (at most 30) before its start. */
 export async function createEarlyArrival(
   server: TestServer,
-  { minutesEarly }: { minutesEarly: number },
+  { minutesEarly, ...options }: OrderOptions & { minutesEarly: number },
 ) {
   const { customer, driver, order } = await createClaimedOrder(server, {
+    ...options,
     startsIn: { hours: 1, minutes: minutesEarly },
   });
   await server.advanceTime({ hours: 1 });

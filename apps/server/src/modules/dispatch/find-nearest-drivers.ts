@@ -5,7 +5,7 @@ import {
   type Service,
 } from '@mobility/domain';
 import { subSeconds } from 'date-fns/subSeconds';
-import { type AliasedRawBuilder, type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { OrderRow } from '../../database/tables/order-tables.ts';
 import { hasActiveOrder } from '../drivers/driver-queries.ts';
@@ -50,27 +50,36 @@ export function isDriverAvailable(now: Date): RawBuilder<boolean> {
   )`;
 }
 
-/** Sorts before any join, so that a query with a limit checks only the nearest drivers. */
-function selectNearbyPositions(
+/** Leaves the join order to the planner, which starts from the drivers for a rare capability. */
+function selectPositionsInRadius(
   center: Coordinates,
   radiusMeters: number,
-): AliasedRawBuilder<NearbyPosition, 'nearbyPositions'> {
+): RawBuilder<NearbyPosition> {
   const metersPerLongitudeDegree = calculateDistanceMeters(center, {
     lat: center.lat,
     lng: center.lng + 1,
   });
-  return sql<NearbyPosition>`(
-    SELECT driver_id, lat, lng, recorded_at, distance_meters
-    FROM driver_positions, LATERAL (
+  return sql`(
+    SELECT * FROM driver_positions, LATERAL (
       SELECT sqrt(
         ((lat - ${center.lat}) * ${METERS_PER_LATITUDE_DEGREE}) ^ 2
         + ((lng - ${center.lng}) * ${metersPerLongitudeDegree}) ^ 2
       ) AS distance_meters
     ) AS distances
+    WHERE distance_meters <= ${radiusMeters}
+  )`;
+}
+
+/** Sorts before any join, so that a query with a limit checks only the nearest drivers. */
+function selectPositionsByGridCell(
+  center: Coordinates,
+  radiusMeters: number,
+): RawBuilder<NearbyPosition> {
+  return sql`(
+    SELECT * FROM ${selectPositionsInRadius(center, radiusMeters)} AS positions
     WHERE grid_cell = ANY(${listGridCells(center, radiusMeters)}::bigint[])
-      AND distance_meters <= ${radiusMeters}
     ORDER BY distance_meters
-  )`.as('nearbyPositions');
+  )`;
 }
 
 /** Returns the eligible drivers for `order` by ascending straight-line distance to its pickup. */
@@ -89,14 +98,22 @@ export async function findNearestDrivers(
     WHERE offers.driver_id = drivers.user_id AND offers.status = 'pending' AND is_sequential
   )`;
 
+  // A literal, so that each capability has its own plan.
+  const hasCapability = sql<boolean>`capabilities @> ARRAY[${sql.lit(order.requiredCapability)}]`;
+  const pickup = getOpenOrderPickup(order);
+  const searchAreas = [
+    ...INNER_RADII_METERS.map((radiusMeters) => selectPositionsByGridCell(pickup, radiusMeters)),
+    selectPositionsInRadius(pickup, SEARCH_RADIUS_METERS[order.service]),
+  ];
+
   let drivers: NearbyDriver[] = [];
-  for (const radiusMeters of [...INNER_RADII_METERS, SEARCH_RADIUS_METERS[order.service]]) {
+  for (const positions of searchAreas) {
     drivers = await db
-      .selectFrom(selectNearbyPositions(getOpenOrderPickup(order), radiusMeters))
+      .selectFrom(positions.as('positions'))
       .innerJoin('drivers', 'userId', 'driverId')
       .select(['driverId', 'lat', 'lng'])
       .where(isDriverAvailable(search.now))
-      .where(sql<boolean>`${order.requiredCapability} = ANY(capabilities)`)
+      .where(hasCapability)
       .where('driverId', '<>', sql<string>`ALL(${excludedUserIds}::uuid[])`)
       .$if(search.isSequential, (query) => query.where(holdsNoSequentialOffer))
       .orderBy('distanceMeters')

@@ -24,6 +24,7 @@ async function insertOffers(
   { isSequential, expiresAt, nextDispatchAt }: OfferTerms,
 ): Promise<OfferRow[]> {
   const pickupTrips = candidates.map(({ travelTime }) => roundTripMeasurement(travelTime));
+  // The subqueries hide the arrays' length, with which PostgreSQL would plan every execution anew.
   const { rows } = await sql<OfferRow>`
     WITH locked_order AS (
       SELECT id FROM orders WHERE id = ${order.id} AND version = ${order.version} FOR NO KEY UPDATE
@@ -33,9 +34,9 @@ async function insertOffers(
       )
       SELECT locked_order.id, ${isSequential}, ${expiresAt}, candidates.*
       FROM locked_order, unnest(
-        ${candidates.map(({ driverId }) => driverId)}::uuid[],
-        ${pickupTrips.map(({ distanceKm }) => distanceKm)}::float8[],
-        ${pickupTrips.map(({ durationMin }) => Math.max(1, durationMin))}::integer[]
+        (SELECT ${candidates.map(({ driverId }) => driverId)}::uuid[]),
+        (SELECT ${pickupTrips.map(({ distanceKm }) => distanceKm)}::float8[]),
+        (SELECT ${pickupTrips.map(({ durationMin }) => Math.max(1, durationMin))}::integer[])
       ) AS candidates (driver_id, distance_km, duration_min)
       WHERE (SELECT online FROM drivers WHERE user_id = candidates.driver_id)
         AND NOT ${hasActiveOrder(sql`candidates.driver_id`)}

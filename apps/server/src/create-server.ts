@@ -21,7 +21,7 @@ const RECONNECTION_LIMITS = { maxRunningCount: 4, maxWaitingCount: 2000 };
 export interface Server {
   port: number;
   context: ServerContext;
-  /** Runs every background job once, without waiting for its interval. */
+  /** Runs every job once, and waits for the background tasks. */
   runJobs: () => Promise<void>;
   /** Stops accepting connections, finishes the work in progress and closes the database. */
   close: () => Promise<void>;

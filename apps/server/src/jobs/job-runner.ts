@@ -71,6 +71,7 @@ export function startJobs(context: ServerContext, jobs: Job[]): JobRunner {
       for (const loop of loops) {
         await loop.runJob();
       }
+      await context.backgroundTasks.waitUntilIdle();
     },
     async stop() {
       await Promise.all(loops.map((loop) => loop.stop()));

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createSecondInstance, createTestServer } from '../../../test/create-test-server.ts';
 import {
   bookOrder,
@@ -7,6 +7,8 @@ import {
   createOfferedOrder,
   recordPushTitles,
 } from '../../../test/index.ts';
+
+const POLL_OPTIONS = { timeout: 20_000 };
 
 describe('search deadline', () => {
   it.each([
@@ -20,6 +22,27 @@ describe('search deadline', () => {
     await server.advanceTime({ seconds });
 
     expect(await customer.getOrder(order.id)).toMatchObject({ state });
+  });
+
+  it('expires an order while the step of another order waits for routing', async () => {
+    const server = await createTestServer();
+    const { customer, order } = await createOfferedOrder(server);
+    await server.advanceTime({ seconds: 60 });
+    await createOfferedOrder(server);
+    await createDriverAt(server, 1000);
+    const ranking = Promise.withResolvers<[]>();
+    onTestFinished(() => ranking.resolve([]));
+    const getTravelTimes = vi
+      .spyOn(server.context.routingProvider, 'getTravelTimes')
+      .mockReturnValue(ranking.promise);
+    server.clock.advanceTime({ seconds: 15 });
+    await expect.poll(() => getTravelTimes, POLL_OPTIONS).toHaveBeenCalled();
+
+    server.clock.advanceTime({ seconds: 15 });
+
+    await expect
+      .poll(() => customer.getOrder(order.id), POLL_OPTIONS)
+      .toMatchObject({ state: 'expired' });
   });
 
   it('notifies the customer of the expiry', async () => {

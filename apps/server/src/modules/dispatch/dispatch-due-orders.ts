@@ -86,19 +86,25 @@ async function dispatchOrder(context: ServerContext, dueOrder: OrderRow): Promis
   });
 }
 
-/** Runs the next step of every order that is due, and returns the time at which the next one is. */
+async function dispatchOrders(context: ServerContext, dueOrders: OrderRow[]): Promise<void> {
+  const reportError = (error: unknown): void =>
+    context.errorReporter.reportError(error, { operation: 'dispatchOrder' });
+  await Promise.all(dueOrders.map((order) => dispatchOrder(context, order).catch(reportError)));
+}
+
+/** Starts the next step of every order that is due, and returns the time at which the next one is. */
 export async function dispatchDueOrders(context: ServerContext): Promise<Date | null> {
   const nextDispatchAt = await findNextDispatchTime(context);
   if (!nextDispatchAt || nextDispatchAt > context.clock.getTime()) {
     return nextDispatchAt;
   }
 
-  const reportError = (error: unknown): void =>
-    context.errorReporter.reportError(error, { operation: 'dispatchOrder' });
-  let dueOrders: OrderRow[];
-  do {
+  let dueOrders = await claimDueOrders(context);
+  while (dueOrders.length === BATCH_SIZE) {
+    await dispatchOrders(context, dueOrders);
     dueOrders = await claimDueOrders(context);
-    await Promise.all(dueOrders.map((order) => dispatchOrder(context, order).catch(reportError)));
-  } while (dueOrders.length === BATCH_SIZE);
+  }
+  // The last batch is not awaited, so that a slow routing request delays no other order's deadline.
+  context.backgroundTasks.trackTask('dispatchOrders', dispatchOrders(context, dueOrders));
   return findNextDispatchTime(context);
 }

@@ -10,7 +10,7 @@ export function assertJsonDepth(value: unknown, depth = 1): void {
   if (depth > MAX_JSON_DEPTH) {
     throw new ApiError('malformed_request', `JSON nesting exceeds ${MAX_JSON_DEPTH} levels`);
   }
-  for (const child of Array.isArray(value) ? value : Object.values(value)) {
+  for (const child of Object.values(value)) {
     assertJsonDepth(child, depth + 1);
   }
 }

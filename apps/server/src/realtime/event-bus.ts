@@ -68,10 +68,11 @@ export class EventBus {
     while (this.#pendingPayloads.length > 0) {
       const payloads = this.#pendingPayloads.splice(0);
       await this.#client
-        ?.query('SELECT count(pg_notify($1, payload)) FROM unnest($2::text[]) AS payload', [
-          CHANNEL,
-          payloads,
-        ])
+        ?.query({
+          name: 'notify',
+          text: 'SELECT count(pg_notify($1, payload)) FROM unnest($2::text[]) AS payload',
+          values: [CHANNEL, payloads],
+        })
         .catch((error: unknown) => this.#reportError(error));
     }
     this.#isSending = false;

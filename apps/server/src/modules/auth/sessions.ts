@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import { sql } from 'kysely';
 import { ApiError } from '../../api-error.ts';
+import { formatArrayLiteral } from '../../database/format-array-literal.ts';
 import type { ServerContext } from '../../server-context.ts';
 import type { UnitOfWork } from '../../unit-of-work.ts';
 import { hashToken } from './hashing.ts';
@@ -67,7 +68,7 @@ export async function listEndedSessionIds(
   sessionIds: string[],
 ): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
-    SELECT id FROM unnest(${sessionIds}::uuid[]) AS checked (id)
+    SELECT id FROM unnest(${formatArrayLiteral(sessionIds)}::uuid[]) AS checked (id)
     WHERE NOT EXISTS (
       SELECT FROM sessions WHERE sessions.id = checked.id AND expires_at > ${clock.getTime()}
     )

@@ -1,6 +1,7 @@
 import { isPositionVisible, type LocationFix } from '@mobility/domain';
 import { addHours } from 'date-fns/addHours';
 import { sql } from 'kysely';
+import { formatArrayLiteral } from '../../database/format-array-literal.ts';
 import type { OrderRow } from '../../database/tables/order-tables.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { IS_ORDER_ACTIVE } from '../drivers/driver-queries.ts';
@@ -19,14 +20,6 @@ interface MovedOrderRow
   driverId: string;
 }
 
-/** Returns an array parameter of numbers or UUIDs. pg would quote and escape each element. */
-function formatColumn(
-  driverFixes: DriverFix[],
-  getValue: (driverFix: DriverFix) => number | string,
-): string {
-  return `{${driverFixes.map(getValue).join()}}`;
-}
-
 /**
  * In one statement, updates each driver's current position and extends the traces of active
  * orders. Then sends each new position to the order's customer, and returns the orders' drivers.
@@ -38,16 +31,18 @@ export async function savePositions(
   { db, clock, eventBus }: ServerContext,
   driverFixes: DriverFix[],
 ): Promise<{ busyDriverIds: string[] }> {
+  const formatColumn = (getValue: (fix: DriverFix) => number | string): string =>
+    formatArrayLiteral(driverFixes.map(getValue));
   const traceEnd = addHours(clock.getTime(), MAX_TRACE_LEAD_HOURS);
   const { rows } = await sql<MovedOrderRow>`
     WITH fixes AS (
       SELECT * FROM unnest(
-        ${formatColumn(driverFixes, (fix) => fix.driverId)}::uuid[],
-        ${formatColumn(driverFixes, getGridCell)}::bigint[],
-        ${formatColumn(driverFixes, (fix) => fix.lat)}::float8[],
-        ${formatColumn(driverFixes, (fix) => fix.lng)}::float8[],
-        ${formatColumn(driverFixes, (fix) => fix.heading ?? 'NULL')}::float8[],
-        ${formatColumn(driverFixes, (fix) => Date.parse(fix.recordedAt) / 1000)}::float8[]
+        ${formatColumn((fix) => fix.driverId)}::uuid[],
+        ${formatColumn(getGridCell)}::bigint[],
+        ${formatColumn((fix) => fix.lat)}::float8[],
+        ${formatColumn((fix) => fix.lng)}::float8[],
+        ${formatColumn((fix) => fix.heading ?? 'NULL')}::float8[],
+        ${formatColumn((fix) => Date.parse(fix.recordedAt) / 1000)}::float8[]
       ) AS fix (driver_id, grid_cell, lat, lng, heading, epoch_seconds)
     ), traces AS (
       INSERT INTO trip_fixes (order_id, recorded_at, lat, lng)

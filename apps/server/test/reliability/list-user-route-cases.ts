@@ -39,6 +39,7 @@ function listAccountCases({ callers, registration, photo }: Scenario): RouteCase
       params: { id: callers.customer.id },
       json: { token: 'ExponentPushToken[1]' },
     },
+    { ...base, route: 'POST /support', json: { topic: 'other', message: 'Please call me' } },
     { ...base, route: 'POST /photos', upload: photo },
     {
       ...base,

@@ -10,7 +10,7 @@ import { RADII, SIZES } from './tokens.ts';
 import { TONES } from './tones.ts';
 import { Touchable } from './touchable.tsx';
 
-export const HOUR_CELL_WIDTH = 52;
+export const HOUR_CELL_WIDTH = 56;
 
 const UNIT_FORMATS = {
   hour: { pattern: 'HH', prefix: '' },

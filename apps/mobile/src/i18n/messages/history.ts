@@ -30,6 +30,8 @@ const en = {
     noFee: 'There was no charge.',
     feeAddedToNextOrder: 'Added to your next order',
     feeAddedToLedger: 'Added to your balance',
+    rentalTimes: 'Handed over {{start}} · Returned {{end}}',
+    voidedFare: 'Voided fare',
     voidedTitle: 'Our support team voided this order',
     voidedMessage: {
       customer: 'Any bonus you spent or earned on it and any cancellation fee were reversed.',
@@ -90,6 +92,8 @@ const mn: Translation<typeof en> = {
     noFee: 'Төлбөр гараагүй.',
     feeAddedToNextOrder: 'Дараагийн захиалгад нэмсэн',
     feeAddedToLedger: 'Таны тооцоонд нэмсэн',
+    rentalTimes: 'Эхэлсэн {{start}} · Буцаасан {{end}}',
+    voidedFare: 'Хүчингүй дүн',
     voidedTitle: 'Оператор энэ захиалгыг хүчингүй болгосон',
     voidedMessage: {
       customer: 'Зарцуулсан болон нэмэгдсэн бонус, цуцлалтын хураамжийг буцаасан.',

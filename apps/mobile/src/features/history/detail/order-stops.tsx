@@ -28,6 +28,12 @@ export function OrderStops({ order }: { order: Order }): ReactElement {
         ? t('history.detail.scheduledFor', { time: formatStopTime(scheduledAt) })
         : undefined;
     }
+    if (order.service === 'rental' && order.state === 'completed' && endedAt) {
+      return t('history.detail.rentalTimes', {
+        start: formatStopTime(startedAt),
+        end: formatStopTime(endedAt),
+      });
+    }
     // A rental or a roadside service has one stop, which shows the whole period.
     const times = dropoff ? [startedAt] : compact([startedAt, endedAt]);
     return times.map(formatStopTime).join(' – ');

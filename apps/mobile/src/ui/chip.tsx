@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from './icon.tsx';
 import { Text } from './text.tsx';
 import { useTheme } from './theme.tsx';
-import { RADII, SIZES, SPACING } from './tokens.ts';
+import { RADII, SIZES } from './tokens.ts';
 import { type Tone, TONES } from './tones.ts';
 import { Touchable } from './touchable.tsx';
 
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: 14,
     borderRadius: RADII.full,
   },
   label: { flexShrink: 1 },

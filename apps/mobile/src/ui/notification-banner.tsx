@@ -8,8 +8,8 @@ import { useSlideInStyle } from './use-slide-in-style.ts';
 
 const SLIDE_IN_OFFSET = -180;
 
-/** Clears a `MapTopBar` and the tallest `ScreenHeader`, which contains a `ListRow`. */
-const TOP_OFFSET = SIZES.row + SPACING.lg;
+/** Clears the top buttons, and covers a screen's title completely instead of cutting it. */
+const TOP_OFFSET = SIZES.row;
 
 /** Floats below the top buttons. Without `onPress`, touches pass through it. */
 export function NotificationBanner(toast: Toast): ReactElement {

@@ -117,7 +117,7 @@ test('taxi ride', async ({ server, openApp, t, language }) => {
 });
 
 test('freight with long texts', async ({ server, openApp, t, language }) => {
-  const customer = await createCustomer(server, { name: LONG_NAME });
+  const customer = await createCustomer(server, { name: LONG_NAME, language });
   await createLateCancellation(server, { customer });
   const driver = await createDriver(server, {
     services: ['freight'],

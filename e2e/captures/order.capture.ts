@@ -113,10 +113,16 @@ test('order that is not stored', async ({ server, openApp, t }) => {
   const order = await bookOrder(await createCustomer(server));
   const page = await openApp(await createCustomer(server));
   await expect(getButton(page, t('home.whereTo'))).toBeVisible();
+  const restoreOrder = await failRequests(page, `/orders/${order.id}`);
   const releaseOrder = await holdRequests(page, `/orders/${order.id}`);
   await setDeviceState(page, { tappedNotification: { kind: 'order', orderId: order.id } });
   await captureWhenVisible(getButton(page, t('common.actions.back')), 'skeleton');
 
   releaseOrder();
-  await captureWhenVisible(getVisibleText(page, t('history.notFoundTitle')), 'error');
+  const retryButton = getButton(page, t('common.actions.retry'));
+  await captureWhenVisible(retryButton, 'error');
+
+  await restoreOrder();
+  await retryButton.click();
+  await captureWhenVisible(getVisibleText(page, t('history.notFoundTitle')), 'not-found');
 });

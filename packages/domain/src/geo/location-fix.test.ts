@@ -5,10 +5,10 @@ import { locationReportSchema } from './location-fix.ts';
 const FIX = { lat: 47.9169, lng: 106.9062, recordedAt: '2027-01-11T04:00:00.000Z' };
 
 describe('locationReportSchema', () => {
-  it('accepts a fix with an unknown field', () => {
+  it('drops the unknown fields of a fix', () => {
     const report = locationReportSchema.assert({ locations: [{ ...FIX, altitude: 1300 }] });
 
-    expect(report).toMatchObject({ locations: [FIX] });
+    expect(report).toEqual({ locations: [FIX] });
   });
 
   it.each([

@@ -9,8 +9,7 @@ export const MAX_FIXES_PER_REPORT = 500;
 export const STALE_POSITION_MS = 30_000;
 
 const locationFixSchema = coordinatesSchema.merge({
-  // Deleting unknown keys would clone every report, and the server reads only the known ones.
-  '+': 'ignore',
+  '+': 'delete',
   /** In server time. */
   recordedAt: timestampSchema,
   'heading?': '0 <= number <= 360',

@@ -2,8 +2,8 @@ import { type Coordinates, getRoutePoints, type Route } from '@mobility/domain';
 import { type ReactElement, use } from 'react';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { MapCallout } from '../../ui/map-callout.tsx';
+import { calculateCalloutPlacement } from './calculate-callout-placement.ts';
 import { LongitudeRangeContext } from './longitude-range-context.ts';
-import { placeCallout } from './place-callout.ts';
 
 const CALLOUT_Z_INDEX = 2;
 const BOTTOM_CENTER_ANCHOR = { x: 0.5, y: 1 };
@@ -28,7 +28,7 @@ export function StopCallout({
   const longitudeRange = use(LongitudeRangeContext);
   const routePoints = route ? getRoutePoints(route) : [];
   const placement = otherPosition
-    ? placeCallout(position, otherPosition, routePoints, longitudeRange)
+    ? calculateCalloutPlacement(position, otherPosition, routePoints, longitudeRange)
     : { position, anchor: BOTTOM_CENTER_ANCHOR };
   return (
     <map.Marker {...placement} zIndex={CALLOUT_Z_INDEX}>

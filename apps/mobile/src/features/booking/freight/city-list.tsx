@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useLanguage } from '../../../i18n/use-language.ts';
 import { Column } from '../../../ui/column.tsx';
-import { EmptyState } from '../../../ui/empty-state.tsx';
+import { NoResultsState } from '../../../ui/no-results-state.tsx';
 import { RadioRow } from '../../../ui/radio-row.tsx';
 import { TextField } from '../../../ui/text-field.tsx';
 import { searchCities } from './search-cities.ts';
@@ -35,14 +35,10 @@ export function CityList({ cities, selectedCityId, onSelect }: CityListProps): R
         enterKeyHint="search"
       />
       {matchingCities.length === 0 ? (
-        <Column paddingY="xl">
-          <EmptyState
-            isCompact
-            illustration="noResults"
-            title={t('services.freight.noCitiesTitle')}
-            message={t('services.freight.noCitiesMessage')}
-          />
-        </Column>
+        <NoResultsState
+          title={t('services.freight.noCitiesTitle')}
+          message={t('services.freight.noCitiesMessage')}
+        />
       ) : (
         <Column role="radiogroup" aria-label={t('services.freight.chooseCity')}>
           {matchingCities.map((city) => (

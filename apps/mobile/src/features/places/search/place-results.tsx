@@ -6,8 +6,8 @@ import { QueryErrorState } from '../../../common/lists/query-error-state.tsx';
 import { useLanguage } from '../../../i18n/use-language.ts';
 import { useAppNavigation } from '../../../navigation/routes.ts';
 import { Column } from '../../../ui/column.tsx';
-import { EmptyState } from '../../../ui/empty-state.tsx';
 import { ListSkeleton } from '../../../ui/list-skeleton.tsx';
+import { NoResultsState } from '../../../ui/no-results-state.tsx';
 import { useToast } from '../../../ui/toast.tsx';
 import { useLazyResolvePlaceQuery, useSearchPlacesQuery } from '../place-endpoints.ts';
 import { usePickup } from '../use-pickup.ts';
@@ -58,14 +58,10 @@ export function PlaceResults({ query, onSelect }: PlaceResultsProps): ReactEleme
     return search.isFetching ? (
       <ListSkeleton />
     ) : (
-      <Column paddingY="xl">
-        <EmptyState
-          isCompact
-          illustration="noResults"
-          title={t('places.search.noResultsTitle')}
-          message={t('places.search.noResultsMessage')}
-        />
-      </Column>
+      <NoResultsState
+        title={t('places.search.noResultsTitle')}
+        message={t('places.search.noResultsMessage')}
+      />
     );
   }
   return (

@@ -26,7 +26,7 @@ interface CalloutPlacement {
  * `west` and `east`, and so between the top buttons. If `routePoints` pass just beyond `stop` on the
  * callout's side, it shifts past them.
  */
-export function placeCallout(
+export function calculateCalloutPlacement(
   stop: Coordinates,
   otherStop: Coordinates,
   routePoints: Coordinates[],

@@ -15,7 +15,7 @@ import type { ServerContext, ServerDependencies } from './server-context.ts';
 
 const MAX_WAITING_QUERY_COUNT = 300;
 
-/** Leaves most of the pool's connections to bookings. A full queue takes about a second. */
+/** Leaves most of the pool's connections to bookings. A full queue takes about 2 s. */
 const RECONNECTION_LIMITS = { maxRunningCount: 4, maxWaitingCount: 2000 };
 
 export interface Server {
